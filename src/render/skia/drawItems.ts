@@ -1,0 +1,114 @@
+import { transformBounds } from '../../geometry/bounds';
+import { createScale } from '../../geometry/matrix';
+import {
+  ClipOp,
+  FilterMode,
+  MipmapMode,
+  type SkCanvas,
+  type Skia,
+  type SkPaint,
+  type SkPath,
+} from '../../services/skia';
+import { getGlyphRunOutline } from '../../text/glyphOutlines';
+import {
+  isIsolatedGroup,
+  type DisplayItem,
+  type GlyphRunItem,
+  type GroupItem,
+  type ImageItem,
+  type PathItem,
+} from '../displayList';
+import { type RenderResources } from '../resources';
+import { createFillPaint, createLayerPaint, createStrokePaint } from './skiaPaint';
+import { convertToSkiaMatrix, createSkiaPath } from './skiaPath';
+
+export type DrawResources = Pick<RenderResources, 'skia' | 'imageSource'>;
+
+export function drawItems(
+  canvas: SkCanvas,
+  items: readonly DisplayItem[],
+  resources: DrawResources,
+): void {
+  for (const item of items) {
+    switch (item.type) {
+      case 'group':
+        drawInGroup(canvas, item, resources.skia, () =>
+          drawItems(canvas, item.children, resources),
+        );
+        break;
+      case 'path':
+        drawPathItem(canvas, item, resources.skia);
+        break;
+      case 'glyphRun':
+        drawGlyphRunItem(canvas, item, resources.skia);
+        break;
+      case 'image':
+        drawImageItem(canvas, item, resources);
+        break;
+    }
+  }
+}
+
+/** Calls `drawContent` under the group's matrix, clip and compositing. */
+export function drawInGroup(
+  canvas: SkCanvas,
+  group: GroupItem,
+  skia: Skia,
+  drawContent: () => void,
+): void {
+  const saveCount = canvas.save();
+  canvas.concat(convertToSkiaMatrix(group.matrix));
+  if (isIsolatedGroup(group)) {
+    const layerPaint = createLayerPaint(skia, group);
+    canvas.saveLayer(layerPaint, group.localBounds);
+    layerPaint.dispose();
+  }
+  if (group.clip) {
+    const clipPath = createSkiaPath(skia, group.clip);
+    canvas.clipPath(clipPath, ClipOp.Intersect, true);
+    clipPath.dispose();
+  }
+  drawContent();
+  canvas.restoreToCount(saveCount);
+}
+
+function drawPathItem(canvas: SkCanvas, { geometry, fill, stroke }: PathItem, skia: Skia): void {
+  const path = createSkiaPath(skia, geometry);
+  if (fill) drawPathAndDisposePaint(canvas, path, createFillPaint(skia, fill));
+  if (stroke) drawPathAndDisposePaint(canvas, path, createStrokePaint(skia, stroke));
+  path.dispose();
+}
+
+/** Fills a run as one path, so that overlapping glyphs of translucent text do not darken. */
+function drawGlyphRunItem(canvas: SkCanvas, { run, fill }: GlyphRunItem, skia: Skia): void {
+  if (!fill) return;
+  const path = createSkiaPath(skia, { subpaths: getGlyphRunOutline(run), fillRule: 'nonzero' });
+  drawPathAndDisposePaint(canvas, path, createFillPaint(skia, fill));
+  path.dispose();
+}
+
+function drawPathAndDisposePaint(canvas: SkCanvas, path: SkPath, paint: SkPaint): void {
+  canvas.drawPath(path, paint);
+  paint.dispose();
+}
+
+function drawImageItem(canvas: SkCanvas, item: ImageItem, resources: DrawResources): void {
+  const image = resources.imageSource.getImage(item.imageId);
+  if (!image) return;
+  const paint = resources.skia.Paint();
+  if (item.colorMatrix) {
+    const colorFilter = resources.skia.ColorFilter.MakeMatrix(item.colorMatrix);
+    paint.setColorFilter(colorFilter);
+    colorFilter.dispose();
+  }
+  const sourceRectPx = transformBounds(item.sourceRect, createScale(image.width(), image.height()));
+  canvas.drawImageRectOptions(
+    image,
+    sourceRectPx,
+    item.bounds,
+    FilterMode.Linear,
+    MipmapMode.Linear,
+    paint,
+  );
+  paint.dispose();
+}

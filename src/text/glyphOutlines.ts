@@ -1,0 +1,18 @@
+import { type Matrix } from '../geometry/matrix';
+import { transformSubpaths, type Subpath } from '../geometry/path';
+import { convertToRadians } from '../geometry/scalar';
+import { type GlyphRun, type PositionedGlyph } from './textLayout';
+
+/** Returns the matrix from a glyph outline to the text node's local space. */
+export function getGlyphMatrix({ x, y, rotation }: PositionedGlyph, size: number): Matrix {
+  const cosine = size * Math.cos(convertToRadians(rotation));
+  const sine = size * Math.sin(convertToRadians(rotation));
+  return { a: cosine, b: sine, c: -sine, d: cosine, e: x, f: y };
+}
+
+/** Returns the outlines in the text node's local space, to be filled with the nonzero rule. */
+export function getGlyphRunOutline({ face, size, glyphs }: GlyphRun): Subpath[] {
+  return glyphs.flatMap((glyph) =>
+    transformSubpaths(face.getGlyphOutline(glyph.glyphId), getGlyphMatrix(glyph, size)),
+  );
+}
