@@ -1,0 +1,37 @@
+import { type Design } from '../document/design';
+import { type History } from '../document/history';
+import { type GenerateId } from '../document/id';
+import { type RenderResources } from '../render/resources';
+import { type ClipboardStore } from './stores/ClipboardStore';
+import { DocumentStore, type DocumentOptions } from './stores/DocumentStore';
+import { SelectionStore } from './stores/SelectionStore';
+import { ViewportStore } from './stores/ViewportStore';
+
+/** The stores of one open design. Behavior lives in actions, commands and tools. */
+export interface Editor {
+  document: DocumentStore;
+  selection: SelectionStore;
+  viewport: ViewportStore;
+  clipboard: ClipboardStore;
+  resources: RenderResources;
+  generateId: GenerateId;
+}
+
+export interface EditorOptions
+  extends DocumentOptions, Pick<Editor, 'clipboard' | 'resources' | 'generateId'> {
+  design: Design;
+  history: History;
+}
+
+export function createEditor(options: EditorOptions): Editor {
+  const { design, history, clipboard, resources, generateId } = options;
+  const document = new DocumentStore({ design, history }, options);
+  return {
+    document,
+    selection: new SelectionStore(document),
+    viewport: new ViewportStore(),
+    clipboard,
+    resources,
+    generateId,
+  };
+}
