@@ -1,0 +1,5 @@
+import { goldenHour } from './posters/goldenHour';
+import { type Template } from './template';
+
+/** In gallery order. */
+export const TEMPLATES: readonly Template[] = [goldenHour];
