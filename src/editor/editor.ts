@@ -4,6 +4,7 @@ import { type GenerateId } from '../document/id';
 import { type RenderResources } from '../render/resources';
 import { type ClipboardStore } from './stores/ClipboardStore';
 import { DocumentStore, type DocumentOptions } from './stores/DocumentStore';
+import { PanelStore } from './stores/PanelStore';
 import { SelectionStore } from './stores/SelectionStore';
 import { ViewportStore } from './stores/ViewportStore';
 
@@ -12,6 +13,7 @@ export interface Editor {
   document: DocumentStore;
   selection: SelectionStore;
   viewport: ViewportStore;
+  panels: PanelStore;
   clipboard: ClipboardStore;
   resources: RenderResources;
   generateId: GenerateId;
@@ -30,6 +32,7 @@ export function createEditor(options: EditorOptions): Editor {
     document,
     selection: new SelectionStore(document),
     viewport: new ViewportStore(),
+    panels: new PanelStore(),
     clipboard,
     resources,
     generateId,

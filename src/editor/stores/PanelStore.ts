@@ -1,0 +1,46 @@
+import { action, makeObservable, observableRef } from 'mobx';
+
+export type PanelId =
+  | 'layers'
+  // Inserting
+  | 'shapes'
+  | 'icons'
+  | 'emoji'
+  | 'addText'
+  | 'addImage'
+  // Any selection
+  | 'fill'
+  | 'stroke'
+  | 'shadow'
+  | 'opacity'
+  | 'selectionColors'
+  | 'shapeParameters'
+  | 'position'
+  | 'align'
+  // Text
+  | 'textContent'
+  | 'font'
+  | 'textFormat'
+  | 'textColor'
+  | 'textOutline'
+  // Page
+  | 'background'
+  | 'designColors'
+  | 'pageSize';
+
+/** The panel that is open: a sheet on phones, and the content of the dock on tablets. */
+export class PanelStore {
+  openPanelId: PanelId | null = null;
+
+  constructor() {
+    makeObservable(this, { openPanelId: observableRef, openPanel: action, closePanel: action });
+  }
+
+  openPanel(panelId: PanelId): void {
+    this.openPanelId = panelId;
+  }
+
+  closePanel(): void {
+    this.openPanelId = null;
+  }
+}
