@@ -1,0 +1,98 @@
+import { type NodeData } from '../../../document/nodeData';
+import { SIZE_PRESETS } from '../../sizePresets';
+import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
+import { type Template } from '../template';
+
+const NAVY = '#14213D';
+const RED = '#D93B20';
+const TEAL = '#2A7F84';
+const YELLOW = '#F2B134';
+const CREAM = '#F3EAD8';
+
+const KEY_WIDTH = 70;
+
+const DETAILS = [
+  { x: 80, label: 'When', value: 'Fri 12 March', note: '8 pm till late' },
+  { x: 376, label: 'Where', value: 'The Blue Room', note: '14 Canal Street' },
+  { x: 662, label: 'Tickets', value: '$18 at the door', note: 'Students $10' },
+];
+
+function createPianoKeys(): NodeData {
+  const createKeyRect = (name: string, index: number, width: number, height: number) =>
+    createRect({ name, x: 360 + index * KEY_WIDTH - width / 2, y: 360, width, height, fill: NAVY });
+  return createGroup({ name: 'Piano keys' }, [
+    createRect({ name: 'White keys', x: 360, y: 360, width: 560, height: 280, fill: '#FFFAF0' }),
+    ...[1, 2, 3, 4, 5, 6, 7].map((index) => createKeyRect('Key gap', index, 4, 280)),
+    ...[1, 2, 4, 5, 6].map((index) => createKeyRect('Black key', index, 44, 174)),
+  ]);
+}
+
+export const jazzNight: Template = {
+  id: 'jazz-night',
+  name: 'Jazz night',
+  category: 'poster',
+  tags: ['concert', 'music', 'piano', 'club', 'geometric'],
+  sizePreset: SIZE_PRESETS.posterA3,
+  background: CREAM,
+  createNodes: () => [
+    createGroup({ name: 'Record' }, [
+      createRect({ name: 'Sleeve', x: 80, y: 80, width: 280, height: 280, fill: NAVY }),
+      createCircle({ name: 'Disc', centerX: 220, centerY: 220, radius: 110, fill: CREAM }),
+      createCircle({ name: 'Label', centerX: 220, centerY: 220, radius: 37, fill: RED }),
+    ]),
+    createPath({ name: 'Red quarter', pathData: 'M360 80A280 280 0 0 1 640 360H360Z', fill: RED }),
+    createGroup({ name: 'Drums' }, [
+      createRect({ name: 'Tile', x: 640, y: 80, width: 280, height: 280, fill: YELLOW }),
+      createPath({ name: 'Upper drum', pathData: 'M640 80H920A140 140 0 0 1 640 80Z', fill: NAVY }),
+      createPath({
+        name: 'Lower drum',
+        pathData: 'M640 220H920A140 140 0 0 1 640 220Z',
+        fill: NAVY,
+      }),
+    ]),
+    createPath({
+      name: 'Teal quarter',
+      pathData: 'M80 360H360V640A280 280 0 0 1 80 360Z',
+      fill: TEAL,
+    }),
+    createPianoKeys(),
+    createText({
+      content: 'jazz',
+      x: 104,
+      y: 668,
+      width: 816,
+      size: 270,
+      weight: 800,
+      letterSpacing: -0.04,
+      lineHeight: 1,
+      fill: NAVY,
+    }),
+    createText({
+      content: 'after dark',
+      x: 80,
+      y: 940,
+      width: 840,
+      size: 196,
+      fontId: 'playfair-display',
+      italic: true,
+      lineHeight: 1,
+      fill: RED,
+    }),
+    createRect({ name: 'Rule', x: 80, y: 1194, width: 840, height: 5, fill: NAVY }),
+    ...DETAILS.flatMap(({ x, label, value, note }) => [
+      createText({
+        content: label,
+        x,
+        y: 1228,
+        width: 258,
+        size: 19,
+        weight: 700,
+        uppercase: true,
+        letterSpacing: 0.18,
+        fill: RED,
+      }),
+      createText({ content: value, x, y: 1263, width: 258, size: 31, weight: 700, fill: NAVY }),
+      createText({ content: note, x, y: 1306, width: 258, size: 26, weight: 500, fill: NAVY }),
+    ]),
+  ],
+};
