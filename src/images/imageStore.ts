@@ -1,5 +1,6 @@
 import { type ImageId } from '../document/photo';
-import { type Services } from '../services/services';
+import { type AppPath, type Services } from '../services/services';
+import { MissingImageError } from './errors';
 
 const IMAGE_DIRECTORY = 'documents/images';
 
@@ -10,21 +11,29 @@ export class ImageStore {
   async writeImage(bytes: Uint8Array): Promise<ImageId> {
     const { codec, fileSystem } = this.services;
     const imageId = await codec.computeSha256(bytes);
-    if (!(await fileSystem.hasFile(`${IMAGE_DIRECTORY}/${imageId}`))) {
-      await fileSystem.writeFile(`${IMAGE_DIRECTORY}/${imageId}`, bytes);
-    }
+    // Overwriting repairs a damaged file when the user adds the same photo again.
+    await fileSystem.writeFile(getImagePath(imageId), bytes);
     return imageId;
   }
 
-  readImage(imageId: ImageId): Promise<Uint8Array> {
-    return this.services.fileSystem.readFile(`${IMAGE_DIRECTORY}/${imageId}`);
+  /** Rejects with `MissingImageError` when the file is missing or does not match its hash. */
+  async readImage(imageId: ImageId): Promise<Uint8Array> {
+    const { codec, fileSystem } = this.services;
+    if (!(await fileSystem.hasFile(getImagePath(imageId)))) throw new MissingImageError(imageId);
+    const bytes = await fileSystem.readFile(getImagePath(imageId));
+    if ((await codec.computeSha256(bytes)) !== imageId) throw new MissingImageError(imageId);
+    return bytes;
   }
 
   deleteImage(imageId: ImageId): Promise<void> {
-    return this.services.fileSystem.deleteFile(`${IMAGE_DIRECTORY}/${imageId}`);
+    return this.services.fileSystem.deleteFile(getImagePath(imageId));
   }
 
   listImageIds(): Promise<ImageId[]> {
     return this.services.fileSystem.listFileNames(IMAGE_DIRECTORY);
   }
+}
+
+function getImagePath(imageId: ImageId): AppPath {
+  return `${IMAGE_DIRECTORY}/${imageId}`;
 }
