@@ -1,0 +1,59 @@
+import { type Draft } from 'immer';
+
+import { type Palette } from '../../catalog/palettes';
+import { getContrastRatio, interpolateColors } from '../../document/color';
+import { type Design } from '../../document/design';
+import { listDesignColors, mapPaintColors } from '../../document/nodeColors';
+import { BLACK, WHITE, type Color } from '../../document/paint';
+import { getNode } from '../../document/tree';
+import { type RenderResources } from '../../render/resources';
+import { getBaseDesign } from '../commands/command';
+import { replaceDesignColors, setFill, type ColorReplacements } from '../commands/style';
+import { type Editor } from '../editor';
+import { mapColorsToPalette } from './paletteMapping';
+import { sampleTextBackdrops } from './textBackdrops';
+
+const READABLE_CONTRAST_RATIO = 4.5;
+const MIX_STEP_COUNT = 20;
+
+/** Recolors the whole design as one undo step. */
+export function applyPalette({ document, resources }: Editor, palette: Palette): void {
+  const originalDesign = document.design;
+  const replacements = mapColorsToPalette(listDesignColors(originalDesign), palette.colors);
+  document.runTransaction(
+    'Apply palette',
+    (draft) => replaceDesignColors(draft, replacements),
+    (draft) => restoreTextContrast(draft, originalDesign, replacements, resources),
+  );
+}
+
+/** Gives each text its original contrast against its backdrop, up to `READABLE_CONTRAST_RATIO`. */
+function restoreTextContrast(
+  draft: Draft<Design>,
+  originalDesign: Design,
+  replacements: ColorReplacements,
+  resources: RenderResources,
+): void {
+  const originalBackdrops = sampleTextBackdrops(originalDesign, resources);
+  for (const [nodeId, backdrop] of sampleTextBackdrops(getBaseDesign(draft), resources)) {
+    const originalNode = getNode(originalDesign, nodeId);
+    const originalBackdrop = originalBackdrops.get(nodeId);
+    if (originalNode.type !== 'text' || !originalBackdrop) continue;
+    const fill = mapPaintColors(originalNode.fill, (color) => {
+      const minRatio = Math.min(getContrastRatio(color, originalBackdrop), READABLE_CONTRAST_RATIO);
+      return ensureContrast(replacements.get(color) ?? color, backdrop, minRatio);
+    });
+    setFill(draft, [nodeId], fill);
+  }
+}
+
+/** Mixes in the least black or white that reaches `minRatio` against `backdrop`. */
+function ensureContrast(color: Color, backdrop: Color, minRatio: number): Color {
+  const extreme =
+    getContrastRatio(WHITE, backdrop) > getContrastRatio(BLACK, backdrop) ? WHITE : BLACK;
+  for (let step = 0; step < MIX_STEP_COUNT; step += 1) {
+    const candidate = interpolateColors(color, extreme, step / MIX_STEP_COUNT);
+    if (getContrastRatio(candidate, backdrop) >= minRatio) return candidate;
+  }
+  return extreme;
+}
