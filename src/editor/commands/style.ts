@@ -38,6 +38,12 @@ export function updateStroke(
   }
 }
 
+function getDefaultStrokeWidth({ widthPx, heightPx }: Design, node: LeafNode): number {
+  return node.type === 'text'
+    ? node.size * DEFAULT_OUTLINE_WIDTH_RATIO
+    : Math.min(widthPx, heightPx) * DEFAULT_STROKE_WIDTH_RATIO;
+}
+
 /** Sets the paint that gives each leaf its color: the stroke of an icon or line, otherwise the fill. */
 export function setMainColor(draft: Draft<Design>, nodeIds: readonly NodeId[], color: Color): void {
   const paint = createSolidPaint(color);
