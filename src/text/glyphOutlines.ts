@@ -4,7 +4,11 @@ import { convertToRadians } from '../geometry/scalar';
 import { type GlyphRun, type PositionedGlyph } from './textLayout';
 
 /** Returns the matrix from a glyph outline to the text node's local space. */
-export function getGlyphMatrix({ x, y, rotation }: PositionedGlyph, size: number): Matrix {
+export function getGlyphMatrix(
+  { x, y, rotation }: Pick<PositionedGlyph, 'x' | 'y' | 'rotation'>,
+  size: number,
+): Matrix {
+  if (rotation === 0) return { a: size, b: 0, c: 0, d: size, e: x, f: y };
   const cosine = size * Math.cos(convertToRadians(rotation));
   const sine = size * Math.sin(convertToRadians(rotation));
   return { a: cosine, b: sine, c: -sine, d: cosine, e: x, f: y };

@@ -4,6 +4,8 @@ import { type Bounds } from '../geometry/bounds';
 import { type Matrix } from '../geometry/matrix';
 import { type Subpath } from '../geometry/path';
 
+export type TextDirection = 'ltr' | 'rtl';
+
 /** One loaded font file. */
 export interface FontFace {
   /** Unique among the bundled faces. */
@@ -33,7 +35,7 @@ export interface GlyphRun {
   size: number;
   /** The characters of the run in logical order. */
   text: string;
-  direction: 'ltr' | 'rtl';
+  direction: TextDirection;
   glyphs: PositionedGlyph[];
 }
 

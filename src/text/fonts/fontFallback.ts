@@ -1,0 +1,32 @@
+import { type FontId } from '../../document/textProps';
+
+/** Its `.notdef` glyph is a plain box. That of some other fonts is empty. */
+export const MISSING_GLYPH_FONT_ID: FontId = 'noto-sans';
+
+export const ARABIC_PATTERN =
+  /[\u0600-\u06FF\u0750-\u077F\u0890-\u08FF\uFB50-\uFDFF\uFE70-\uFEFC\u{1EE00}-\u{1EEFF}]/u;
+
+/** Amiri's calligraphic Arabic suits these fonts. The others prefer Rubik's. */
+const CALLIGRAPHIC_FONT_IDS: readonly FontId[] = ['playfair-display', 'bitter', 'great-vibes'];
+
+/** The characters that each font supplies to the others, so that none is loaded just to ask. */
+const FALLBACK_RANGES: readonly [FontId, RegExp][] = [
+  ['noto-sans', /[ -\u052F\u0900-\u097F\u10FB\u1AB0-\u1ACE\u1C80-\u1C88\u1D00-\u2189\u2212\u25CC]/],
+  ['noto-sans', /[\u2C60-\u2C7F\u2DE0-\u2E5D\uA640-\uA7FF\uA8FF\uA92E\uAB30-\uAB6B\uFB00-\uFB06]/],
+  ['noto-sans', /[\uFE20-\uFE2F\uFFFC\uFFFD\u{10780}-\u{107BA}\u{1DF00}-\u{1DF1E}]/u],
+  ['rubik', /[\u0590-\u05FF\uFB1D-\uFB4F]/],
+  ['ibm-plex-mono', /[\u0E3F\u21A9-\u21C6\u2500-\u259F\u2713\u2B0E-\u2B11]/],
+  ['bitter', /[\u21A8\u221F\u2229\u2261\u2302\u2310\u2320\u2321]/],
+  ['amiri', /\u2213/],
+  ['baloo-2', /\uA8FB/],
+  ['montserrat', /[\u2190-\u2199\u2202-\u2265\u24B6\u24D0\u25A0-\u25CA\u27E8\u27E9\uA7CB-\uA7DC]/],
+];
+
+/** Returns the fonts to try for `text` that is set in `fontId`, in order of preference. */
+export function listCandidateFonts(text: string, fontId: FontId): FontId[] {
+  if (ARABIC_PATTERN.test(text)) {
+    return CALLIGRAPHIC_FONT_IDS.includes(fontId) ? [fontId, 'amiri'] : [fontId, 'rubik', 'amiri'];
+  }
+  const ranges = FALLBACK_RANGES.filter(([, pattern]) => pattern.test(text));
+  return [fontId, ...ranges.map(([fallbackFontId]) => fallbackFontId)];
+}
