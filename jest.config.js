@@ -7,7 +7,9 @@ const REACT_NATIVE_PACKAGE_PATTERN =
 
 function createBabelTransformer(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
-  return ['babel-jest', { presets: ['expo/internal/babel-preset'], caller }];
+  // Metro compiles `import()` itself, so the preset leaves it in place.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  return ['babel-jest', { presets: ['expo/internal/babel-preset'], plugins, caller }];
 }
 
 const nodeProject = {
