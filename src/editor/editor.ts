@@ -1,3 +1,5 @@
+import { observable, type IObservableValue } from 'mobx';
+
 import { type Design } from '../document/design';
 import { type History } from '../document/history';
 import { type GenerateId } from '../document/id';
@@ -16,6 +18,8 @@ export interface Editor {
   panels: PanelStore;
   clipboard: ClipboardStore;
   resources: RenderResources;
+  /** Increases after a font, emoji or image has loaded, so that observers draw again. */
+  resourceRevision: IObservableValue<number>;
   generateId: GenerateId;
 }
 
@@ -35,6 +39,7 @@ export function createEditor(options: EditorOptions): Editor {
     panels: new PanelStore(),
     clipboard,
     resources,
+    resourceRevision: observable.box(0),
     generateId,
   };
 }

@@ -166,6 +166,12 @@ export class DocumentStore {
     this.setSnapshot({ design: { ...this.design, name }, history: this.history });
   }
 
+  /** Replaces the design and its history, to discard changes or to recover them. */
+  restoreSnapshot({ design, history }: Snapshot): void {
+    this.openTransaction?.abort();
+    this.setSnapshot({ design, history });
+  }
+
   /** Drops the entries over the undo limit, after that setting changes. */
   applyUndoLimit(): void {
     const history = trimHistory(this.history, this.options.getUndoLimit());
