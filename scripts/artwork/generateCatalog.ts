@@ -47,9 +47,10 @@ function writeSections<Entry>(
   entriesBySection: Record<string, Entry[]>,
   createAsset: (entry: Entry) => Asset,
 ): void {
-  const sections = Object.entries(entriesBySection).map(
-    ([title, entries]): AssetSection => ({ title, assets: entries.map(createAsset) }),
-  );
+  const sections = Object.entries(entriesBySection).map(([title, entries]): AssetSection => ({
+    title,
+    assets: entries.map(createAsset),
+  }));
   writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `${JSON.stringify(sections)}\n`);
 }
 

@@ -8,7 +8,9 @@ function convertToLayers(content, viewBox = '0 0 36 36') {
 }
 
 test('inherits the fill and multiplies the opacities of groups', () => {
-  const [layer] = convertToLayers('<g fill="navy" opacity=".5"><circle cx="9" cy="9" r="4" fill-opacity=".5"/></g>');
+  const [layer] = convertToLayers(
+    '<g fill="navy" opacity=".5"><circle cx="9" cy="9" r="4" fill-opacity=".5"/></g>',
+  );
 
   expect(layer.fill).toEqual({ kind: 'solid', color: '#000080', alpha: 0.25 });
 });
@@ -20,10 +22,22 @@ test('keeps the even-odd fill rule', () => {
 });
 
 test.each([
-  ['nested transforms', '<g transform="translate(10 0)"><path transform="scale(2)" d="M1 1h4v4z"/></g>', { x: 12, y: 2, width: 8, height: 8 }],
-  ['a clip path', '<defs><clipPath id="a"><path d="M0 0h5v9H0z"/></clipPath></defs><path clip-path="url(#a)" d="M2 2h20v20H2z"/>', { x: 2, y: 2, width: 3, height: 7 }],
+  [
+    'nested transforms',
+    '<g transform="translate(10 0)"><path transform="scale(2)" d="M1 1h4v4z"/></g>',
+    { x: 12, y: 2, width: 8, height: 8 },
+  ],
+  [
+    'a clip path',
+    '<defs><clipPath id="a"><path d="M0 0h5v9H0z"/></clipPath></defs><path clip-path="url(#a)" d="M2 2h20v20H2z"/>',
+    { x: 2, y: 2, width: 3, height: 7 },
+  ],
   ['the view box clip', '<path d="M30 30h20v20H30z"/>', { x: 30, y: 30, width: 6, height: 6 }],
-  ['a stroke', '<path fill="none" stroke="red" stroke-width="2" d="M5 5h10"/>', { x: 4, y: 4, width: 12, height: 2 }],
+  [
+    'a stroke',
+    '<path fill="none" stroke="red" stroke-width="2" d="M5 5h10"/>',
+    { x: 4, y: 4, width: 12, height: 2 },
+  ],
 ])('resolves %s into the geometry', (_description, content, expectedBounds) => {
   const layers = convertToLayers(content);
 

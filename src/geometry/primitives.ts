@@ -68,9 +68,13 @@ export function createStarSubpaths(
 }
 
 function createRadialSubpaths(size: Size, radii: readonly number[]): Subpath[] {
-  const vertices = radii.map((radius, index) => {
+  return stretchSubpaths(createPolygonSubpaths(getRadialVertices(radii)), size);
+}
+
+/** Returns one vertex per radius, at equal angles around the origin, clockwise from the top. */
+export function getRadialVertices(radii: readonly number[]): Point[] {
+  return radii.map((radius, index) => {
     const radians = (2 * Math.PI * index) / radii.length;
     return { x: radius * Math.sin(radians), y: -radius * Math.cos(radians) };
   });
-  return stretchSubpaths(createPolygonSubpaths(vertices), size);
 }

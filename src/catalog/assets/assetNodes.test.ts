@@ -23,9 +23,13 @@ function rasterizeShape({ geometry }, fillType) {
 }
 
 test.each(ASSET_KINDS)('every %s is a valid node whose longer side is the given size', (kind) => {
-  const nodes = getAssets(kind).map(({ id }) => nodeSchema.parse({ ...createNode(id), id: 'node' }));
+  const nodes = getAssets(kind).map(({ id }) =>
+    nodeSchema.parse({ ...createNode(id), id: 'node' }),
+  );
 
-  expect(new Set(nodes.map(({ width, height }) => Math.max(width, height)))).toEqual(new Set([240]));
+  expect(new Set(nodes.map(({ width, height }) => Math.max(width, height)))).toEqual(
+    new Set([240]),
+  );
 });
 
 test.each([
@@ -70,7 +74,10 @@ test('no shape has overlapping subpaths, which a stroke would reveal', () => {
 
   const overlappingShapes = pathShapes.filter(
     (shape) =>
-      computeMeanError(rasterizeShape(shape, FillType.Winding), rasterizeShape(shape, FillType.EvenOdd)) > 0.001,
+      computeMeanError(
+        rasterizeShape(shape, FillType.Winding),
+        rasterizeShape(shape, FillType.EvenOdd),
+      ) > 0.001,
   );
 
   expect(overlappingShapes).toEqual([]);

@@ -46,7 +46,12 @@ export function createAssetNode({ name, geometry }: Asset, { size, color }: Asse
       return { ...fields, type: 'icon', subpaths: parsePathData(geometry.pathData), stroke };
     }
     case 'emoji':
-      return { ...fields, type: 'emoji', artwork: parseArtwork(geometry.layers), colorOverrides: {} };
+      return {
+        ...fields,
+        type: 'emoji',
+        artwork: parseArtwork(geometry.layers),
+        colorOverrides: {},
+      };
   }
 }
 
@@ -75,5 +80,11 @@ function createRoundStroke(
   width: number,
   dashPattern: Stroke['dashPattern'] = null,
 ): Stroke {
-  return { paint: createSolidPaint(color), width, lineCap: 'round', lineJoin: 'round', dashPattern };
+  return {
+    paint: createSolidPaint(color),
+    width,
+    lineCap: 'round',
+    lineJoin: 'round',
+    dashPattern,
+  };
 }
