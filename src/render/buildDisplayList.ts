@@ -99,7 +99,7 @@ function createNodeItem(node: DesignNode, children: readonly DisplayItem[]): Gro
 function buildLeafContent(node: LeafNode, resources: LayoutResources): DisplayItem[] {
   switch (node.type) {
     case 'text':
-      return buildTextItems(node, resources.textEngine.layoutText(node));
+      return buildTextItems(node, resources.textEngine.layoutText(node), resources.skia);
     case 'image':
       return buildImageItems(node);
     case 'emoji':

@@ -54,6 +54,8 @@ export interface PathItem extends ItemBase {
   geometry: PathGeometry;
   fill: DisplayPaint | null;
   stroke: DisplayStroke | null;
+  /** Set when `geometry` is the outline of these runs, whose paths a backend may have cached. */
+  glyphRuns?: readonly GlyphRun[];
 }
 
 export interface GlyphRunItem extends ItemBase {

@@ -1,13 +1,18 @@
 import { type TextNode } from '../document/node';
-import { createBounds } from '../geometry/bounds';
+import { isPaintOpaque } from '../document/paint';
+import { createBounds, expandBounds } from '../geometry/bounds';
+import { type PathGeometry } from '../geometry/path';
+import { createRectSubpaths } from '../geometry/primitives';
+import { type Skia } from '../services/skia';
 import { getGlyphRunOutline } from '../text/glyphOutlines';
 import { type TextLayout } from '../text/textLayout';
 import { createArtworkItems, createGroupItem, createPathItem } from './displayItems';
-import { type DisplayItem, type GlyphRunItem } from './displayList';
+import { type DisplayItem, type DisplayStroke, type GlyphRunItem } from './displayList';
 import { resolvePaint, resolveStroke } from './displayPaint';
+import { uniteGlyphRuns } from './skia/glyphUnion';
 
 /** Returns the outline, then the glyph runs, then the inline emoji. */
-export function buildTextItems(node: TextNode, layout: TextLayout): DisplayItem[] {
+export function buildTextItems(node: TextNode, layout: TextLayout, skia: Skia): DisplayItem[] {
   const fill = resolvePaint(node.fill, layout.bounds);
   const runItems = layout.runs.map((run): GlyphRunItem => ({
     type: 'glyphRun',
@@ -20,14 +25,26 @@ export function buildTextItems(node: TextNode, layout: TextLayout): DisplayItem[
       matrix,
     }),
   );
-  return [...buildOutlineItems(node, layout), ...runItems, ...emojiItems];
+  return [...buildOutlineItems(node, layout, skia), ...runItems, ...emojiItems];
 }
 
-/** Strokes the glyphs at twice the outline width. The fill covers the inner half. */
-function buildOutlineItems(node: TextNode, layout: TextLayout): DisplayItem[] {
+/**
+ * Strokes the glyphs at twice the outline width. An opaque fill hides the inner half and the lines
+ * where contours overlap. Under any other fill, the stroke is clipped to the outside of the glyphs.
+ */
+function buildOutlineItems(node: TextNode, layout: TextLayout, skia: Skia): DisplayItem[] {
   const stroke = resolveStroke(node.stroke, layout.bounds);
   if (!stroke) return [];
-  const subpaths = layout.runs.flatMap(getGlyphRunOutline);
-  const doubledStroke = { ...stroke, width: stroke.width * 2 };
-  return [createPathItem({ subpaths, fillRule: 'nonzero' }, layout.inkBounds, null, doubledStroke)];
+  const { runs, inkBounds } = layout;
+  const geometry: PathGeometry = {
+    subpaths: runs.flatMap(getGlyphRunOutline),
+    fillRule: 'nonzero',
+  };
+  // A miter at a corner inside a letter would stick out of the outline.
+  const doubledStroke: DisplayStroke = { ...stroke, width: stroke.width * 2, lineJoin: 'round' };
+  const item = { ...createPathItem(geometry, inkBounds, null, doubledStroke), glyphRuns: runs };
+  if (isPaintOpaque(node.fill)) return [item];
+  const frame = createRectSubpaths(expandBounds(item.bounds, layout.drawnSize));
+  const subpaths = [...frame, ...uniteGlyphRuns(skia, runs)];
+  return [createGroupItem([item], { clip: { subpaths, fillRule: 'evenodd' } })];
 }

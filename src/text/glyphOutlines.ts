@@ -3,6 +3,8 @@ import { transformSubpaths, type Subpath } from '../geometry/path';
 import { convertToRadians } from '../geometry/scalar';
 import { type GlyphRun, type PositionedGlyph } from './textLayout';
 
+const outlinesByRun = new WeakMap<GlyphRun, Subpath[]>();
+
 /** Returns the matrix from a glyph outline to the text node's local space. */
 export function getGlyphMatrix(
   { x, y, rotation }: Pick<PositionedGlyph, 'x' | 'y' | 'rotation'>,
@@ -15,8 +17,12 @@ export function getGlyphMatrix(
 }
 
 /** Returns the outlines in the text node's local space, to be filled with the nonzero rule. */
-export function getGlyphRunOutline({ face, size, glyphs }: GlyphRun): Subpath[] {
-  return glyphs.flatMap((glyph) =>
-    transformSubpaths(face.getGlyphOutline(glyph.glyphId), getGlyphMatrix(glyph, size)),
-  );
+export function getGlyphRunOutline(run: GlyphRun): Subpath[] {
+  const outline =
+    outlinesByRun.get(run) ??
+    run.glyphs.flatMap((glyph) =>
+      transformSubpaths(run.face.getGlyphOutline(glyph.glyphId), getGlyphMatrix(glyph, run.size)),
+    );
+  outlinesByRun.set(run, outline);
+  return outline;
 }

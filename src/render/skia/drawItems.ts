@@ -9,7 +9,6 @@ import {
   type SkPaint,
   type SkPath,
 } from '../../services/skia';
-import { getGlyphRunOutline } from '../../text/glyphOutlines';
 import {
   isIsolatedGroup,
   type DisplayItem,
@@ -19,6 +18,7 @@ import {
   type PathItem,
 } from '../displayList';
 import { type RenderResources } from '../resources';
+import { combineGlyphRunPaths, getGlyphRunPath } from './glyphPaths';
 import { createFillPaint, createLayerPaint, createStrokePaint } from './skiaPaint';
 import { convertToSkiaMatrix, createSkiaPath } from './skiaPath';
 
@@ -72,8 +72,9 @@ export function drawInGroup(
   canvas.restoreToCount(saveCount);
 }
 
-function drawPathItem(canvas: SkCanvas, { geometry, fill, stroke }: PathItem, skia: Skia): void {
-  const path = createSkiaPath(skia, geometry);
+function drawPathItem(canvas: SkCanvas, item: PathItem, skia: Skia): void {
+  const { geometry, glyphRuns, fill, stroke } = item;
+  const path = glyphRuns ? combineGlyphRunPaths(skia, glyphRuns) : createSkiaPath(skia, geometry);
   if (fill) drawPathAndDisposePaint(canvas, path, createFillPaint(skia, fill));
   if (stroke) drawPathAndDisposePaint(canvas, path, createStrokePaint(skia, stroke));
   path.dispose();
@@ -82,9 +83,7 @@ function drawPathItem(canvas: SkCanvas, { geometry, fill, stroke }: PathItem, sk
 /** Fills a run as one path, so that overlapping glyphs of translucent text do not darken. */
 function drawGlyphRunItem(canvas: SkCanvas, { run, fill }: GlyphRunItem, skia: Skia): void {
   if (!fill) return;
-  const path = createSkiaPath(skia, { subpaths: getGlyphRunOutline(run), fillRule: 'nonzero' });
-  drawPathAndDisposePaint(canvas, path, createFillPaint(skia, fill));
-  path.dispose();
+  drawPathAndDisposePaint(canvas, getGlyphRunPath(skia, run), createFillPaint(skia, fill));
 }
 
 function drawPathAndDisposePaint(canvas: SkCanvas, path: SkPath, paint: SkPaint): void {

@@ -50,10 +50,8 @@ function composeBulletLines(
   const { segments, baseLevel } = shaper.shapeParagraph(
     paragraph.replace(TYPED_BULLET_PATTERN, ''),
   );
-  const marker = shaper
-    .shapeWord('•', baseLevel)
-    .map((bullet) => ({ ...bullet, advance: bullet.advance + BULLET_GAP_EM }));
-  const indent = createGapCluster(measureClusters(marker, 0), baseLevel);
+  const marker = [...shaper.shapeWord('•', baseLevel), createGapCluster(BULLET_GAP_EM, baseLevel)];
+  const indent = createGapCluster(measureClusters(marker, style.letterSpacing), baseLevel);
   const textWidth = maxWidth - indent.advance - style.letterSpacing;
   const clusterLines = breakLines(segments, textWidth, style.letterSpacing).map((clusters, index) =>
     (index === 0 ? marker : [indent]).concat(clusters),

@@ -1,0 +1,86 @@
+import { transformBounds, type Bounds } from '../../geometry/bounds';
+import { createScale, invertMatrix, multiplyMatrices, type Matrix } from '../../geometry/matrix';
+import { transformSubpaths, type Subpath } from '../../geometry/path';
+import { getSubpathsBounds } from '../../geometry/pathBounds';
+import { parsePathData } from '../../geometry/pathData';
+import { PathOp, type Skia } from '../../services/skia';
+import { getGlyphMatrix } from '../../text/glyphOutlines';
+import { type GlyphRun } from '../../text/textLayout';
+import { createSkiaPath } from './skiaPath';
+
+/** Skia's path operations have absolute tolerances, so they always run at this font size. */
+const UNION_SIZE_PX = 1000;
+
+interface GlyphShape {
+  outline: Subpath[];
+  matrix: Matrix;
+  bounds: Bounds;
+}
+
+const boundsByOutline = new WeakMap<Subpath[], Bounds>();
+const unionsByOutline = new WeakMap<Subpath[], Subpath[]>();
+
+/** Returns the area that the glyphs cover, as subpaths that never cross, for the even-odd rule. */
+export function uniteGlyphRuns(skia: Skia, runs: readonly GlyphRun[]): Subpath[] {
+  // A union takes quadratic time, so each set of glyphs that may touch is united on its own.
+  return partitionShapes(runs.flatMap(listGlyphShapes), 'y', 'height')
+    .flatMap((row) => partitionShapes(row, 'x', 'width'))
+    .flatMap((shapes) => uniteShapes(skia, shapes));
+}
+
+function listGlyphShapes({ face, size, glyphs }: GlyphRun): GlyphShape[] {
+  return glyphs.flatMap((glyph) => {
+    const outline = face.getGlyphOutline(glyph.glyphId);
+    if (outline.length === 0) return [];
+    const outlineBounds = boundsByOutline.get(outline) ?? getSubpathsBounds(outline);
+    boundsByOutline.set(outline, outlineBounds);
+    const matrix = getGlyphMatrix(glyph, size);
+    return { outline, matrix, bounds: transformBounds(outlineBounds, matrix) };
+  });
+}
+
+/** Splits the shapes at every gap between their bounds along one axis. */
+function partitionShapes(
+  shapes: readonly GlyphShape[],
+  axis: 'x' | 'y',
+  dimension: 'width' | 'height',
+): GlyphShape[][] {
+  const partitions: GlyphShape[][] = [];
+  let end = -Infinity;
+  for (const shape of [...shapes].sort(
+    (first, second) => first.bounds[axis] - second.bounds[axis],
+  )) {
+    if (shape.bounds[axis] > end) partitions.push([]);
+    partitions.at(-1)?.push(shape);
+    end = Math.max(end, shape.bounds[axis] + shape.bounds[dimension]);
+  }
+  return partitions;
+}
+
+function uniteShapes(skia: Skia, shapes: readonly GlyphShape[]): Subpath[] {
+  const [firstShape] = shapes;
+  if (!firstShape) return [];
+  const emScale = createScale(1 / UNION_SIZE_PX, 1 / UNION_SIZE_PX);
+  const unionToLocal = multiplyMatrices(firstShape.matrix, emScale);
+  const isSingleGlyph = shapes.length === 1;
+  const union =
+    (isSingleGlyph ? unionsByOutline.get(firstShape.outline) : undefined) ??
+    computeUnion(skia, shapes, invertMatrix(unionToLocal));
+  if (isSingleGlyph) unionsByOutline.set(firstShape.outline, union);
+  return transformSubpaths(union, unionToLocal);
+}
+
+/** Returns the outlines as they are when Skia cannot unite them. */
+function computeUnion(skia: Skia, shapes: readonly GlyphShape[], localToUnion: Matrix): Subpath[] {
+  const subpaths = shapes.flatMap(({ outline, matrix }) =>
+    transformSubpaths(outline, multiplyMatrices(localToUnion, matrix)),
+  );
+  const path = createSkiaPath(skia, { subpaths, fillRule: 'nonzero' });
+  const emptyPath = createSkiaPath(skia, { subpaths: [], fillRule: 'nonzero' });
+  const unionPath = skia.Path.MakeFromOp(path, emptyPath, PathOp.Union);
+  const union = unionPath ? parsePathData(unionPath.toSVGString()) : subpaths;
+  unionPath?.dispose();
+  emptyPath.dispose();
+  path.dispose();
+  return union;
+}
