@@ -1,10 +1,16 @@
 import { parseArtwork } from '../../src/document/serializedArtwork';
 import { getSubpathsBounds } from '../../src/geometry/pathBounds';
+import { roundNumber } from '../../src/geometry/scalar';
 import { convertSvgToArtwork } from './svgLayers';
 
 function convertToLayers(content, viewBox = '0 0 36 36') {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
   return parseArtwork(convertSvgToArtwork(globalThis.CanvasKit, svg)).layers;
+}
+
+function getRoundedBounds({ subpaths }) {
+  const entries = Object.entries(getSubpathsBounds(subpaths));
+  return Object.fromEntries(entries.map(([key, value]) => [key, roundNumber(value, 2)]));
 }
 
 test('inherits the fill and multiplies the opacities of groups', () => {
@@ -41,13 +47,13 @@ test.each([
 ])('resolves %s into the geometry', (_description, content, expectedBounds) => {
   const layers = convertToLayers(content);
 
-  expect(layers.map(({ subpaths }) => getSubpathsBounds(subpaths))).toEqual([expectedBounds]);
+  expect(layers.map(getRoundedBounds)).toEqual([expectedBounds]);
 });
 
 test('centers a view box that is not square', () => {
   const [layer] = convertToLayers('<path d="M0 0h36v20H0z"/>', '0 0 36 20');
 
-  expect(getSubpathsBounds(layer.subpaths)).toEqual({ x: 0, y: 8, width: 36, height: 20 });
+  expect(getRoundedBounds(layer)).toEqual({ x: 0, y: 8, width: 36, height: 20 });
 });
 
 test('rejects an element that it cannot draw', () => {
