@@ -1,5 +1,6 @@
 import { createBounds, type Bounds, type Size } from '../geometry/bounds';
 import { FilterMode, MipmapMode, type SkCanvas, type Skia, type SkImage } from '../services/skia';
+import { AllocationError } from './errors';
 
 /**
  * Reads only the file's header; Skia decodes the pixels when the image is first drawn. Returns null
@@ -26,7 +27,7 @@ export function downscaleSize({ width, height }: Size, scale: number): Size {
 /** Returns what `draw` paints on a transparent surface. The caller disposes the image. */
 export function renderImage(skia: Skia, size: Size, draw: (canvas: SkCanvas) => void): SkImage {
   const surface = skia.Surface.Make(size.width, size.height);
-  if (!surface) throw new RangeError(`cannot allocate ${size.width} × ${size.height} pixels`);
+  if (!surface) throw new AllocationError(size);
   try {
     const canvas = surface.getCanvas();
     canvas.clear(skia.Color('transparent'));

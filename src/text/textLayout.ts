@@ -29,6 +29,12 @@ export interface PositionedGlyph {
   text: string;
 }
 
+/** A grapheme or a ligature, positioned by its left edge on the baseline. */
+export interface RunCluster extends Omit<PositionedGlyph, 'glyphId'> {
+  /** The advance that the font gives it, in px, without any added spacing. */
+  width: number;
+}
+
 /** Glyphs of one face on one line, in visual order. */
 export interface GlyphRun {
   face: FontFace;
@@ -37,6 +43,8 @@ export interface GlyphRun {
   text: string;
   direction: TextDirection;
   glyphs: PositionedGlyph[];
+  /** For an output that positions characters instead of glyphs. */
+  clusters: RunCluster[];
 }
 
 export interface InlineEmoji {

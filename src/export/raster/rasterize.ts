@@ -1,4 +1,6 @@
 import { type Size } from '../../geometry/bounds';
+import { AllocationError } from '../../images/errors';
+import { getImageSize, renderImage } from '../../images/rasterImage';
 import { ImageFormat, type SkCanvas, type Skia, type SkImage } from '../../services/skia';
 
 export type RasterFormat = 'png' | 'jpg' | 'webp';
@@ -9,15 +11,13 @@ const SKIA_IMAGE_FORMATS: Record<RasterFormat, ImageFormat> = {
   webp: ImageFormat.WEBP,
 };
 
-export const DEFAULT_QUALITY = 90;
+export const RASTER_MIME_TYPES: Record<RasterFormat, string> = {
+  png: 'image/png',
+  jpg: 'image/jpeg',
+  webp: 'image/webp',
+};
 
-/** The device has too little memory for the pixels of an image or for its encoded bytes. */
-export class AllocationError extends Error {
-  constructor({ width, height }: Size) {
-    super(`cannot allocate an image of ${width} × ${height} px`);
-    this.name = 'AllocationError';
-  }
-}
+export const DEFAULT_QUALITY = 90;
 
 /**
  * Draws onto a transparent surface and passes its pixels to `readImage`. The surface is released
@@ -29,17 +29,11 @@ export function rasterizeDrawing<Result>(
   drawContent: (canvas: SkCanvas) => void,
   readImage: (image: SkImage) => Result,
 ): Result {
-  // MakeOffscreen would be limited to the GPU's texture size.
-  const surface = skia.Surface.Make(sizePx.width, sizePx.height);
-  if (!surface) throw new AllocationError(sizePx);
-  let image: SkImage | null = null;
+  const image = renderImage(skia, sizePx, drawContent);
   try {
-    drawContent(surface.getCanvas());
-    image = surface.makeImageSnapshot();
     return readImage(image);
   } finally {
-    image?.dispose();
-    surface.dispose();
+    image.dispose();
   }
 }
 
@@ -51,6 +45,6 @@ export function encodeImage(
 ): Uint8Array {
   // The native encoders return null on failure, although the declared type excludes it.
   const bytes: Uint8Array | null = image.encodeToBytes(SKIA_IMAGE_FORMATS[format], quality);
-  if (!bytes) throw new AllocationError({ width: image.width(), height: image.height() });
+  if (!bytes) throw new AllocationError(getImageSize(image));
   return bytes;
 }

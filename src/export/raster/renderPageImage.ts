@@ -1,13 +1,12 @@
-import { getPage, type Design, type PageId } from '../../document/design';
+import { type Design, type PageId } from '../../document/design';
 import { WHITE } from '../../document/paint';
-import { getVisibleLeafNodes } from '../../document/tree';
 import { type Size } from '../../geometry/bounds';
-import { buildDisplayList } from '../../render/buildDisplayList';
 import { getPageItems } from '../../render/displayList';
-import { loadResources, type RenderResources } from '../../render/resources';
+import { type RenderResources } from '../../render/resources';
 import { drawItems } from '../../render/skia/drawItems';
 import { createSkiaColor } from '../../render/skia/skiaPaint';
 import { BlendMode, type SkCanvas } from '../../services/skia';
+import { loadDisplayList } from '../designSequence';
 import { addDensity } from './density';
 import { encodeImage, rasterizeDrawing, type RasterFormat } from './rasterize';
 
@@ -26,8 +25,7 @@ export async function renderPageImage(
   { format, sizePx, isTransparent = false, quality }: PageImageOptions,
   resources: RenderResources,
 ): Promise<Uint8Array> {
-  await loadResources(getVisibleLeafNodes(design, getPage(design, pageId).rootLayerIds), resources);
-  const displayList = buildDisplayList(design, pageId, resources);
+  const displayList = await loadDisplayList({ design, pageId }, resources);
   const scaleX = sizePx.width / design.widthPx;
 
   const drawPage = (canvas: SkCanvas) => {

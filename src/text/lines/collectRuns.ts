@@ -34,10 +34,19 @@ export function collectRuns(line: readonly PositionedCluster[], size: number): L
     }
     if (!face) continue;
     if (!run || !continuesRun) {
-      run = { face, size, text: '', direction: getDirection(cluster.level), glyphs: [] };
+      run = {
+        face,
+        size,
+        text: '',
+        direction: getDirection(cluster.level),
+        glyphs: [],
+        clusters: [],
+      };
       runs.push(run);
     }
     run.text = run.direction === 'ltr' ? run.text + cluster.text : cluster.text + run.text;
+    const width = cluster.shapedAdvance * size;
+    run.clusters.push({ text: cluster.text, x: positioned.x, y: positioned.y, rotation, width });
     for (const glyph of cluster.glyphs) {
       const { x, y } = transformPoint(glyph, matrix);
       run.glyphs.push({ glyphId: glyph.glyphId, x, y, rotation, text: glyph.text });

@@ -9,6 +9,8 @@ import { type FontFace, type PositionedGlyph, type TextDirection } from '../text
 export interface Cluster {
   text: string;
   advance: number;
+  /** The advance before justification or a list style widens it. */
+  shapedAdvance: number;
   /** The Unicode bidi embedding level. Odd levels run right to left. */
   level: number;
   /** Null for an emoji and for a gap. */
@@ -28,6 +30,7 @@ export function createGapCluster(advance: number, level: number): Cluster {
   return {
     text: '',
     advance,
+    shapedAdvance: advance,
     level,
     face: null,
     glyphs: [],

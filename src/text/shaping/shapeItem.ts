@@ -93,6 +93,7 @@ function createGlyphCluster(
   return {
     text,
     advance,
+    shapedAdvance: advance,
     level,
     face,
     glyphs,

@@ -1,0 +1,77 @@
+import {
+  createBounds,
+  createStretchMatrix,
+  transformBounds,
+  type Bounds,
+  type Size,
+} from '../../geometry/bounds';
+import { createScale } from '../../geometry/matrix';
+import { roundNumber } from '../../geometry/scalar';
+import { type ImageSource } from '../../images/imageSource';
+import { downscaleSize } from '../../images/rasterImage';
+import { type ImageItem } from '../../render/displayList';
+import { drawItems, type DrawResources } from '../../render/skia/drawItems';
+import { convertToSkiaMatrix } from '../../render/skia/skiaPath';
+import { AlphaType, type SkCanvas, type SkImage } from '../../services/skia';
+import { rasterizeDrawing } from '../raster/rasterize';
+import { type VectorResources } from './vectorResources';
+import { clipBounds } from './visibleBounds';
+
+/** A rectangle of local space and the size of the bitmap that a vector file stores for it. */
+export interface RasterRegion {
+  bounds: Bounds;
+  sizePx: Size;
+}
+
+/** True for a stored JPEG. Other images are embedded without loss, because they may be logos. */
+export function isImageOpaque({ imageId }: ImageItem, imageSource: ImageSource): boolean {
+  return imageSource.getImage(imageId)?.getImageInfo().alphaType === AlphaType.Opaque;
+}
+
+/** Returns the part of the image that is inside both its crop and `visibleBounds`. */
+export function getVisibleRegion(
+  item: ImageItem,
+  visibleBounds: Bounds,
+  { imageSource, maxImageScale }: VectorResources,
+): RasterRegion | null {
+  const image = imageSource.getImage(item.imageId);
+  const clippedBounds = clipBounds(item.bounds, visibleBounds);
+  if (!image || !clippedBounds) return null;
+  const cropRectPx = transformBounds(item.sourceRect, createScale(image.width(), image.height()));
+  // Whole source pixels are copied exactly, where a fractional offset would blur them.
+  const regionPx = roundBoundsOutward(
+    transformBounds(clippedBounds, createStretchMatrix(item.bounds, cropRectPx)),
+  );
+  const bounds = transformBounds(regionPx, createStretchMatrix(cropRectPx, item.bounds));
+  return {
+    bounds,
+    sizePx: downscaleSize(regionPx, (maxImageScale * bounds.width) / regionPx.width),
+  };
+}
+
+/** Passes the region's pixels, with the item's adjustments applied, to `readImage`. */
+export function rasterizeImageRegion<Result>(
+  item: ImageItem,
+  region: RasterRegion,
+  resources: DrawResources,
+  readImage: (image: SkImage) => Result,
+): Result {
+  const drawContent = (canvas: SkCanvas) => {
+    fitCanvasToRegion(canvas, region);
+    drawItems(canvas, [item], resources);
+  };
+  return rasterizeDrawing(resources.skia, region.sizePx, drawContent, readImage);
+}
+
+export function fitCanvasToRegion(canvas: SkCanvas, { bounds, sizePx }: RasterRegion): void {
+  canvas.concat(convertToSkiaMatrix(createStretchMatrix(bounds, createBounds(sizePx))));
+}
+
+/** Ignores rounding error, which would add an empty row or column at the edge of the image. */
+function roundBoundsOutward(bounds: Bounds): Bounds {
+  const x = Math.floor(roundNumber(bounds.x, 3));
+  const y = Math.floor(roundNumber(bounds.y, 3));
+  const right = Math.ceil(roundNumber(bounds.x + bounds.width, 3));
+  const bottom = Math.ceil(roundNumber(bounds.y + bounds.height, 3));
+  return { x, y, width: Math.max(1, right - x), height: Math.max(1, bottom - y) };
+}
