@@ -1,0 +1,74 @@
+import { type ReactNode } from 'react';
+import { type GestureResponderEvent, ScrollView } from 'react-native';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: (event: GestureResponderEvent) => void;
+  icon?: IconComponent;
+  /** Drawn before the label, such as a color swatch. */
+  leading?: ReactNode;
+  selected?: boolean;
+  disabled?: boolean;
+}
+
+export function Chip({ label, icon, leading, selected, ...touchableProps }: ChipProps) {
+  const styles = useStyles();
+  const color = selected ? 'background' : 'text';
+  return (
+    <Touchable
+      {...touchableProps}
+      label={label}
+      selected={selected}
+      hitSlop={SPACING.xs}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {leading}
+      {icon && <Icon icon={icon} size={17} color={color} />}
+      <Text variant="label" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** A row of chips that scrolls from edge to edge and starts at the screen margin. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  selected: { backgroundColor: colors.text },
+  row: { flexGrow: 0, flexShrink: 0 },
+  rowContent: {
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+}));

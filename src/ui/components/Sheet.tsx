@@ -1,0 +1,142 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
+import { useBackHandler } from '../useBackHandler';
+import { useKeyboardHeight } from '../useKeyboardHeight';
+import { useStableCallback } from '../useStableCallback';
+import { type ChoiceProps } from './option';
+import { SHEET_HEADER_HEIGHT, SheetHeader, SheetHeaderContext } from './SheetHeader';
+import { Tabs } from './Tabs';
+
+/** Keeps the header and one field visible above a landscape keyboard. */
+const MIN_SHEET_HEIGHT = 124;
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+interface SheetProps<Tab> {
+  title: string;
+  /** Shown instead of the title. */
+  tabs?: ChoiceProps<Tab>;
+  headerActions?: ReactNode;
+  onClose: () => void;
+  /** Receives the height that the sheet and the keyboard cover, and 0 when the sheet unmounts. */
+  onCoveredHeightChange?: (height: number) => void;
+  /** False gives `children` the full height and no padding, for a list that scrolls itself. */
+  scrollable?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Only its header drags it, and it moves with the
+ * keyboard as a whole, so its content needs no sheet-specific list or text input.
+ */
+export function Sheet<Tab>({
+  title,
+  tabs,
+  headerActions,
+  onClose,
+  onCoveredHeightChange,
+  scrollable = true,
+  children,
+}: SheetProps<Tab>) {
+  const styles = useStyles();
+  const { height: windowHeight, insets } = useLayout();
+  const keyboardHeight = useKeyboardHeight();
+  const [contentHeight, setContentHeight] = useState(Infinity);
+
+  const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
+  const maxHeight = Math.max(MIN_SHEET_HEIGHT, (windowHeight - keyboardHeight) / 2);
+  const fittedHeight = Math.ceil(SHEET_HEADER_HEIGHT + contentHeight + bottomInset);
+  const height = scrollable ? Math.min(fittedHeight, maxHeight) : maxHeight;
+  const snapPoints = useMemo(() => [height], [height]);
+
+  const closeSheet = useStableCallback(() => {
+    Keyboard.dismiss();
+    onClose();
+  });
+  useBackHandler(true, closeSheet);
+  useCoveredHeightReport(height + keyboardHeight, onCoveredHeightChange);
+
+  return (
+    <SheetHeaderContext
+      value={{
+        title,
+        tabs: tabs && <Tabs {...tabs} />,
+        actions: headerActions,
+        onDone: closeSheet,
+      }}
+    >
+      <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          snapPoints={snapPoints}
+          animationConfigs={ANIMATION_CONFIG}
+          enableDynamicSizing={false}
+          enableContentPanningGesture={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          handleComponent={SheetHeader}
+          backgroundComponent={SheetBackground}
+          onClose={closeSheet}
+        >
+          <View
+            style={{
+              height: height - SHEET_HEADER_HEIGHT - bottomInset,
+              marginLeft: insets.left,
+              marginRight: insets.right,
+            }}
+          >
+            {scrollable ? (
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+          </View>
+        </BottomSheet>
+      </KeyboardStickyView>
+    </SheetHeaderContext>
+  );
+}
+
+function useCoveredHeightReport(coveredHeight: number, onChange?: (height: number) => void): void {
+  const reportHeight = useStableCallback((height: number) => {
+    onChange?.(height);
+  });
+  useEffect(() => reportHeight(coveredHeight), [coveredHeight, reportHeight]);
+  useEffect(() => () => reportHeight(0), [reportHeight]);
+}
+
+/** Replaces the library's background, which a screen reader announces as an adjustable control. */
+function SheetBackground() {
+  const styles = useStyles();
+  return <View style={[StyleSheet.absoluteFill, styles.background]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    ...ELEVATION.high,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+}));

@@ -1,0 +1,146 @@
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { roundNumber } from '../../../geometry/scalar';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import {
+  ELEVATION,
+  FIXED_COLORS,
+  RADIUS,
+  STATE_OPACITY,
+  TOUCH_TARGET_SIZE,
+} from '../../theme/tokens';
+import { useStableCallback } from '../../useStableCallback';
+import {
+  adjustValue,
+  convertFractionToValue,
+  convertValueToFraction,
+  countDecimals,
+  type SliderRange,
+} from './sliderScale';
+
+const THUMB_SIZE = 24;
+const DRAG_THRESHOLD = 4;
+/** A finger that first moves this far vertically scrolls the enclosing view instead. */
+const SCROLL_THRESHOLD = 10;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export interface SliderProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  scale?: SliderRange['scale'];
+  unit?: string;
+  disabled?: boolean;
+  /** Each call is followed by exactly one `onChangeEnd`, also when the slider unmounts. */
+  onChangeStart?: () => void;
+  onChange: (value: number) => void;
+  onChangeEnd?: (value: number) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Slider(props: SliderProps) {
+  const { label, value, min, max, step = 1, scale = 'linear', unit = '', disabled, style } = props;
+  const styles = useStyles();
+  const range = { min, max, step, scale };
+  const [width, setWidth] = useState(0);
+  const { activeValue, updateValue, endChange } = useSliderChange(props);
+
+  const moveThumb = useStableCallback(({ x }: { x: number }) => {
+    const fraction = (x - THUMB_SIZE / 2) / Math.max(1, width - THUMB_SIZE);
+    updateValue(convertFractionToValue(fraction, range));
+  });
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan()
+      .withTestId(`${label} slider`)
+      .enabled(!disabled)
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+      .onStart(moveThumb)
+      .onUpdate(moveThumb)
+      .onEnd(endChange);
+    const tap = Gesture.Tap()
+      .enabled(!disabled)
+      .runOnJS(true)
+      .maxDistance(SCROLL_THRESHOLD)
+      .onStart(moveThumb)
+      .onEnd(endChange);
+    return Gesture.Race(pan, tap);
+  }, [label, disabled, moveThumb, endChange]);
+
+  const position = `${convertValueToFraction(activeValue ?? value, range) * 100}%` as const;
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-disabled={disabled}
+        aria-valuetext={`${roundNumber(value, countDecimals(step))}${unit}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => {
+          if (disabled) return;
+          updateValue(adjustValue(value, nativeEvent.actionName === 'increment' ? 1 : -1, range));
+          endChange();
+        }}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={[styles.slider, disabled && styles.disabled, style]}
+      >
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: position }]} />
+        </View>
+        <View style={styles.thumbRange}>
+          <View style={[styles.thumb, { left: position }]} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** Brackets each run of value updates with one start call and one end call. */
+function useSliderChange({ onChangeStart, onChange, onChangeEnd }: SliderProps) {
+  // Gesture events arrive faster than renders, so the ref decides and the state only displays.
+  const activeValueRef = useRef<number | null>(null);
+  const [activeValue, setActiveValue] = useState<number | null>(null);
+
+  function updateValue(value: number) {
+    if (activeValueRef.current === value) return;
+    if (activeValueRef.current === null) onChangeStart?.();
+    activeValueRef.current = value;
+    setActiveValue(value);
+    onChange(value);
+  }
+
+  const endChange = useStableCallback(() => {
+    const value = activeValueRef.current;
+    if (value === null) return;
+    activeValueRef.current = null;
+    setActiveValue(null);
+    onChangeEnd?.(value);
+  });
+  useEffect(() => endChange, [endChange]);
+
+  return { activeValue, updateValue, endChange };
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  slider: { justifyContent: 'center', height: TOUCH_TARGET_SIZE },
+  disabled: { opacity: STATE_OPACITY.disabled },
+  track: { borderRadius: RADIUS.pill, backgroundColor: colors.border },
+  fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+  thumbRange: { position: 'absolute', left: 0, right: THUMB_SIZE },
+  thumb: {
+    ...ELEVATION.low,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.hairline,
+    backgroundColor: FIXED_COLORS.thumb,
+  },
+}));

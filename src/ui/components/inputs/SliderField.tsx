@@ -1,0 +1,67 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { clampNumber } from '../../../geometry/scalar';
+import { MAX_FONT_SCALE, SPACING } from '../../theme/tokens';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+import { Slider, type SliderProps } from './Slider';
+import { countDecimals } from './sliderScale';
+import { TextField } from './TextField';
+import { useNumberInput } from './useNumberInput';
+
+const NUMBER_WIDTH = 68;
+
+interface SliderFieldProps extends SliderProps {
+  /** The precision of a typed number. The default is the precision of `step`. */
+  decimalCount?: number;
+}
+
+/** A label, a slider and a number that can be typed. A typed number is one complete change. */
+export function SliderField({ decimalCount, style, ...sliderProps }: SliderFieldProps) {
+  const { label, value, min, max, step = 1, unit, disabled } = sliderProps;
+  const { fontScale } = useWindowDimensions();
+  const { inputProps, error } = useNumberInput({
+    value,
+    min,
+    max,
+    unit,
+    decimalCount: decimalCount ?? countDecimals(step),
+    onChange(typedValue) {
+      sliderProps.onChangeStart?.();
+      sliderProps.onChange(typedValue);
+      sliderProps.onChangeEnd?.(typedValue);
+    },
+  });
+
+  return (
+    <View style={style}>
+      <View style={styles.row}>
+        <Text
+          variant="label"
+          weight="regular"
+          color={disabled ? 'textMuted' : 'text'}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        <Slider {...sliderProps} style={styles.slider} />
+        <TextField
+          {...inputProps}
+          label={`${label} value`}
+          isLabelHidden
+          variant="compactNumber"
+          isInvalid={error !== null}
+          editable={!disabled}
+          containerStyle={{ width: NUMBER_WIDTH * clampNumber(fontScale, 1, MAX_FONT_SCALE) }}
+        />
+      </View>
+      {error !== null && <FieldError message={error} align="right" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  label: { minWidth: 68, maxWidth: '35%' },
+  slider: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import { roundNumber } from '../../../geometry/scalar';
+
+export interface NumberRules {
+  min: number;
+  max: number;
+  /** The value is rounded to this many decimals. */
+  decimalCount: number;
+  unit?: string;
+}
+
+/** `error` is in the user's words. */
+export type ParsedNumber = { value: number; error: null } | { value: null; error: string };
+
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+/** Reads as a whole number with a thousands separator, and also as a number with three decimals. */
+const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+const THOUSANDS_SPACE_PATTERN = /(\d)\s(?=\d{3}(\D|$))/g;
+
+/** Reads a number as people type it: `8.5`, `8,5`, `1 080`, `−4`, or with the field's unit. */
+export function parseNumber(text: string, rules: NumberRules): ParsedNumber {
+  const { decimalCount, unit } = rules;
+  const min = roundNumber(rules.min, decimalCount);
+  const max = roundNumber(rules.max, decimalCount);
+  const rangeText = `from ${min} to ${formatNumber(max, rules)}`;
+  const digits = normalizeNumberText(text, unit);
+  if (!DECIMAL_PATTERN.test(digits)) return { value: null, error: `Enter a number ${rangeText}` };
+
+  const value = roundNumber(Number(digits.replace(',', '.')), decimalCount);
+  // A field with three decimals displays values such as 8.125 itself.
+  const isDisplayFormat = decimalCount >= 3 && digits.includes('.');
+  if (AMBIGUOUS_PATTERN.test(digits) && !isDisplayFormat) {
+    const decimalValue = Number(digits.replace(',', '.'));
+    return { value: null, error: `Did you mean ${digits.replace(/[.,]/, '')} or ${decimalValue}?` };
+  }
+  if (value < min || value > max) return { value: null, error: `Enter a number ${rangeText}` };
+  return { value: Math.min(rules.max, Math.max(rules.min, value)), error: null };
+}
+
+/** Formats a value with its unit, such as "90°" or "12.5 mm". */
+export function formatNumber(
+  value: number,
+  { decimalCount, unit = '' }: Pick<NumberRules, 'decimalCount' | 'unit'>,
+): string {
+  const separator = /^[a-z]/i.test(unit) ? ' ' : '';
+  return `${roundNumber(value, decimalCount)}${separator}${unit}`;
+}
+
+function normalizeNumberText(text: string, unit = ''): string {
+  const trimmedText = text.normalize('NFKC').trim().toLowerCase();
+  const unitLength = trimmedText.endsWith(unit.toLowerCase()) ? unit.length : 0;
+  return trimmedText
+    .slice(0, trimmedText.length - unitLength)
+    .trim()
+    .replace(/^[−–-]\s*/, '-')
+    .replace(THOUSANDS_SPACE_PATTERN, '$1');
+}

@@ -1,0 +1,41 @@
+import { type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { FIXED_COLORS } from '../theme/tokens';
+import { useBackHandler } from '../useBackHandler';
+
+const FADE_DURATION_MS = 150;
+
+interface ModalLayerProps {
+  isDimmed?: boolean;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onDismiss: () => void;
+  onBackdropPress: () => void;
+  children: ReactNode;
+}
+
+/** Covers the window, and keeps touches and screen reader focus away from what lies beneath. */
+export function ModalLayer({ isDimmed, onDismiss, onBackdropPress, children }: ModalLayerProps) {
+  useBackHandler(true, onDismiss);
+
+  return (
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      entering={FadeIn.duration(FADE_DURATION_MS)}
+      style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
+    >
+      <Pressable
+        accessible={false}
+        importantForAccessibility="no"
+        testID="backdrop"
+        onPress={onBackdropPress}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ dimmed: { backgroundColor: FIXED_COLORS.scrim } });

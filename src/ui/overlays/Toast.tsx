@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+
+import { Button } from '../components/Button';
+import { Icon, type IconComponent } from '../components/Icon';
+import { Text } from '../components/Text';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
+import { useAnnouncement } from './useAnnouncement';
+
+const MESSAGE_DURATION_MS = 3500;
+const ACTION_DURATION_MS = 7000;
+/** Clears the top bar. At the bottom, a toast would cover a sheet, the tools or the main button. */
+const TOP_OFFSET = 60;
+
+export interface ToastRequest {
+  message: string;
+  icon?: IconComponent;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Toast({ request, onClose }: { request: ToastRequest; onClose: () => void }) {
+  const { message, icon, action } = request;
+  const styles = useStyles();
+  const { insets } = useLayout();
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(onClose, action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [action, onClose]);
+
+  function runAction() {
+    onClose();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.area, { top: insets.top + TOP_OFFSET }]}>
+      <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
+        {icon && <Icon icon={icon} size={20} color="accent" />}
+        <Text role="alert" variant="label" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            label={action.label}
+            variant="ghost"
+            size="compact"
+            onPress={runAction}
+            style={styles.action}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  area: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    ...ELEVATION.high,
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    maxWidth: 480,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  action: { marginRight: -SPACING.md },
+}));
