@@ -4,10 +4,14 @@ import { type Design } from '../document/design';
 import { type History } from '../document/history';
 import { type GenerateId } from '../document/id';
 import { type RenderResources } from '../render/resources';
+import { ArtworkRenderer } from '../render/skia/ArtworkRenderer';
+import { type Haptics } from '../services/services';
 import { type ClipboardStore } from './stores/ClipboardStore';
 import { DocumentStore, type DocumentOptions } from './stores/DocumentStore';
 import { PanelStore } from './stores/PanelStore';
+import { PointerStore } from './stores/PointerStore';
 import { SelectionStore } from './stores/SelectionStore';
+import { ToolStore } from './stores/ToolStore';
 import { ViewportStore } from './stores/ViewportStore';
 
 /** The stores of one open design. Behavior lives in actions, commands and tools. */
@@ -16,30 +20,47 @@ export interface Editor {
   selection: SelectionStore;
   viewport: ViewportStore;
   panels: PanelStore;
+  tools: ToolStore;
+  pointer: PointerStore;
   clipboard: ClipboardStore;
   resources: RenderResources;
   /** Increases after a font, emoji or image has loaded, so that observers draw again. */
   resourceRevision: IObservableValue<number>;
+  /** Holds Skia pictures, which the editor's owner disposes. */
+  artworkRenderer: ArtworkRenderer;
+  haptics: Haptics;
   generateId: GenerateId;
 }
 
 export interface EditorOptions
-  extends DocumentOptions, Pick<Editor, 'clipboard' | 'resources' | 'generateId'> {
+  extends DocumentOptions, Pick<Editor, 'clipboard' | 'resources' | 'haptics' | 'generateId'> {
   design: Design;
   history: History;
 }
 
 export function createEditor(options: EditorOptions): Editor {
-  const { design, history, clipboard, resources, generateId } = options;
+  const { design, history, clipboard, resources, haptics, generateId } = options;
   const document = new DocumentStore({ design, history }, options);
-  return {
+  const editor: Editor = {
     document,
     selection: new SelectionStore(document),
-    viewport: new ViewportStore(),
+    viewport: new ViewportStore(document),
     panels: new PanelStore(),
     clipboard,
     resources,
     resourceRevision: observable.box(0),
+    artworkRenderer: new ArtworkRenderer(resources),
+    haptics,
     generateId,
+    // These two stores act on the whole editor, so they are created after it.
+    get tools() {
+      return tools;
+    },
+    get pointer() {
+      return pointer;
+    },
   };
+  const pointer = new PointerStore(editor);
+  const tools = new ToolStore(editor);
+  return editor;
 }

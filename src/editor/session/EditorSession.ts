@@ -18,7 +18,7 @@ import { DesignSaver, type StoredDesign } from './DesignSaver';
 import { loadPageResources, startResourceLoading } from './resourceLoading';
 
 export interface SessionDependencies {
-  services: Pick<Services, 'skia' | 'clock' | 'appState' | 'generateId'>;
+  services: Pick<Services, 'skia' | 'clock' | 'appState' | 'haptics' | 'generateId'>;
   repository: DesignRepository;
   settings: SettingsRecord;
   textEngine: TextEngine;
@@ -57,7 +57,7 @@ export class EditorSession {
 
   private constructor(storedDesign: StoredDesign, dependencies: SessionDependencies) {
     const { services, repository, settings, textEngine, imageStore, clipboard } = dependencies;
-    const { skia, clock, generateId } = services;
+    const { skia, clock, haptics, generateId } = services;
     const { design, history, mergeList } = storedDesign.savedState;
     const imageCache = new ImageCache(skia, imageStore, 'canvas');
     const getUndoLimit = () => settings.value.undoLimit;
@@ -67,6 +67,7 @@ export class EditorSession {
       design,
       history,
       clipboard,
+      haptics,
       generateId,
       resources: { skia, textEngine, imageSource: imageCache },
       getUndoLimit,
@@ -85,6 +86,7 @@ export class EditorSession {
       startAutoSave(this.saver, settings, services),
       startResourceLoading(this.editor),
       reaction(getUndoLimit, () => this.editor.document.applyUndoLimit()),
+      () => this.editor.artworkRenderer.disposePictures(),
       () => imageCache.dispose(),
     );
   }

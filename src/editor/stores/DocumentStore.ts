@@ -5,21 +5,12 @@ import { appendHistoryEntry, trimHistory, type History } from '../../document/hi
 import { LimitExceededError } from '../../document/limits';
 import { type NodeId } from '../../document/node';
 import { applyPatch, createPatch, isPatchEmpty } from '../../document/patch';
+import { type Preview } from '../../document/preview';
 import { extractSubdesign } from '../../document/subdesign';
 import { assertValidChange, InvalidDesignError } from '../../document/validation';
 import { type Matrix } from '../../geometry/matrix';
 import { applyCommands, type Command } from '../commands/command';
 import { transformNodes } from '../commands/transform';
-
-/** The uncommitted state of a gesture or slider drag. */
-export interface Preview {
-  /** The nodes that the transaction edits. */
-  nodeIds: readonly NodeId[];
-  /** The edited design, reduced to the root nodes that contain `nodeIds`. */
-  subdesign: Design;
-  /** A page-space matrix that is drawn over `nodeIds` and not yet applied to `subdesign`. */
-  matrix: Matrix | null;
-}
 
 /** One undo step made of many updates. Each update replaces the previous one. */
 export interface Transaction {

@@ -60,7 +60,9 @@ export function drawInGroup(
   canvas.concat(convertToSkiaMatrix(group.matrix));
   if (isIsolatedGroup(group)) {
     const layerPaint = createLayerPaint(skia, group);
-    canvas.saveLayer(layerPaint, group.localBounds);
+    // The native saveLayer reads freed memory when its bounds are a plain object and not an SkRect.
+    const { x, y, width, height } = group.localBounds;
+    canvas.saveLayer(layerPaint, skia.XYWHRect(x, y, width, height));
     layerPaint.dispose();
   }
   if (group.clip) {

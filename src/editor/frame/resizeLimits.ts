@@ -1,0 +1,52 @@
+import { type Design } from '../../document/design';
+import { type NodeId } from '../../document/node';
+import { getPixelsPerTypographicUnit } from '../../document/pageSize';
+import { getLeafNodes, getSubtreeNodes } from '../../document/tree';
+import { convertToRadians } from '../../geometry/scalar';
+import { type Axis } from '../commands/alignment';
+import { getPageRotation, type Frame } from './frame';
+
+export const MIN_FRAME_LENGTH_PX = 1;
+const MIN_TEXT_SIZE = 4;
+const MAX_TEXT_SIZE = 999;
+const PARALLEL_TOLERANCE = 1e-9;
+
+/**
+ * Returns the uniform scales that keep the frame visible and every text size in its displayed
+ * range. The range always includes 1, so a size that is already outside it never jumps.
+ */
+export function getScaleRange(
+  design: Design,
+  nodeIds: readonly NodeId[],
+  frame: Frame,
+): { min: number; max: number } {
+  const pixelsPerUnit = getPixelsPerTypographicUnit(design);
+  let min = MIN_FRAME_LENGTH_PX / Math.max(frame.width, frame.height);
+  let max = Infinity;
+  for (const leaf of getLeafNodes(design, nodeIds)) {
+    if (leaf.type !== 'text') continue;
+    min = Math.max(min, (MIN_TEXT_SIZE * pixelsPerUnit) / leaf.size);
+    max = Math.min(max, (MAX_TEXT_SIZE * pixelsPerUnit) / leaf.size);
+  }
+  return { min: Math.min(min, 1), max: Math.max(max, 1) };
+}
+
+/** Returns the axes of `frame` along which the nodes can be resized without the other axis. */
+export function getStretchAxes(design: Design, nodeIds: readonly NodeId[], frame: Frame): Axis[] {
+  const nodes = getSubtreeNodes(design, nodeIds);
+  const [firstNode] = nodes;
+  if (nodes.length === 1 && firstNode?.type === 'text') {
+    return firstNode.curveAngle === 0 ? ['x'] : [];
+  }
+  // Stretching a rotated member would skew it, which a transform cannot express.
+  const hasRotatedMember = nodes.some(({ id }) => {
+    const radians = convertToRadians(getPageRotation(design, id) - frame.rotation);
+    return Math.abs(Math.sin(radians)) > PARALLEL_TOLERANCE;
+  });
+  if (hasRotatedMember) return [];
+  return (['x', 'y'] as const).filter((axis) => getFrameLength(frame, axis) > 0);
+}
+
+export function getFrameLength(frame: Frame, axis: Axis): number {
+  return axis === 'x' ? frame.width : frame.height;
+}

@@ -1,0 +1,54 @@
+import { colord } from 'colord';
+
+import { getPageRect } from '../../document/pageSize';
+import { type Color } from '../../document/paint';
+import { containsPoint } from '../../geometry/bounds';
+import { type Point } from '../../geometry/point';
+import { renderImage } from '../../images/rasterImage';
+import { recordPicture, UNLIMITED_BOUNDS } from '../../render/skia/recordPicture';
+import { AlphaType, ColorType, type SkPicture } from '../../services/skia';
+import { type Editor } from '../editor';
+
+const SAMPLE_FORMAT = {
+  width: 1,
+  height: 1,
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Unpremul,
+};
+
+/** Records the current page with any preview, in page space. The caller disposes the picture. */
+export function recordArtwork(editor: Editor): SkPicture {
+  const { artworkRenderer, viewport, resources } = editor;
+  const { preview } = editor.document;
+  const state = getPageState(editor);
+  return recordPicture(resources.skia, UNLIMITED_BOUNDS, (canvas) => {
+    if (preview) artworkRenderer.drawPreview(canvas, state, preview, viewport.rasterRegion);
+    else artworkRenderer.drawPage(canvas, state);
+  });
+}
+
+/** Returns the color of the committed artwork, or null off the page and where it is transparent. */
+export function readArtworkColor(
+  editor: Editor,
+  pagePoint: Point,
+): { color: Color; alpha: number } | null {
+  if (!containsPoint(getPageRect(editor.document.design), pagePoint)) return null;
+  // The sample is no larger than a page px or a screen px, so that thin strokes keep their color.
+  const scale = Math.max(1, editor.viewport.zoom);
+  const image = renderImage(editor.resources.skia, SAMPLE_FORMAT, (canvas) => {
+    canvas.scale(scale, scale);
+    canvas.translate(-pagePoint.x, -pagePoint.y);
+    editor.artworkRenderer.drawPage(canvas, getPageState(editor));
+  });
+  const [r = 0, g = 0, b = 0, a = 0] = image.readPixels(0, 0, SAMPLE_FORMAT) ?? [];
+  image.dispose();
+  return a === 0 ? null : { color: colord({ r, g, b }).toHex().toUpperCase(), alpha: a / 255 };
+}
+
+function getPageState({ document, selection, resourceRevision }: Editor) {
+  return {
+    design: document.design,
+    pageId: selection.pageId,
+    resourceRevision: resourceRevision.get(),
+  };
+}

@@ -1,0 +1,12 @@
+import { type Editor } from '../editor';
+import { SelectTool } from './select/SelectTool';
+
+/** Every canvas tool, by id. A tool lives as long as its editor. */
+export function createTools(editor: Editor) {
+  return {
+    select: new SelectTool(editor),
+  };
+}
+
+export type Tools = ReturnType<typeof createTools>;
+export type ToolId = keyof Tools;
