@@ -1,12 +1,11 @@
-import { transformBounds, type Bounds } from '../../geometry/bounds';
+import { expandBounds, transformBounds, type Bounds } from '../../geometry/bounds';
 import { createScale, invertMatrix, multiplyMatrices, type Matrix } from '../../geometry/matrix';
-import { transformSubpaths, type Subpath } from '../../geometry/path';
+import { transformSubpaths, writeSubpaths, type Subpath } from '../../geometry/path';
 import { getSubpathsBounds } from '../../geometry/pathBounds';
 import { parsePathData } from '../../geometry/pathData';
-import { PathOp, type Skia } from '../../services/skia';
+import { PathOp, type Skia, type SkPath } from '../../services/skia';
 import { getGlyphMatrix } from '../../text/glyphOutlines';
 import { type GlyphRun } from '../../text/textLayout';
-import { createSkiaPath } from './skiaPath';
 
 /** Skia's path operations have absolute tolerances, so they always run at this font size. */
 const UNION_SIZE_PX = 1000;
@@ -14,6 +13,7 @@ const UNION_SIZE_PX = 1000;
 interface GlyphShape {
   outline: Subpath[];
   matrix: Matrix;
+  /** Slightly enlarged, so that those of abutting glyphs overlap. */
   bounds: Bounds;
 }
 
@@ -35,7 +35,8 @@ function listGlyphShapes({ face, size, glyphs }: GlyphRun): GlyphShape[] {
     const outlineBounds = boundsByOutline.get(outline) ?? getSubpathsBounds(outline);
     boundsByOutline.set(outline, outlineBounds);
     const matrix = getGlyphMatrix(glyph, size);
-    return { outline, matrix, bounds: transformBounds(outlineBounds, matrix) };
+    const bounds = expandBounds(transformBounds(outlineBounds, matrix), size / UNION_SIZE_PX);
+    return { outline, matrix, bounds };
   });
 }
 
@@ -75,12 +76,36 @@ function computeUnion(skia: Skia, shapes: readonly GlyphShape[], localToUnion: M
   const subpaths = shapes.flatMap(({ outline, matrix }) =>
     transformSubpaths(outline, multiplyMatrices(localToUnion, matrix)),
   );
-  const path = createSkiaPath(skia, { subpaths, fillRule: 'nonzero' });
-  const emptyPath = createSkiaPath(skia, { subpaths: [], fillRule: 'nonzero' });
+  const path = createQuadraticPath(skia, subpaths);
+  const emptyPath = createQuadraticPath(skia, []);
   const unionPath = skia.Path.MakeFromOp(path, emptyPath, PathOp.Union);
   const union = unionPath ? parsePathData(unionPath.toSVGString()) : subpaths;
   unionPath?.dispose();
   emptyPath.dispose();
   path.dispose();
   return union;
+}
+
+/**
+ * Restores the quadratic curves and the half-unit grid of a TrueType outline. With cubic curves or
+ * nearly coincident edges, Skia's union drops parts of some joined letters.
+ */
+function createQuadraticPath(skia: Skia, subpaths: readonly Subpath[]): SkPath {
+  const builder = skia.PathBuilder.Make();
+  const snapToGrid = (coordinate: number) => Math.round(coordinate * 2) / 2;
+  writeSubpaths(subpaths, {
+    moveTo: (x, y) => builder.moveTo(snapToGrid(x), snapToGrid(y)),
+    lineTo: (x, y) => builder.lineTo(snapToGrid(x), snapToGrid(y)),
+    cubicTo: (_x1, _y1, x2, y2, x, y) =>
+      builder.quadTo(
+        snapToGrid(x + 1.5 * (x2 - x)),
+        snapToGrid(y + 1.5 * (y2 - y)),
+        snapToGrid(x),
+        snapToGrid(y),
+      ),
+    close: () => builder.close(),
+  });
+  const path = builder.detach();
+  builder.dispose();
+  return path;
 }
