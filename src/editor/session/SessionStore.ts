@@ -61,8 +61,10 @@ export class SessionStore {
     return { ...state, design: { ...state.design, updatedAt: saver.updatedAt } };
   }
 
-  async flushChanges(): Promise<void> {
-    for (const { session } of this.entries.values()) await session.saver.flushChanges();
+  /** Resolves to false when the changes of any open design could not be written. */
+  async flushChanges(): Promise<boolean> {
+    const flushes = [...this.entries.values()].map(({ session }) => session.saver.flushChanges());
+    return (await Promise.all(flushes)).every(Boolean);
   }
 
   private async releaseSession(session: EditorSession): Promise<void> {
