@@ -75,7 +75,11 @@ export function buildBackgroundItem(background: Background, size: PageSize): Gro
   ]);
 }
 
-function buildGroupItem(design: Design, node: GroupNode, resources: LayoutResources): GroupItem {
+export function buildGroupItem(
+  design: Design,
+  node: GroupNode,
+  resources: LayoutResources,
+): GroupItem {
   const children = buildNodeItems(design, node.childIds, resources);
   // Editing a child leaves the group node unchanged, so the children's items are compared too.
   const cachedItem = itemsByNode.get(node);
