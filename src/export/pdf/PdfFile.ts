@@ -72,13 +72,22 @@ export class PdfFile {
   }
 
   /** Adds the glyph to the subset of `face`. */
-  encodeGlyph(face: FontFace, { glyphId, text }: PositionedGlyph): EncodedGlyph {
+  encodeGlyph(
+    face: FontFace,
+    { glyphId, text }: Pick<PositionedGlyph, 'glyphId' | 'text'>,
+  ): EncodedGlyph {
     const { font, subset, scale, widths, unicode } = this.getFont(face);
     const code = subset.includeGlyph(glyphId);
     // Viewers differ in how they round a fractional width, which would shift the glyphs after it.
     widths[code] ??= Math.round(font.getGlyph(glyphId).advanceWidth * scale);
-    unicode[code] ??= Array.from(text, (character) => character.codePointAt(0) ?? 0);
+    unicode[code] ??= Array.from(text, getCodePoint);
     return { code, advanceWidth: widths[code], mappedText: String.fromCodePoint(...unicode[code]) };
+  }
+
+  /** Adds the glyph that `face` has for `character` before shaping. */
+  encodeCharacter(face: FontFace, character: string): EncodedGlyph {
+    const { id } = this.getFont(face).font.glyphForCodePoint(getCodePoint(character));
+    return this.encodeGlyph(face, { glyphId: id, text: character });
   }
 
   addPage({ size, userUnit, entries, resources, content }: PdfPage): void {
@@ -103,4 +112,8 @@ export class PdfFile {
     this.fontsByFaceId.set(face.id, font);
     return font;
   }
+}
+
+function getCodePoint(character: string): number {
+  return character.codePointAt(0) ?? 0;
 }

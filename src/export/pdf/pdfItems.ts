@@ -46,6 +46,24 @@ export function drawPdfItems(
   }
 }
 
+/** Keeps the items' blend modes from acting on what is beneath them. */
+export function drawIsolatedItems(
+  stream: ContentStream,
+  items: readonly DisplayItem[],
+  context: PdfContext,
+): void {
+  // A printer may rasterize a transparency group, so one is made only where it has an effect.
+  if (items.some(hasBlendMode)) {
+    stream.drawIsolatedGroup(context.visibleBounds, (group) => drawPdfItems(group, items, context));
+  } else {
+    drawPdfItems(stream, items, context);
+  }
+}
+
+function hasBlendMode(item: DisplayItem): boolean {
+  return item.type === 'group' && (item.blendMode !== 'normal' || item.children.some(hasBlendMode));
+}
+
 function drawItem(stream: ContentStream, item: DisplayItem, context: PdfContext): void {
   if (!intersectsBounds(item.bounds, context.visibleBounds)) return;
   switch (item.type) {
@@ -66,7 +84,8 @@ function drawGroup(stream: ContentStream, group: GroupItem, parentContext: PdfCo
   const drawContent = (target: ContentStream) => {
     drawShadow(target, group, context);
     if (group.clip) target.clipToPath(group.clip);
-    drawPdfItems(target, group.children, context);
+    if (group.shadow) drawIsolatedItems(target, group.children, context);
+    else drawPdfItems(target, group.children, context);
   };
   stream.drawInSavedState(() => {
     stream.applyMatrix(group.matrix);

@@ -1,4 +1,5 @@
-import { createScale, multiplyMatrices } from '../../geometry/matrix';
+import { createScale, createTranslation, multiplyMatrices } from '../../geometry/matrix';
+import { getDistance } from '../../geometry/point';
 import { roundNumber } from '../../geometry/scalar';
 import { type DisplayPaint, type GlyphRunItem } from '../../render/displayList';
 import { getGlyphMatrix, getGlyphRunOutline } from '../../text/glyphOutlines';
@@ -21,8 +22,7 @@ const GLYPH_FLIP = createScale(1, -1);
 export function drawGlyphRun(stream: ContentStream, { run, fill, bounds }: GlyphRunItem): void {
   stream.drawInSavedState(() => {
     if (!fill) {
-      stream.addOperator(`${INVISIBLE_RENDERING_MODE} Tr`);
-      showText(stream, run);
+      showInvisibleText(stream, run);
     } else if (hasTransparency(fill)) {
       // Each glyph is composited separately, so without a group their overlaps would be darker.
       applyPaintAlpha(stream, fill, bounds);
@@ -34,52 +34,69 @@ export function drawGlyphRun(stream: ContentStream, { run, fill, bounds }: Glyph
 }
 
 function fillGlyphs(stream: ContentStream, run: GlyphRun, fill: DisplayPaint): void {
+  const fillOutlines = (glyphs: PositionedGlyph[]) =>
+    stream.fillPath({ subpaths: getGlyphRunOutline({ ...run, glyphs }), fillRule: 'nonzero' });
+  const textGlyphs = run.glyphs
+    .filter(isTextGlyph)
+    .map((glyph) => ({ ...glyph, ...stream.file.encodeGlyph(run.face, glyph) }));
+
   applyPaintColor(stream, fill, 'fill');
-  showText(stream, run);
-  const glyphs = run.glyphs.filter((glyph) => !isTextGlyph(glyph));
-  stream.fillPath({ subpaths: getGlyphRunOutline({ ...run, glyphs }), fillRule: 'nonzero' });
+  if (
+    textGlyphs.map(({ mappedText }) => mappedText).join('') === getVisualCharacters(run).join('')
+  ) {
+    showGlyphs(stream, run, textGlyphs);
+    fillOutlines(run.glyphs.filter((glyph) => !isTextGlyph(glyph)));
+  } else {
+    // Viewers would extract the wrong text from these glyphs, as with a reordered Devanagari vowel
+    // or an Arabic ligature. Many ignore ActualText, but all extract invisible characters.
+    fillOutlines(run.glyphs);
+    showInvisibleText(stream, run);
+  }
 }
 
-/**
- * The box of a missing character, and a glyph that is only part of a character, are drawn as paths.
- * As text, viewers would hide the first and extract a stray character for the second.
- */
+/** Viewers hide the box of a missing character, and extract garbage for a glyph without text. */
 function isTextGlyph({ glyphId, text }: PositionedGlyph): boolean {
   return glyphId !== MISSING_GLYPH_ID && text !== '';
 }
 
-function showText(stream: ContentStream, run: GlyphRun): void {
-  const { face, size } = run;
-  const glyphs = run.glyphs
-    .filter(isTextGlyph)
-    .map((glyph) => ({ ...glyph, ...stream.file.encodeGlyph(face, glyph) }));
+/** Viewers read characters from left to right, then reverse those of a right-to-left script. */
+function getVisualCharacters({ text, direction }: GlyphRun): string[] {
+  return direction === 'ltr' ? Array.from(text) : Array.from(text).reverse();
+}
+
+function showGlyphs(stream: ContentStream, run: GlyphRun, glyphs: TextGlyph[]): void {
   if (glyphs.length === 0) return;
+  const operators = formatGlyphs(glyphs, run.size);
+  const hasFalseBreaks = run.direction === 'ltr' && !isContiguous(glyphs, run.size);
+  addTextObject(stream, run, hasFalseBreaks ? wrapInActualText(operators, run.text) : operators);
+}
+
+/** Writes one unshaped glyph per character, stretched over the run, for selection and search. */
+function showInvisibleText(stream: ContentStream, run: GlyphRun): void {
+  const [first, last] = [run.clusters.at(0), run.clusters.at(-1)];
+  const glyphs = getVisualCharacters(run)
+    .map((character) => stream.file.encodeCharacter(run.face, character))
+    .filter(({ code }) => code !== MISSING_GLYPH_ID);
+  const widthEm = glyphs.reduce((sum, glyph) => sum + glyph.advanceWidth, 0) / UNITS_PER_EM;
+  if (!first || !last || widthEm === 0) return;
+  const stretch = (getDistance(first, last) + last.width) / (widthEm * run.size);
+  const matrix = multiplyMatrices(createTranslation(first), createScale(stretch, -1));
+  const codes = glyphs.map(({ code }) => formatHex(code)).join('');
+  const operators = `${INVISIBLE_RENDERING_MODE} Tr ${formatMatrix(matrix)} Tm <${codes}> Tj`;
+  addTextObject(stream, run, operators);
+}
+
+function addTextObject(stream: ContentStream, { face, size }: GlyphRun, operators: string): void {
   const fontName = stream.addResource('Font', stream.file.getFontReference(face));
-  stream.addOperator(`BT ${fontName} ${formatNumber(size)} Tf`);
-  stream.addOperator(formatRun(run, glyphs));
-  stream.addOperator('ET');
+  stream.addOperator(`BT ${fontName} ${formatNumber(size)} Tf\n${operators}\nET`);
 }
 
-/** Adds replacement text where the font's glyph-to-text map would not give the user's text. */
-function formatRun({ direction, size, text }: GlyphRun, glyphs: TextGlyph[]): string {
-  if (direction === 'ltr') {
-    const operators = formatGlyphs(glyphs, size);
-    return isExtractedAs(glyphs, size, text) ? operators : wrapInActualText(operators, text);
-  }
-  // Viewers reverse right-to-left text after they apply replacements, so each covers one glyph.
-  if (glyphs.every((glyph) => glyph.mappedText === glyph.text)) return formatGlyphs(glyphs, size);
-  return glyphs
-    .map((glyph) => wrapInActualText(formatGlyphs([glyph], size), glyph.text))
-    .join('\n');
-}
-
-function isExtractedAs(glyphs: TextGlyph[], size: number, text: string): boolean {
-  const isContiguous = glyphs.every((glyph, index) => {
+function isContiguous(glyphs: TextGlyph[], size: number): boolean {
+  return glyphs.every((glyph, index) => {
     const previous = glyphs[index - 1];
     if (!previous) return true;
     return sharesBaseline(previous, glyph) && getGap(previous, glyph, size) < MAX_LETTER_GAP;
   });
-  return isContiguous && glyphs.map(({ mappedText }) => mappedText).join('') === text;
 }
 
 /** Returns one `TJ` array for each sequence of glyphs on a common baseline. */

@@ -10,7 +10,10 @@ declare module 'pdfkit' {
   }
 
   export interface EmbeddedFont {
-    font: { getGlyph(glyphId: number): { advanceWidth: number } };
+    font: {
+      getGlyph(glyphId: number): { advanceWidth: number };
+      glyphForCodePoint(codePoint: number): { id: number };
+    };
     subset: { includeGlyph(glyphId: number): number };
     /** Thousandths of an em per font unit. */
     scale: number;

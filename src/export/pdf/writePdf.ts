@@ -1,7 +1,7 @@
 import { createBounds, transformBounds, type Bounds } from '../../geometry/bounds';
 import { createScale } from '../../geometry/matrix';
 import { createRectSubpaths } from '../../geometry/primitives';
-import { getPageItems, type DisplayItem, type DisplayList } from '../../render/displayList';
+import { getPageItems, type DisplayList } from '../../render/displayList';
 import { type RenderResources } from '../../render/resources';
 import {
   getPageCount,
@@ -20,7 +20,7 @@ import { type Sheet } from '../imposition/sheet';
 import { createVectorResources } from '../vector/vectorResources';
 import { ContentStream, convertToPdfRectangle, ISOLATED_GROUP } from './ContentStream';
 import { PdfFile } from './PdfFile';
-import { drawPdfItems, type PdfContext } from './pdfItems';
+import { drawIsolatedItems, drawPdfItems, type PdfContext } from './pdfItems';
 import { findRepeatedItems, type RepeatedItems } from './repeatedItems';
 
 /** Viewers reject a longer page side. A larger `UserUnit` brings the page within it. */
@@ -120,13 +120,6 @@ function drawPage(stream: ContentStream, displayList: DisplayList, context: PdfC
   const items = getPageItems(displayList);
   stream.clipToPath({ subpaths: createRectSubpaths(visibleBounds), fillRule: 'nonzero' });
   // Some viewers ignore the page group and would blend with their white paper.
-  if (!displayList.background && items.some(hasBlendMode)) {
-    stream.drawIsolatedGroup(visibleBounds, (group) => drawPdfItems(group, items, context));
-  } else {
-    drawPdfItems(stream, items, context);
-  }
-}
-
-function hasBlendMode(item: DisplayItem): boolean {
-  return item.type === 'group' && (item.blendMode !== 'normal' || item.children.some(hasBlendMode));
+  if (displayList.background) drawPdfItems(stream, items, context);
+  else drawIsolatedItems(stream, items, context);
 }

@@ -68,14 +68,9 @@ function formatGroup(group: GroupItem, parentContext: SvgContext): string {
   const attributes = {
     transform: formatTransform(group.matrix),
     opacity: getOpacityAttribute(group.opacity),
-    style: getCompositingStyle(group),
+    style: group.blendMode === 'normal' ? null : `mix-blend-mode:${group.blendMode}`,
   };
   return formatElement('g', attributes, content);
-}
-
-function getCompositingStyle({ blendMode, shadow }: GroupItem): string | null {
-  if (blendMode !== 'normal') return `mix-blend-mode:${blendMode}`;
-  return shadow ? 'isolation:isolate' : null;
 }
 
 function addClip(content: string, clip: PathGeometry, definitions: SvgDefinitions): string {
@@ -92,16 +87,21 @@ function addClip(content: string, clip: PathGeometry, definitions: SvgDefinition
 
 /** A filter rasterizes its input, so it is applied to a copy and the content stays vector. */
 function addShadow(content: string, group: GroupItem, shadow: Shadow, context: SvgContext): string {
-  const shadowItem = createSharpShadowItem(group, context.resources.imageSource);
-  if (shadowItem) return formatGroup(shadowItem, context) + content;
   const contentId = context.definitions.createId();
+  const isolatedContent = formatElement(
+    'g',
+    { id: contentId, style: 'isolation:isolate' },
+    content,
+  );
+  const shadowItem = createSharpShadowItem(group, context.resources.imageSource);
+  if (shadowItem) return formatGroup(shadowItem, context) + isolatedContent;
   const contentBounds = uniteBounds(group.children.map(({ bounds }) => bounds));
   const attributes = {
     transform: formatTransform(createTranslation({ x: shadow.offsetX, y: shadow.offsetY })),
     filter: defineShadowFilter(shadow, contentBounds, context.definitions),
   };
   const copy = formatElement('use', { 'xlink:href': `#${contentId}` });
-  return formatElement('g', attributes, copy) + formatElement('g', { id: contentId }, content);
+  return formatElement('g', attributes, copy) + isolatedContent;
 }
 
 function defineShadowFilter(
