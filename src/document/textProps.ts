@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 import { LIMITS } from './limits';
 
+/** The range of the displayed size, in points on print pages and in px otherwise. */
+export const MIN_TEXT_SIZE = 4;
+export const MAX_TEXT_SIZE = 999;
+
 export const FONT_IDS = [
   'montserrat',
   'oswald',

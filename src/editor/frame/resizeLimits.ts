@@ -1,14 +1,13 @@
 import { type Design } from '../../document/design';
 import { type NodeId } from '../../document/node';
 import { getPixelsPerTypographicUnit } from '../../document/pageSize';
+import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '../../document/textProps';
 import { getLeafNodes, getSubtreeNodes } from '../../document/tree';
 import { convertToRadians } from '../../geometry/scalar';
 import { type Axis } from '../commands/alignment';
 import { getPageRotation, type Frame } from './frame';
 
 export const MIN_FRAME_LENGTH_PX = 1;
-const MIN_TEXT_SIZE = 4;
-const MAX_TEXT_SIZE = 999;
 const PARALLEL_TOLERANCE = 1e-9;
 
 /**

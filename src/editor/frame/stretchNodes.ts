@@ -114,7 +114,7 @@ function getLocalPivot(draft: Draft<Design>, node: TextNode | ImageNode, stretch
 }
 
 /** Returns the node's transform with its origin moved to `localPoint`. */
-function moveOrigin({ transform }: TextNode | ImageNode, localPoint: Point) {
+export function moveOrigin({ transform }: TextNode | ImageNode, localPoint: Point) {
   return { ...transform, ...transformPoint(localPoint, convertToMatrix(transform)) };
 }
 
