@@ -5,6 +5,7 @@ import { type Color } from '../../document/paint';
 import { containsPoint } from '../../geometry/bounds';
 import { type Point } from '../../geometry/point';
 import { renderImage } from '../../images/rasterImage';
+import { drawItems } from '../../render/skia/drawItems';
 import { recordPicture, UNLIMITED_BOUNDS } from '../../render/skia/recordPicture';
 import { AlphaType, ColorType, type SkPicture } from '../../services/skia';
 import { type Editor } from '../editor';
@@ -25,6 +26,14 @@ export function recordArtwork(editor: Editor): SkPicture {
     if (preview) artworkRenderer.drawPreview(canvas, state, preview, viewport.rasterRegion);
     else artworkRenderer.drawPage(canvas, state);
   });
+}
+
+/** Records the active tool's editor-only artwork, in page space. The caller disposes the picture. */
+export function recordToolArtwork({ tools, resources }: Editor): SkPicture {
+  const items = tools.activeTool.getOverlayArtwork?.() ?? [];
+  return recordPicture(resources.skia, UNLIMITED_BOUNDS, (canvas) =>
+    drawItems(canvas, items, resources),
+  );
 }
 
 /** Returns the color of the committed artwork, or null off the page and where it is transparent. */

@@ -26,6 +26,8 @@ export class ViewportStore {
   layout: ViewportLayout | null = null;
   /** Where the last pan or pinch ended, or where the canvas is animating to. */
   camera: Camera = { x: 0, y: 0, zoom: 1 };
+  /** The camera that the canvas must move to. Null after a gesture, which moves it directly. */
+  requestedCamera: Camera | null = null;
   /** True during a pan or pinch, when `camera` is out of date. */
   isNavigating = false;
 
@@ -33,7 +35,9 @@ export class ViewportStore {
     makeObservable(this, {
       layout: observableRef,
       camera: observableRef,
+      requestedCamera: observableRef,
       isNavigating: observableRef,
+      hasLayout: computed,
       zoom: computed,
       isCovered: computed,
       uncoveredPageBounds: computed,
@@ -43,6 +47,10 @@ export class ViewportStore {
       beginNavigation: action,
       endNavigation: action,
     });
+  }
+
+  get hasLayout(): boolean {
+    return this.layout !== null;
   }
 
   get zoom(): number {
@@ -76,6 +84,11 @@ export class ViewportStore {
 
   setCamera(camera: Camera): void {
     this.camera = camera;
+    this.requestedCamera = camera;
+  }
+
+  canMultiplyZoom(factor: number): boolean {
+    return clampZoom(this.zoom * factor, this.fitCamera.zoom) !== this.zoom;
   }
 
   /** Zooms by `factor` about the center of the uncovered region. */
@@ -93,5 +106,6 @@ export class ViewportStore {
   endNavigation(camera: Camera): void {
     this.isNavigating = false;
     this.camera = camera;
+    this.requestedCamera = null;
   }
 }

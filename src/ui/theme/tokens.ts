@@ -48,6 +48,12 @@ export const OVERLAY_COLORS = {
   snapLine: '#FF2D9B',
   guide: '#00B8D9',
   handle: '#FFFFFF',
+  label: '#17161D',
+  halo: 'rgba(255, 255, 255, 0.4)',
+  marquee: 'rgba(61, 139, 255, 0.14)',
+  shadow: 'rgba(0, 0, 0, 0.24)',
+  shadowStep: 'rgba(0, 0, 0, 0.022)',
+  checker: '#DEDEE5',
 } as const;
 
 /** Interface colors that are the same in every theme. */
