@@ -12,6 +12,8 @@ import { type Asset } from './asset';
 const ICON_STROKE_WIDTH = 2;
 const LINE_WIDTH_RATIO = 1 / 50;
 
+type AssetNode = Exclude<LeafData, { type: 'text' | 'image' }>;
+
 interface AssetStyle {
   /** The length of the node's longer side, in px. */
   size: number;
@@ -20,7 +22,7 @@ interface AssetStyle {
 }
 
 /** Returns a node at the origin that holds its own copy of the asset's geometry. */
-export function createAssetNode({ name, geometry }: Asset, { size, color }: AssetStyle): LeafData {
+export function createAssetNode({ name, geometry }: Asset, { size, color }: AssetStyle): AssetNode {
   const fields = { ...LEAF_DEFAULTS, name, width: size, height: size };
   const fill = createSolidPaint(color);
   switch (geometry.type) {
