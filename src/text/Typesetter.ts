@@ -64,7 +64,13 @@ export class Typesetter implements TextEngine {
 
   private composeParagraphs(text: TextProps, shaper: TextShaper): Paragraph[] {
     const maxWidth = text.sizing === 'wrap' ? roundNumber(text.width / text.size, 6) : Infinity;
-    const styleKey = [shaper.styleKey, text.letterSpacing, text.listStyle, maxWidth].join();
+    const styleKey = [
+      shaper.styleKey,
+      text.letterSpacing,
+      text.listStyle,
+      text.sizing,
+      maxWidth,
+    ].join();
     return splitParagraphs(text).map((content) => {
       const key = `${styleKey} ${content}`;
       const cachedParagraph = this.paragraphCache.get(key);

@@ -15,7 +15,7 @@ const FALLBACK_RANGES: readonly [FontId, RegExp][] = [
   ['noto-sans', /[\u2C60-\u2C7F\u2DE0-\u2E5D\uA640-\uA7FF\uA8FF\uA92E\uAB30-\uAB6B\uFB00-\uFB06]/],
   ['noto-sans', /[\uFE20-\uFE2F\uFFFC\uFFFD\u{10780}-\u{107BA}\u{1DF00}-\u{1DF1E}]/u],
   ['rubik', /[\u0590-\u05FF\uFB1D-\uFB4F]/],
-  ['ibm-plex-mono', /[\u0E3F\u21A9-\u21C6\u2500-\u259F\u2713\u2B0E-\u2B11]/],
+  ['ibm-plex-mono', /[\u0E3F\u21A9-\u21C6\u2500-\u259F\u2713\u274C\u2B0E-\u2B11]/],
   ['bitter', /[\u21A8\u221F\u2229\u2261\u2302\u2310\u2320\u2321]/],
   ['amiri', /\u2213/],
   ['baloo-2', /\uA8FB/],

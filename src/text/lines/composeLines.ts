@@ -6,6 +6,8 @@ import { parsePriceEntry, type PriceEntry } from './priceParsing';
 
 const BULLET_GAP_EM = 0.45;
 const MIN_PRICE_GAP_EM = 1;
+/** With automatic width, the longest entry sets the price column and still needs room for dots. */
+const AUTO_WIDTH_PRICE_GAP_EM = 3;
 /** A marker that was typed by hand. The bullet replaces it. */
 const TYPED_BULLET_PATTERN = /^\s*(?:•\s*|[-*–·]\s+)/;
 
@@ -23,7 +25,7 @@ export interface Line {
   isStartAligned: boolean;
 }
 
-type LineStyle = Pick<TextProps, 'listStyle' | 'letterSpacing'>;
+type LineStyle = Pick<TextProps, 'listStyle' | 'letterSpacing' | 'sizing'>;
 
 /** Shapes one paragraph and breaks it into lines of at most `maxWidth` em, in its list style. */
 export function composeLines(
@@ -72,7 +74,8 @@ function composePriceLines(
     .shapeParagraph(price)
     .segments.flat()
     .map((cluster) => ({ ...cluster, level: cluster.level + 2 * baseLevel }));
-  const suffix = [createGapCluster(MIN_PRICE_GAP_EM, baseLevel), ...priceClusters];
+  const gapWidth = style.sizing === 'auto' ? AUTO_WIDTH_PRICE_GAP_EM : MIN_PRICE_GAP_EM;
+  const suffix = [createGapCluster(gapWidth, baseLevel), ...priceClusters];
   const nameWidth = maxWidth - measureClusters(suffix, style.letterSpacing) - style.letterSpacing;
   const clusterLines = breakLines(segments, nameWidth, style.letterSpacing);
   clusterLines.at(-1)?.push(...suffix);
