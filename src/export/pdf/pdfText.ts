@@ -41,14 +41,11 @@ function fillGlyphs(stream: ContentStream, run: GlyphRun, fill: DisplayPaint): v
     .map((glyph) => ({ ...glyph, ...stream.file.encodeGlyph(run.face, glyph) }));
 
   applyPaintColor(stream, fill, 'fill');
-  if (
-    textGlyphs.map(({ mappedText }) => mappedText).join('') === getVisualCharacters(run).join('')
-  ) {
+  if (isExtractable(run, textGlyphs)) {
     showGlyphs(stream, run, textGlyphs);
     fillOutlines(run.glyphs.filter((glyph) => !isTextGlyph(glyph)));
   } else {
-    // Viewers would extract the wrong text from these glyphs, as with a reordered Devanagari vowel
-    // or an Arabic ligature. Many ignore ActualText, but all extract invisible characters.
+    // Many viewers ignore ActualText, but all of them extract invisible characters.
     fillOutlines(run.glyphs);
     showInvisibleText(stream, run);
   }
@@ -57,6 +54,12 @@ function fillGlyphs(stream: ContentStream, run: GlyphRun, fill: DisplayPaint): v
 /** Viewers hide the box of a missing character, and extract garbage for a glyph without text. */
 function isTextGlyph({ glyphId, text }: PositionedGlyph): boolean {
   return glyphId !== MISSING_GLYPH_ID && text !== '';
+}
+
+/** False for a reordered Devanagari vowel, an Arabic ligature, or a mark that leaves the baseline. */
+function isExtractable(run: GlyphRun, glyphs: TextGlyph[]): boolean {
+  const extractedText = glyphs.map(({ mappedText }) => mappedText).join('');
+  return extractedText === getVisualCharacters(run).join('') && !/\p{M}/u.test(extractedText);
 }
 
 /** Viewers read characters from left to right, then reverse those of a right-to-left script. */
