@@ -1,14 +1,6 @@
+import { getTerms, getWordForms, matchesPrefix, splitWords, type WordForms } from '../searchWords';
 import { type Asset, type AssetKind } from './asset';
 import { SECTIONS_BY_KIND } from './assetCatalog';
-
-const MIN_SINGULAR_LENGTH = 3;
-const PLURAL_SUFFIXES: readonly [plural: RegExp, singular: string][] = [
-  [/s$/, ''],
-  [/(s|x|z|ch|sh|o)es$/, '$1'],
-  [/ies$/, 'y'],
-  [/ves$/, 'f'],
-  [/ves$/, 'fe'],
-];
 
 interface SearchEntry {
   asset: Asset;
@@ -35,11 +27,6 @@ export function searchAssets(kind: AssetKind, query: string): Asset[] {
     .map(({ asset }) => asset);
 }
 
-interface WordForms {
-  word: string;
-  singulars: string[];
-}
-
 /** Lower is better, and Infinity is no match. Whole words rank before incomplete ones. */
 function getMatchRank({ termsByRank }: SearchEntry, queryWords: readonly WordForms[]): number {
   const findRank = (matchesTerm: (forms: WordForms, term: string) => boolean) =>
@@ -56,10 +43,6 @@ function matchesWholeWord({ word, singulars }: WordForms, term: string): boolean
   return term === word || singulars.includes(term);
 }
 
-function matchesPrefix({ word, singulars }: WordForms, term: string): boolean {
-  return term.startsWith(word) || singulars.includes(term);
-}
-
 function getSearchEntries(kind: AssetKind): SearchEntry[] {
   entriesByKind[kind] ??= SECTIONS_BY_KIND[kind].flatMap(({ title, assets }) =>
     assets.map((asset) => {
@@ -73,32 +56,4 @@ function getSearchEntries(kind: AssetKind): SearchEntry[] {
     }),
   );
   return entriesByKind[kind];
-}
-
-/** Returns each word, its singulars, and the word joined to those after it, as in `icecream`. */
-function getTerms(text: string): string[] {
-  const terms = splitWords(text).flatMap((word, index, words) => [
-    word,
-    ...getWordForms(word).singulars,
-    words.slice(index).join(''),
-  ]);
-  return [...new Set(terms)];
-}
-
-function getWordForms(word: string): WordForms {
-  const singulars = PLURAL_SUFFIXES.map(([plural, singular]) => word.replace(plural, singular));
-  return {
-    word,
-    singulars: singulars.filter((form) => form !== word && form.length >= MIN_SINGULAR_LENGTH),
-  };
-}
-
-/** Drops combining accents and the emoji variation selector, which keyboards add inconsistently. */
-function splitWords(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036F]|\uFE0F/g, '')
-    .toLowerCase()
-    .split(/[\s\-_,.'’&/]+/)
-    .filter((word) => word !== '');
 }
