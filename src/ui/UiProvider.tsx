@@ -3,17 +3,18 @@ import { observer } from 'mobx-react-lite';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 
+import { type ThemeId } from '../storage/records/settings';
 import { Dialog } from './overlays/Dialog';
 import { Menu } from './overlays/Menu';
 import { OverlayContext } from './overlays/OverlayContext';
 import { OverlayStore } from './overlays/OverlayStore';
 import { Toast } from './overlays/Toast';
 import { ThemeContext } from './theme/ThemeContext';
-import { type ThemeName, THEMES } from './theme/themes';
+import { THEMES } from './theme/themes';
 
 interface UiProviderProps {
   /** Null follows the system's light or dark appearance. */
-  themeName: ThemeName | null;
+  themeName: ThemeId | null;
   children: ReactNode;
 }
 

@@ -1,10 +1,25 @@
 import { LimitExceededError, type LimitName, LIMITS } from '../document/limits';
+import { InvalidDesignError } from '../document/validation';
+import { AllocationError, MissingImageError } from '../images/errors';
 import { type Permission, PermissionDeniedError, StorageFullError } from '../services/errors';
+import { CorruptFileError, DesignNotFoundError, UnsupportedVersionError } from '../storage/errors';
 
 export interface ErrorDescription {
   title: string;
   message: string;
 }
+
+type ErrorClass = new (...parameters: never[]) => Error;
+
+const ERROR_DESCRIPTIONS: readonly [ErrorClass, title: string, message: string][] = [
+  [StorageFullError, 'Not enough space', 'Free up some space on this device, then try again.'],
+  [UnsupportedVersionError, 'Made with a newer version', 'Update the app to open it.'],
+  [CorruptFileError, "Can't open this file", "It is damaged, or it isn't a design file."],
+  [DesignNotFoundError, 'Design not found', 'It may have been deleted.'],
+  [InvalidDesignError, "Can't open this design", 'Its saved data is damaged.'],
+  [MissingImageError, 'A photo is missing', 'Replace it in the design, then try again.'],
+  [AllocationError, 'Not enough memory', 'Close other apps or use a smaller size, then try again.'],
+];
 
 const PERMISSION_DESCRIPTIONS: Record<Permission, ErrorDescription> = {
   photoLibrary: {
@@ -25,11 +40,8 @@ const PERMISSION_DESCRIPTIONS: Record<Permission, ErrorDescription> = {
 export function describeError(error: unknown): ErrorDescription {
   if (error instanceof LimitExceededError) return describeLimit(error.limitName);
   if (error instanceof PermissionDeniedError) return PERMISSION_DESCRIPTIONS[error.permission];
-  if (error instanceof StorageFullError) {
-    return {
-      title: 'Not enough space',
-      message: 'Free up some space on this device, then try again.',
-    };
+  for (const [errorClass, title, message] of ERROR_DESCRIPTIONS) {
+    if (error instanceof errorClass) return { title, message };
   }
   return { title: 'Something went wrong', message: "That didn't work. Please try again." };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode } from 'react';
+import { type ComponentProps, type ReactNode, type Ref } from 'react';
 import { type GestureResponderEvent, ScrollView } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -38,7 +38,7 @@ export function Chip({ label, icon, leading, selected, ...touchableProps }: Chip
 }
 
 /** A row of chips that scrolls from edge to edge and starts at the screen margin. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow(props: ComponentProps<typeof ScrollView> & { ref?: Ref<ScrollView> }) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -47,9 +47,8 @@ export function ChipRow({ children }: { children: ReactNode }) {
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

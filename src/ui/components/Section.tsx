@@ -1,5 +1,5 @@
 import { type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 
 import { SPACING } from '../theme/tokens';
 import { Text } from './Text';
@@ -14,19 +14,19 @@ export function Section({ title, trailing, children }: SectionProps) {
   return (
     <View style={styles.section}>
       <View style={styles.header}>
-        <Text
-          role="heading"
-          variant="caption"
-          weight="semibold"
-          color="textMuted"
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        <SectionTitle title={title} style={styles.title} />
         {trailing}
       </View>
       {children}
     </View>
+  );
+}
+
+export function SectionTitle({ title, style }: { title: string; style: StyleProp<TextStyle> }) {
+  return (
+    <Text role="heading" variant="caption" weight="semibold" color="textMuted" style={style}>
+      {title}
+    </Text>
   );
 }
 

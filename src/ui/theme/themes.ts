@@ -1,4 +1,4 @@
-export type ThemeName = 'light' | 'sand' | 'mint' | 'dark' | 'ocean' | 'plum';
+import { type ThemeId } from '../../storage/records/settings';
 
 export interface ThemeColors {
   background: string;
@@ -23,13 +23,13 @@ export interface ThemeColors {
 export type ColorName = keyof ThemeColors;
 
 export interface Theme {
-  name: ThemeName;
+  name: ThemeId;
   label: string;
   scheme: 'light' | 'dark';
   colors: ThemeColors;
 }
 
-export const THEMES: Record<ThemeName, Theme> = {
+export const THEMES: Record<ThemeId, Theme> = {
   light: {
     name: 'light',
     label: 'Light',
