@@ -22,13 +22,14 @@ export const PALETTES: readonly Palette[] = [
   { name: 'Graphite', colors: ['#141416', '#4A4B52', '#8E9099', '#CFD0D6', '#FAFAFA'] },
 ];
 
-/** Rows of eight: neutrals, then bright, soft and deep hues. */
+/** Black and white, then bright, soft, deep and neutral colors. */
 // prettier-ignore
 export const CURATED_COLORS: readonly Color[] = [
-  '#000000', '#33323B', '#605F6D', '#9A99A6', '#D4D4DC', '#FFFFFF', '#FFF6E9', '#EAD6B8',
+  '#000000', '#FFFFFF',
   '#E5322D', '#FF7A29', '#FFCF24', '#2DB55D', '#12B5CB', '#2563EB', '#7C3AED', '#EC4899',
   '#FFB3AE', '#FFD0A8', '#FFF0A8', '#B9EBC5', '#B3ECF2', '#BBD2FF', '#D9C8FF', '#FFC9E3',
   '#7F1420', '#8A3A0E', '#B8893B', '#14532D', '#0E5560', '#14213D', '#3B1675', '#7A1F4F',
+  '#33323B', '#605F6D', '#9A99A6', '#D4D4DC', '#EAD6B8', '#FFF6E9',
 ];
 
 export const GRADIENT_PRESETS: readonly Palette[] = [

@@ -40,6 +40,11 @@ export class PanelStore {
     this.openPanelId = panelId;
   }
 
+  togglePanel(panelId: PanelId): void {
+    if (this.openPanelId === panelId) this.closePanel();
+    else this.openPanel(panelId);
+  }
+
   closePanel(): void {
     this.openPanelId = null;
   }

@@ -23,6 +23,7 @@ export class SelectionStore {
       liveDesign: computed,
       nodes: computed({ equals: compareShallow }),
       singleNode: computed,
+      firstUnlockedNode: computed,
       enteredGroupId: computed,
       selectPage: action,
       selectNodes: action,
@@ -68,6 +69,12 @@ export class SelectionStore {
   /** The selected node when exactly one is selected. */
   get singleNode(): DesignNode | null {
     return this.nodeIds.length === 1 ? (this.nodes[0] ?? null) : null;
+  }
+
+  /** The node whose values a panel displays for the whole selection. */
+  get firstUnlockedNode(): DesignNode | null {
+    const [nodeId] = this.unlockedNodeIds;
+    return nodeId === undefined ? null : getNode(this.liveDesign, nodeId);
   }
 
   /** The group whose children taps select. A group is entered by selecting one of its children. */

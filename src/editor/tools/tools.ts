@@ -1,10 +1,12 @@
 import { type Editor } from '../editor';
+import { EyedropperTool } from './EyedropperTool';
 import { SelectTool } from './select/SelectTool';
 
 /** Every canvas tool, by id. A tool lives as long as its editor. */
 export function createTools(editor: Editor) {
   return {
     select: new SelectTool(editor),
+    eyedropper: new EyedropperTool(editor),
   };
 }
 
