@@ -1,0 +1,85 @@
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { type EditorSession } from '../../editor/session/EditorSession';
+import { createThemedStyles } from '../../ui/theme/createThemedStyles';
+import { useLayout } from '../../ui/theme/useLayout';
+import { useBackHandler } from '../../ui/useBackHandler';
+import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
+import { CanvasHint } from './bars/CanvasHint';
+import { ContextBar } from './bars/ContextBar';
+import { QuickActions } from './bars/QuickActions';
+import { ToolBar } from './bars/ToolBar';
+import { TopBar } from './bars/TopBar';
+import { EditorCanvas } from './canvas/EditorCanvas';
+import { PanelDock } from './panels/PanelDock';
+import { PanelSheet } from './panels/PanelSheet';
+import { useDockState } from './panels/useDockState';
+import { useContextMenu } from './useContextMenu';
+
+const QUICK_ACTIONS = <QuickActions />;
+
+export const EditorLayout = observer(function EditorLayout({
+  session,
+}: {
+  session: EditorSession;
+}) {
+  const { panels, selection, tools } = session.editor;
+  const styles = useStyles();
+  const { isTablet, insets } = useLayout();
+  const showContextMenu = useContextMenu();
+  const dock = useDockState();
+  const keyboardHeight = useKeyboardHeight();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [bottomBarsHeight, setBottomBarsHeight] = useState(0);
+  const coveredHeight = Math.max(0, (isTablet ? keyboardHeight : sheetHeight) - bottomBarsHeight);
+
+  const isInMode = tools.activeToolId !== 'select' || selection.isMultiSelecting;
+  useBackHandler(isInMode && panels.openPanelId === null, () => {
+    selection.setMultiSelecting(false);
+    tools.activateTool('select');
+  });
+
+  return (
+    <View style={styles.screen}>
+      <View
+        style={[
+          styles.column,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        <TopBar
+          session={session}
+          onLayersPress={isTablet ? dock.toggleLayers : () => panels.togglePanel('layers')}
+        />
+        <View style={styles.workspace}>
+          <View style={styles.column}>
+            <EditorCanvas
+              coveredHeight={coveredHeight}
+              onLongPress={showContextMenu}
+              quickActions={QUICK_ACTIONS}
+            />
+            <CanvasHint />
+          </View>
+          {isTablet && <PanelDock dock={dock} coveredHeight={coveredHeight} />}
+        </View>
+        <View
+          aria-hidden={sheetHeight > 0}
+          onLayout={(event) => setBottomBarsHeight(event.nativeEvent.layout.height)}
+          style={{ paddingBottom: insets.bottom }}
+        >
+          {!isTablet && <ContextBar />}
+          <ToolBar />
+        </View>
+      </View>
+      {!isTablet && <PanelSheet onCoveredHeightChange={setSheetHeight} />}
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  column: { flex: 1 },
+  workspace: { flex: 1, flexDirection: 'row' },
+}));

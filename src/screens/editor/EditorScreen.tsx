@@ -1,0 +1,57 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import { useEffect } from 'react';
+
+import { type DesignId } from '../../document/design';
+import { type NodeId } from '../../document/node';
+import { revealNode } from '../../editor/actions/navigation';
+import { type Editor } from '../../editor/editor';
+import { Button } from '../../ui/components/Button';
+import { EmptyState } from '../../ui/components/EmptyState';
+import { Screen } from '../../ui/components/Screen';
+import { ScreenHeader } from '../../ui/components/ScreenHeader';
+import { Spinner } from '../../ui/components/Spinner';
+import { EditorContext } from '../../ui/contexts/EditorContext';
+import { describeError } from '../../ui/describeError';
+import { EditorLayout } from './EditorLayout';
+import { useEditorSession } from './useEditorSession';
+
+export function EditorScreen() {
+  const { designId } = useLocalSearchParams<{ designId: DesignId }>();
+  return <DesignEditor key={designId} designId={designId} />;
+}
+
+function DesignEditor({ designId }: { designId: DesignId }) {
+  const state = useEditorSession(designId);
+  useNodeIdParameter(state.status === 'open' ? state.session.editor : null);
+
+  if (state.status === 'open') {
+    return (
+      <EditorContext value={state.session.editor}>
+        <EditorLayout session={state.session} />
+      </EditorContext>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title="" navigation="back" />
+      {state.status === 'loading' ? (
+        <Spinner label="Opening design" />
+      ) : (
+        <EmptyState icon={FileQuestionMark} {...describeError(state.error)}>
+          <Button label="Back to designs" onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+/** Selects the node that another screen, such as a print warning, names in the route. */
+function useNodeIdParameter(editor: Editor | null): void {
+  const { nodeId } = useLocalSearchParams<{ nodeId?: NodeId }>();
+  useEffect(() => {
+    if (!editor || !nodeId) return;
+    revealNode(editor, nodeId);
+    router.setParams({ nodeId: undefined });
+  }, [editor, nodeId]);
+}

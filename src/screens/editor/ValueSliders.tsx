@@ -1,0 +1,61 @@
+import { observer } from 'mobx-react-lite';
+
+import { getPixelsPerTypographicUnit } from '../../document/pageSize';
+import { SliderField } from '../../ui/components/inputs/SliderField';
+import { useEditor } from '../../ui/contexts/EditorContext';
+import { mapLiveEdit, type LiveEdit } from './useLiveEdit';
+
+interface PercentSliderProps {
+  label: string;
+  /** 1 is displayed as 100%. */
+  ratio: number;
+  minRatio?: number;
+  edit: LiveEdit<number>;
+}
+
+export function PercentSlider({ label, ratio, minRatio = 0, edit }: PercentSliderProps) {
+  const percentEdit = mapLiveEdit(edit, (percent: number) => percent / 100);
+  return (
+    <SliderField
+      label={label}
+      value={ratio * 100}
+      min={minRatio * 100}
+      max={100}
+      unit="%"
+      {...percentEdit}
+    />
+  );
+}
+
+interface LengthSliderProps {
+  label: string;
+  lengthPx: number;
+  /** The range of the displayed value, which is in points on print pages and in px otherwise. */
+  min: number;
+  max: number;
+  edit: LiveEdit<number>;
+}
+
+export const LengthSlider = observer(function LengthSlider({
+  label,
+  lengthPx,
+  min,
+  max,
+  edit,
+}: LengthSliderProps) {
+  const { design } = useEditor().document;
+  const pixelsPerUnit = getPixelsPerTypographicUnit(design);
+  return (
+    <SliderField
+      label={label}
+      value={lengthPx / pixelsPerUnit}
+      min={min}
+      max={max}
+      step={design.unit === 'px' ? 1 : 0.5}
+      decimalCount={1}
+      scale={min < 0 ? 'linear' : 'logarithmic'}
+      unit={design.unit === 'px' ? 'px' : 'pt'}
+      {...mapLiveEdit(edit, (length: number) => length * pixelsPerUnit)}
+    />
+  );
+});

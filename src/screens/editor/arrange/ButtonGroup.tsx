@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { type IconComponent } from '../../../ui/components/Icon';
+import { IconButton } from '../../../ui/components/IconButton';
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { RADIUS } from '../../../ui/theme/tokens';
+
+interface ButtonGroupProps {
+  buttons: readonly { label: string; icon: IconComponent; onPress: () => void }[];
+  disabled?: boolean;
+}
+
+/** Related icon buttons on one track. */
+export function ButtonGroup({ buttons, disabled }: ButtonGroupProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.group, { flexGrow: buttons.length }]}>
+      {buttons.map((button) => (
+        <IconButton
+          key={button.label}
+          {...button}
+          iconSize={20}
+          disabled={disabled}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  button: { flexGrow: 1 },
+}));

@@ -1,0 +1,48 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
+
+import { getPixelsPerUnit, MAX_PAGE_SIDE_PX, type Unit } from '../../../document/pageSize';
+import { NumberField } from '../../../ui/components/inputs/NumberField';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+
+const MAX_LENGTH_PX = 5 * MAX_PAGE_SIDE_PX;
+const DECIMAL_COUNTS: Record<Unit, number> = { px: 1, mm: 1, in: 3 };
+
+interface LengthFieldProps {
+  label: string;
+  lengthPx: number;
+  minPx?: number;
+  disabled?: boolean;
+  onChange: (lengthPx: number) => void;
+}
+
+/** A coordinate or a length, typed in the design's unit. */
+export const LengthField = observer(function LengthField({
+  label,
+  lengthPx,
+  minPx = -MAX_LENGTH_PX,
+  disabled,
+  onChange,
+}: LengthFieldProps) {
+  const { design } = useEditor().document;
+  const pixelsPerUnit = getPixelsPerUnit(design);
+  const decimalCount = DECIMAL_COUNTS[design.unit];
+  const stepsPerUnit = 10 ** decimalCount;
+  return (
+    <NumberField
+      label={label}
+      value={lengthPx / pixelsPerUnit}
+      min={Math.ceil((minPx / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
+      max={Math.floor((MAX_LENGTH_PX / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
+      decimalCount={decimalCount}
+      unit={design.unit}
+      disabled={disabled}
+      onChange={(length) => onChange(length * pixelsPerUnit)}
+      style={styles.field}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  field: { flex: 1 },
+});

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Layers from 'lucide-react-native/icons/layers';
+import Redo2 from 'lucide-react-native/icons/redo-2';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+
+import { type EditorSession } from '../../../editor/session/EditorSession';
+import { IconButton } from '../../../ui/components/IconButton';
+import { Text } from '../../../ui/components/Text';
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
+
+interface TopBarProps {
+  session: EditorSession;
+  onLayersPress: () => void;
+}
+
+export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBarProps) {
+  const { document, panels, selection } = session.editor;
+  const styles = useStyles();
+  const { id: designId, name } = document.design;
+
+  function openScreen(href: Parameters<typeof router.navigate>[0]) {
+    panels.closePanel();
+    router.navigate(href);
+  }
+
+  return (
+    <View role="toolbar" style={styles.bar}>
+      <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo('/')} />
+      <View style={styles.title}>
+        <Text weight="semibold" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+      </View>
+      <IconButton
+        label="Undo"
+        icon={Undo2}
+        disabled={!document.canUndo}
+        onPress={() => document.undo()}
+      />
+      <IconButton
+        label="Redo"
+        icon={Redo2}
+        disabled={!document.canRedo}
+        onPress={() => document.redo()}
+      />
+      <IconButton label="Layers" icon={Layers} onPress={onLayersPress} />
+      <IconButton label="Settings" icon={Settings} onPress={() => openScreen('/settings')} />
+      <IconButton
+        label="Export"
+        icon={Share}
+        variant="accent"
+        onPress={() =>
+          openScreen({
+            pathname: '/export/[designId]',
+            params: { designId, pageId: selection.pageId },
+          })
+        }
+      />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2,
+    paddingRight: SPACING.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  name: { flexShrink: 1 },
+}));

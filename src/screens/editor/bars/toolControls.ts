@@ -1,0 +1,15 @@
+import { type ComponentType } from 'react';
+
+import { type Editor } from '../../../editor/editor';
+import { type ToolId } from '../../../editor/tools/tools';
+
+interface ToolControls {
+  /** Returns the line of guidance that is shown above the page. */
+  getHint?: (editor: Editor) => string;
+  /** Replaces the chips on phones and heads the properties on tablets. It has no side margins. */
+  ActionBar?: ComponentType;
+}
+
+export const TOOL_CONTROLS: Partial<Record<ToolId, ToolControls>> = {
+  eyedropper: { getHint: () => 'Drag over the page to pick a color' },
+};

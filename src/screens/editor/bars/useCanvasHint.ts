@@ -1,0 +1,62 @@
+import { getPage } from '../../../document/design';
+import { type Editor } from '../../../editor/editor';
+import { useApp } from '../../../ui/contexts/AppContext';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useErrorDialog } from '../../../ui/useErrorDialog';
+import { TOOL_CONTROLS } from './toolControls';
+
+/** The tip about guides waits until the user is past the first few edits. */
+const GUIDE_TIP_MIN_EDIT_COUNT = 5;
+
+interface Hint {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** Each is shown, when it is relevant, until the user dismisses it. */
+const FIRST_USE_TIPS = [
+  {
+    id: 'longPress',
+    message: 'Touch and hold an object for more',
+    isRelevant: ({ document, selection }: Editor) =>
+      getPage(document.design, selection.pageId).rootLayerIds.length > 0,
+  },
+  {
+    id: 'guides',
+    message: 'Drag from a ruler to add a guide',
+    isRelevant: ({ document }: Editor) =>
+      document.history.entries.length >= GUIDE_TIP_MIN_EDIT_COUNT,
+  },
+];
+
+/** Returns the active tool's guidance, the state of multi-select, or a first-use tip. */
+export function useCanvasHint(): Hint | null {
+  const editor = useEditor();
+  const { panels, selection, tools } = editor;
+  const { preferences } = useApp();
+  const showError = useErrorDialog();
+
+  const { getHint, ActionBar } = TOOL_CONTROLS[tools.activeToolId] ?? {};
+  if (getHint) {
+    const cancelAction = { label: 'Cancel', onPress: () => tools.activateTool('select') };
+    return { message: getHint(editor), action: ActionBar ? undefined : cancelAction };
+  }
+  if (panels.openPanelId !== null) return null;
+  if (selection.isMultiSelecting) {
+    return {
+      message: `${selection.nodeIds.length} selected · Tap or drag to add`,
+      action: { label: 'Done', onPress: () => selection.setMultiSelecting(false) },
+    };
+  }
+  if (selection.nodeIds.length > 0) return null;
+
+  const { dismissedHintIds } = preferences.value;
+  const tip = FIRST_USE_TIPS.find(
+    ({ id, isRelevant }) => !dismissedHintIds.includes(id) && isRelevant(editor),
+  );
+  if (!tip) return null;
+  const dismissTip = () => {
+    preferences.updateValue({ dismissedHintIds: [...dismissedHintIds, tip.id] }).catch(showError);
+  };
+  return { message: tip.message, action: { label: 'Got it', onPress: dismissTip } };
+}

@@ -1,0 +1,41 @@
+import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
+import Pipette from 'lucide-react-native/icons/pipette';
+
+import { type Color } from '../../../document/paint';
+import { setMainColor } from '../../../editor/commands/style';
+import { type PanelId } from '../../../editor/stores/PanelStore';
+import { type ToolId } from '../../../editor/tools/tools';
+import { type IconComponent } from '../../../ui/components/Icon';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useToast } from '../../../ui/overlays/useToast';
+import { useRecentColors } from '../color/useRecentColors';
+
+/** A button that either activates a canvas tool or opens a panel that inserts something. */
+export type ToolBarItem = { label: string; icon: IconComponent } & (
+  | { toolId: ToolId; /** Replaces the plain activation of the tool. */ activateTool?: () => void }
+  | { panelId: PanelId }
+);
+
+export function useToolBarItems(): ToolBarItem[] {
+  const { document, selection, tools } = useEditor();
+  const { addRecentColor } = useRecentColors();
+  const toast = useToast();
+
+  function applyPickedColor(color: Color) {
+    addRecentColor(color);
+    document.runTransaction('Color', (draft) =>
+      setMainColor(draft, selection.unlockedNodeIds, color),
+    );
+    toast.showToast({ message: `${color} added to recent colors`, icon: Pipette });
+  }
+
+  return [
+    { label: 'Select', icon: MousePointer2, toolId: 'select' },
+    {
+      label: 'Dropper',
+      icon: Pipette,
+      toolId: 'eyedropper',
+      activateTool: () => tools.getTool('eyedropper').requestColor(applyPickedColor),
+    },
+  ];
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
+
+import { formatColor } from '../../../document/color';
+import { type Color } from '../../../document/paint';
+import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { useStableCallback } from '../../../ui/useStableCallback';
+import { type LiveEdit } from '../useLiveEdit';
+import { HexField } from './HexField';
+
+/** A saturation and brightness area, a hue slider and hex entry. */
+export function CustomColorPicker({ color, edit }: { color: Color; edit: LiveEdit<Color> }) {
+  // The thumbs run ahead on the UI thread, so feeding previews back would pull them from the finger.
+  const [colorAtDragStart, setColorAtDragStart] = useState<Color | null>(null);
+
+  const previewColor = useStableCallback(({ hex }: { hex: string }) => {
+    setColorAtDragStart(colorAtDragStart ?? color);
+    edit.onChangeStart();
+    edit.onChange(formatColor(hex));
+  });
+  const commitColor = useStableCallback((result: { hex: string }) => {
+    previewColor(result);
+    edit.onChangeEnd();
+    setColorAtDragStart(null);
+  });
+
+  return (
+    <>
+      <ColorPicker
+        value={colorAtDragStart ?? color}
+        boundedThumb
+        thumbShape="circle"
+        thumbSize={26}
+        sliderThickness={28}
+        colorAnnouncementFormat="hex"
+        onChangeJS={previewColor}
+        onCompleteJS={commitColor}
+        style={styles.picker}
+      >
+        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.area} />
+        <HueSlider accessibilityLabel="Hue" style={styles.hueSlider} />
+      </ColorPicker>
+      <HexField color={color} onChange={edit.onChange} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  area: { height: 116, borderRadius: RADIUS.control },
+  hueSlider: { borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,78 @@
+import { useId } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, {
+  Defs,
+  LinearGradient,
+  Path,
+  Pattern,
+  RadialGradient,
+  Rect,
+  Stop,
+} from 'react-native-svg';
+
+import { isPaintOpaque, type Paint } from '../../../document/paint';
+import { type DisplayPaint } from '../../../render/displayList';
+import { resolvePaint } from '../../../render/displayPaint';
+import { FIXED_COLORS, RADIUS } from '../../../ui/theme/tokens';
+
+const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
+
+/** A rounded sample of `paint`, over a checkerboard where it is translucent. */
+export function PaintPreview({ paint, style }: { paint: Paint; style: StyleProp<ViewStyle> }) {
+  if (paint.kind === 'solid' && isPaintOpaque(paint)) {
+    return <View style={[styles.shape, styles.outline, { backgroundColor: paint.color }, style]} />;
+  }
+  return (
+    <View style={[styles.shape, style]}>
+      <PaintSvg paint={resolvePaint(paint, UNIT_SQUARE)} />
+      <View style={[StyleSheet.absoluteFill, styles.shape, styles.outline]} />
+    </View>
+  );
+}
+
+export function PaintDot({ paint, size }: { paint: Paint; size: number }) {
+  return <PaintPreview paint={paint} style={{ width: size, height: size }} />;
+}
+
+function PaintSvg({ paint }: { paint: DisplayPaint | null }) {
+  const patternId = useId();
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%">
+      <Defs>
+        <Pattern id={patternId} width={10} height={10} patternUnits="userSpaceOnUse">
+          <Rect width={10} height={10} fill={FIXED_COLORS.paper} />
+          <Path d="M0 0H5V10H10V5H0Z" fill={FIXED_COLORS.hairline} />
+        </Pattern>
+        {paint && paint.kind !== 'solid' && renderGradient(gradientId, paint)}
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+      {paint && (
+        <Rect
+          width="100%"
+          height="100%"
+          fill={paint.kind === 'solid' ? paint.color : `url(#${gradientId})`}
+          fillOpacity={paint.kind === 'solid' ? paint.alpha : 1}
+        />
+      )}
+    </Svg>
+  );
+}
+
+function renderGradient(id: string, paint: Exclude<DisplayPaint, { kind: 'solid' }>) {
+  const stops = paint.stops.map(({ offset, color, alpha }, index) => (
+    <Stop key={index} offset={offset} stopColor={color} stopOpacity={alpha} />
+  ));
+  if (paint.kind === 'radial') return <RadialGradient id={id}>{stops}</RadialGradient>;
+  const { start, end } = paint;
+  return (
+    <LinearGradient id={id} x1={start.x} y1={start.y} x2={end.x} y2={end.y}>
+      {stops}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  shape: { overflow: 'hidden', borderRadius: RADIUS.pill },
+  outline: { borderWidth: 1, borderColor: FIXED_COLORS.hairline },
+});

@@ -1,0 +1,33 @@
+import { observer } from 'mobx-react-lite';
+
+import { isStrokeVisible, type Paint } from '../../../document/paint';
+import { updateStroke } from '../../../editor/commands/style';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { mapLiveEdit, useLiveEdit } from '../useLiveEdit';
+import { LengthSlider } from '../ValueSliders';
+import { LineStyleControls } from './LineStyleControls';
+import { PaintEditor } from './PaintEditor';
+
+const MAX_STROKE_WIDTH = 200;
+
+export const StrokePanel = observer(function StrokePanel() {
+  const node = useEditor().selection.firstUnlockedNode;
+  const edit = useLiveEdit('Stroke', updateStroke);
+  if (!node || node.type === 'group') return null;
+  const { stroke } = node;
+  return (
+    <>
+      <LengthSlider
+        label="Width"
+        lengthPx={stroke.width}
+        min={0}
+        max={MAX_STROKE_WIDTH}
+        edit={mapLiveEdit(edit, (width: number) => ({ width }))}
+      />
+      <PaintEditor paint={stroke.paint} edit={mapLiveEdit(edit, (paint: Paint) => ({ paint }))} />
+      {node.type !== 'text' && isStrokeVisible(stroke) && (
+        <LineStyleControls stroke={stroke} onChange={edit.onChange} />
+      )}
+    </>
+  );
+});

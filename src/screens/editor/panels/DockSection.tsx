@@ -1,0 +1,86 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { IconButton } from '../../../ui/components/IconButton';
+import { Text } from '../../../ui/components/Text';
+import { SPACING } from '../../../ui/theme/tokens';
+
+interface DockSectionProps {
+  title: string;
+  isExpanded: boolean;
+  onToggle: () => void;
+  headerActions?: ReactNode;
+  children: ReactNode;
+}
+
+export function DockSection({
+  title,
+  isExpanded,
+  onToggle,
+  headerActions,
+  children,
+}: DockSectionProps) {
+  return (
+    <View style={isExpanded && styles.fill}>
+      <DockHeader title={title}>
+        {isExpanded && headerActions}
+        <IconButton
+          label={`${isExpanded ? 'Fold' : 'Unfold'} ${title}`}
+          icon={isExpanded ? ChevronUp : ChevronDown}
+          iconSize={20}
+          onPress={onToggle}
+        />
+      </DockHeader>
+      {isExpanded && <View style={styles.fill}>{children}</View>}
+    </View>
+  );
+}
+
+interface DockHeaderProps {
+  title: string;
+  /** Shown instead of the title. */
+  tabs?: ReactNode;
+  children: ReactNode;
+}
+
+export function DockHeader({ title, tabs, children }: DockHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.fill}>
+        {tabs ?? (
+          <Text role="heading" variant="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Gives content the margins and gaps that it has in a sheet. */
+export function DockScrollView({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.xs,
+    paddingLeft: SPACING.lg,
+  },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

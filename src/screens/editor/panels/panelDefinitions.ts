@@ -1,0 +1,71 @@
+import { type ComponentType } from 'react';
+
+import { type NodeType } from '../../../document/node';
+import { getNode } from '../../../document/tree';
+import { type Editor } from '../../../editor/editor';
+import { type PanelId } from '../../../editor/stores/PanelStore';
+import { AlignPanel } from '../arrange/AlignPanel';
+import { PositionPanel } from '../arrange/PositionPanel';
+import { ShapeParametersPanel } from '../arrange/ShapeParametersPanel';
+import { BackgroundPanel } from '../paint/BackgroundPanel';
+import { DesignColorsPanel } from '../paint/DesignColorsPanel';
+import { FillPanel } from '../paint/FillPanel';
+import { OpacityPanel } from '../paint/OpacityPanel';
+import { SelectionColorsPanel } from '../paint/SelectionColorsPanel';
+import { ShadowPanel } from '../paint/ShadowPanel';
+import { StrokePanel } from '../paint/StrokePanel';
+
+export interface PanelDefinition {
+  title: string;
+  Content: ComponentType;
+  /** Buttons in the panel's header. */
+  HeaderActions?: ComponentType;
+  /** The panel edits the selection, and closes unless each unlocked node has one of these types. */
+  nodeTypes?: readonly NodeType[] | 'any';
+  /** The content fills the panel and scrolls itself. */
+  isVirtualized?: boolean;
+}
+
+const SHAPE_TYPES = ['rect', 'ellipse', 'polygon', 'star', 'path'] as const;
+
+export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
+  fill: { title: 'Fill', Content: FillPanel, nodeTypes: SHAPE_TYPES },
+  stroke: { title: 'Stroke', Content: StrokePanel, nodeTypes: [...SHAPE_TYPES, 'icon', 'image'] },
+  shadow: { title: 'Shadow', Content: ShadowPanel, nodeTypes: 'any' },
+  opacity: { title: 'Opacity', Content: OpacityPanel, nodeTypes: 'any' },
+  selectionColors: { title: 'Colors', Content: SelectionColorsPanel, nodeTypes: 'any' },
+  shapeParameters: {
+    title: 'Shape',
+    Content: ShapeParametersPanel,
+    nodeTypes: ['rect', 'polygon', 'star'],
+  },
+  position: { title: 'Position', Content: PositionPanel, nodeTypes: 'any' },
+  align: { title: 'Align', Content: AlignPanel, nodeTypes: 'any' },
+
+  textColor: { title: 'Color', Content: FillPanel, nodeTypes: ['text'] },
+  textOutline: { title: 'Outline', Content: StrokePanel, nodeTypes: ['text'] },
+
+  background: { title: 'Background', Content: BackgroundPanel },
+  designColors: { title: 'Colors', Content: DesignColorsPanel },
+};
+
+/** Panels that appear as each other's tabs. */
+export const PANEL_TAB_GROUPS: readonly (readonly PanelId[])[] = [
+  ['fill', 'stroke', 'shadow'],
+  ['position', 'align'],
+  ['font', 'textFormat', 'textColor', 'textOutline'],
+  ['background', 'designColors', 'pageSize'],
+];
+
+export function isPanelAvailable(
+  { document, selection }: Editor,
+  { nodeTypes }: PanelDefinition,
+): boolean {
+  if (!nodeTypes) return true;
+  const nodeIds = selection.unlockedNodeIds;
+  if (nodeIds.length === 0) return false;
+  return (
+    nodeTypes === 'any' ||
+    nodeIds.every((id) => nodeTypes.includes(getNode(document.design, id).type))
+  );
+}

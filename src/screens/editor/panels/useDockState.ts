@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useLayout } from '../../../ui/theme/useLayout';
+import { useKeyboardHeight } from '../../../ui/useKeyboardHeight';
+
+/** Below this window height, as on a phone in landscape, only one section is expanded at a time. */
+const TWO_SECTIONS_MIN_HEIGHT = 600;
+
+export interface DockState {
+  isPropertiesExpanded: boolean;
+  isLayersExpanded: boolean;
+  hasRoomForBoth: boolean;
+  toggleProperties: () => void;
+  toggleLayers: () => void;
+}
+
+export function useDockState(): DockState {
+  const { panels } = useEditor();
+  const hasRoomForBoth = useLayout().height - useKeyboardHeight() >= TWO_SECTIONS_MIN_HEIGHT;
+  const [sections, setSections] = useState({ properties: true, layers: hasRoomForBoth });
+  const hasOpenPanel = panels.openPanelId !== null && panels.openPanelId !== 'layers';
+  const isPropertiesExpanded = sections.properties || hasOpenPanel;
+  const isLayersExpanded = sections.layers && (hasRoomForBoth || !isPropertiesExpanded);
+
+  function expandSections(properties: boolean, layers: boolean) {
+    if (!properties) panels.closePanel();
+    setSections({ properties, layers });
+  }
+
+  return {
+    isPropertiesExpanded,
+    isLayersExpanded,
+    hasRoomForBoth,
+    toggleProperties: () => expandSections(!isPropertiesExpanded, isLayersExpanded),
+    toggleLayers: () => expandSections(isPropertiesExpanded && hasRoomForBoth, !isLayersExpanded),
+  };
+}

@@ -1,0 +1,44 @@
+import { type ReactNode } from 'react';
+import { type GestureResponderEvent } from 'react-native';
+
+import { type Paint } from '../../../document/paint';
+import { type Editor } from '../../../editor/editor';
+import { type PanelId } from '../../../editor/stores/PanelStore';
+import { type IconComponent } from '../../../ui/components/Icon';
+import { PaintDot } from '../color/PaintPreview';
+
+const PAINT_KIND_LABELS = { none: 'None', linear: 'Linear', radial: 'Radial' };
+
+/** A property or action of the selection: a chip on phones and a row on tablets. */
+export interface PropertyEntry {
+  label: string;
+  icon?: IconComponent;
+  /** Shows the current value, such as a color swatch. */
+  preview?: ReactNode;
+  /** The current value in words. Only a row has room for it. */
+  value?: string;
+  onPress: (event: GestureResponderEvent) => void;
+}
+
+export function createPanelEntry(
+  { panels }: Editor,
+  panelId: PanelId,
+  label: string,
+  icon: IconComponent,
+): PropertyEntry {
+  return { label, icon, onPress: () => panels.openPanel(panelId) };
+}
+
+export function createPaintEntry(
+  { panels }: Editor,
+  panelId: PanelId,
+  label: string,
+  paint: Paint,
+): PropertyEntry {
+  return {
+    label,
+    preview: <PaintDot paint={paint} size={20} />,
+    value: paint.kind === 'solid' ? paint.color : PAINT_KIND_LABELS[paint.kind],
+    onPress: () => panels.openPanel(panelId),
+  };
+}

@@ -1,0 +1,85 @@
+import AlignStartVertical from 'lucide-react-native/icons/align-start-vertical';
+import Blend from 'lucide-react-native/icons/blend';
+import Eclipse from 'lucide-react-native/icons/eclipse';
+import Hexagon from 'lucide-react-native/icons/hexagon';
+import Move from 'lucide-react-native/icons/move';
+import Palette from 'lucide-react-native/icons/palette';
+import SquareRoundCorner from 'lucide-react-native/icons/square-round-corner';
+import Star from 'lucide-react-native/icons/star';
+
+import { type DesignNode, type LeafNode } from '../../../document/node';
+import { isStrokeVisible, NO_PAINT } from '../../../document/paint';
+import { isStrokeOnly } from '../../../editor/commands/style';
+import { type Editor } from '../../../editor/editor';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { getSelectionActions } from '../selectionActions';
+import { getPageEntries } from './pageEntries';
+import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
+
+/** Returns the entries of the selection, or of the page when nothing is selected. */
+export function usePropertyEntries(): PropertyEntry[] {
+  const editor = useEditor();
+  const { nodeIds, unlockedNodeIds, singleNode } = editor.selection;
+  if (nodeIds.length === 0) return getPageEntries(editor);
+  if (unlockedNodeIds.length === 0) {
+    return [{ ...getSelectionActions(editor).toggleLocked, label: 'Unlock to edit' }];
+  }
+
+  const alignEntry = createPanelEntry(editor, 'align', 'Align', AlignStartVertical);
+  const sharedEntries = [
+    createPanelEntry(editor, 'opacity', 'Opacity', Blend),
+    createPanelEntry(editor, 'position', 'Position', Move),
+    createPanelEntry(editor, 'shadow', 'Shadow', Eclipse),
+  ];
+  if (singleNode) return [...getNodeEntries(editor, singleNode), ...sharedEntries, alignEntry];
+  return [
+    getSelectionActions(editor).group,
+    alignEntry,
+    createColorsEntry(editor),
+    ...sharedEntries,
+  ];
+}
+
+function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
+  switch (node.type) {
+    case 'group':
+      return [getSelectionActions(editor).ungroup, createColorsEntry(editor)];
+    case 'emoji':
+      return [createColorsEntry(editor)];
+    case 'text':
+      return [createPaintEntry(editor, 'textColor', 'Color', node.fill)];
+    case 'rect':
+      return [
+        ...getPaintEntries(editor, node),
+        createPanelEntry(editor, 'shapeParameters', 'Corners', SquareRoundCorner),
+      ];
+    case 'polygon':
+      return [
+        ...getPaintEntries(editor, node),
+        createPanelEntry(editor, 'shapeParameters', 'Sides', Hexagon),
+      ];
+    case 'star':
+      return [
+        ...getPaintEntries(editor, node),
+        createPanelEntry(editor, 'shapeParameters', 'Star points', Star),
+      ];
+    case 'ellipse':
+    case 'path':
+    case 'icon':
+    case 'image':
+      return getPaintEntries(editor, node);
+  }
+}
+
+function getPaintEntries(editor: Editor, node: LeafNode): PropertyEntry[] {
+  const strokePaint = isStrokeVisible(node.stroke) ? node.stroke.paint : NO_PAINT;
+  if (isStrokeOnly(node)) return [createPaintEntry(editor, 'stroke', 'Color', strokePaint)];
+  return [
+    createPaintEntry(editor, 'fill', 'Fill', node.fill),
+    createPaintEntry(editor, 'stroke', 'Stroke', strokePaint),
+  ];
+}
+
+function createColorsEntry(editor: Editor): PropertyEntry {
+  return createPanelEntry(editor, 'selectionColors', 'Colors', Palette);
+}
