@@ -65,6 +65,15 @@ describe('after a failed read', () => {
     expect(keyValueStore.items.get('settings')).toBe('{"theme":"mint"}');
   });
 
+  test('keeps a stored field over an update that was made without seeing it', async () => {
+    const { keyValueStore, settings } = await loadUnreadableSettings();
+    keyValueStore.readError = undefined;
+
+    await settings.updateValue({ theme: 'dark' });
+
+    expect(keyValueStore.items.get('settings')).toBe('{"theme":"mint"}');
+  });
+
   test('merges an update with the stored fields once a read succeeds', async () => {
     const { keyValueStore, settings } = await loadUnreadableSettings();
     keyValueStore.readError = undefined;

@@ -53,6 +53,10 @@ export class PersistedRecord<Value extends object> {
   private async readFields(): Promise<StoredFields> {
     const storedFields = parseStoredFields(await this.store.getItem(this.definition.key));
     if (!this.isLoaded) {
+      // A change made before the first read derives from a default, such as an empty list of logos.
+      for (const field in this.changedFields) {
+        if (field in storedFields) delete this.changedFields[field];
+      }
       this.setValue({ ...parseValue(storedFields, this.definition), ...this.changedFields });
       this.isLoaded = true;
     }

@@ -19,24 +19,20 @@ export async function loadEntitlement({
   purchases,
   clock,
 }: Pick<Services, 'keyValueStore' | 'purchases' | 'clock'>): Promise<EntitlementRecord> {
-  const isBeforePaidTier = !purchases.isPaidTierAvailable;
   const record = await PersistedRecord.loadRecord<Entitlement>(keyValueStore, {
     key: 'entitlement',
     schema: entitlementSchema,
     defaults: {
       firstInstallAt: clock.getNow().toISOString(),
-      earlyAdopter: isBeforePaidTier,
-      proActive: isBeforePaidTier,
+      earlyAdopter: false,
+      proActive: false,
     },
   });
-  // After a failed read, writing the defaults could clear a stored `earlyAdopter`.
-  if (!record.isLoaded) return record;
-
   const stored = record.value;
-  const earlyAdopter = stored.earlyAdopter || isBeforePaidTier;
+  const earlyAdopter = stored.earlyAdopter || !purchases.isPaidTierAvailable;
   const proActive =
     earlyAdopter || (await purchases.hasProPurchase().catch(() => stored.proActive));
-  // A full disk must not stop the launch. The next launch repeats the write.
+  // A failed read or write must not stop the launch. The next launch repeats the write.
   await Promise.allSettled([record.updateValue({ ...stored, earlyAdopter, proActive })]);
   return record;
 }
