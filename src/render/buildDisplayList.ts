@@ -19,6 +19,7 @@ import { buildTextItems } from './textItems';
 const BACKGROUND_MARGIN_INCHES = 0.25;
 
 const itemsByNode = new WeakMap<DesignNode, GroupItem>();
+const itemsByBackground = new WeakMap<Background, { sizeKey: string; item: GroupItem | null }>();
 
 /** Resolves a page into drawing items. Await `loadResources` first, or text may be incomplete. */
 export function buildDisplayList(
@@ -63,7 +64,17 @@ export function buildLeafItem(node: LeafNode, resources: LayoutResources): Group
   return item;
 }
 
+/** An unchanged background keeps its item's identity. */
 export function buildBackgroundItem(background: Background, size: PageSize): GroupItem | null {
+  const sizeKey = `${size.widthPx} ${size.heightPx} ${size.dpi}`;
+  const cachedEntry = itemsByBackground.get(background);
+  if (cachedEntry?.sizeKey === sizeKey) return cachedEntry.item;
+  const item = createBackgroundItem(background, size);
+  itemsByBackground.set(background, { sizeKey, item });
+  return item;
+}
+
+function createBackgroundItem(background: Background, size: PageSize): GroupItem | null {
   const { paint, opacity, blendMode } = background;
   const fill = resolvePaint(paint, getPageRect(size));
   if (!fill) return null;
