@@ -16,6 +16,8 @@ import { EditorCanvas } from './canvas/EditorCanvas';
 import { PanelDock } from './panels/PanelDock';
 import { PanelSheet } from './panels/PanelSheet';
 import { useDockState } from './panels/useDockState';
+import { SaveControls } from './saving/SaveControls';
+import { SavingDialogs } from './saving/SavingDialogs';
 import { useContextMenu } from './useContextMenu';
 
 const QUICK_ACTIONS = <QuickActions />;
@@ -61,6 +63,7 @@ export const EditorLayout = observer(function EditorLayout({
               quickActions={QUICK_ACTIONS}
             />
             <CanvasHint />
+            <SaveControls session={session} />
           </View>
           {isTablet && <PanelDock dock={dock} coveredHeight={coveredHeight} />}
         </View>
@@ -74,6 +77,7 @@ export const EditorLayout = observer(function EditorLayout({
         </View>
       </View>
       {!isTablet && <PanelSheet onCoveredHeightChange={setSheetHeight} />}
+      <SavingDialogs session={session} />
     </View>
   );
 });

@@ -4,8 +4,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 
-import { designNameSchema } from '../../document/design';
-import { MAX_NAME_LENGTH } from '../../document/node';
 import { type DesignSummary } from '../../storage/designSummary';
 import { useApp } from '../../ui/contexts/AppContext';
 import { type MenuAnchor } from '../../ui/overlays/menuPosition';
@@ -14,6 +12,7 @@ import { useMenu } from '../../ui/overlays/useMenu';
 import { useToast } from '../../ui/overlays/useToast';
 import { useRetryableTask } from '../../ui/useRetryableTask';
 import { useStableCallback } from '../../ui/useStableCallback';
+import { promptDesignName } from '../promptDesignName';
 
 export type ShowDesignMenu = (summary: DesignSummary, anchor: MenuAnchor | null) => void;
 
@@ -25,16 +24,8 @@ export function useDesignMenu(): ShowDesignMenu {
   const runTask = useRetryableTask();
 
   async function renameDesign({ id, name }: DesignSummary) {
-    const newName = await dialog.promptText({
-      title: 'Rename design',
-      label: 'Name',
-      initialValue: name,
-      confirmLabel: 'Rename',
-      validate: (text) =>
-        designNameSchema.safeParse(text).success ? null : `Use 1 to ${MAX_NAME_LENGTH} characters`,
-    });
-    if (newName === null || newName === name) return;
-    await runTask(() => library.renameDesign(id, newName));
+    const newName = await promptDesignName(dialog, name);
+    if (newName !== null) await runTask(() => library.renameDesign(id, newName));
   }
 
   function duplicateDesign({ id }: DesignSummary) {

@@ -10,9 +10,9 @@ import { View } from 'react-native';
 
 import { type EditorSession } from '../../../editor/session/EditorSession';
 import { IconButton } from '../../../ui/components/IconButton';
-import { Text } from '../../../ui/components/Text';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
+import { SPACING } from '../../../ui/theme/tokens';
+import { DesignTitle } from '../saving/DesignTitle';
 
 interface TopBarProps {
   session: EditorSession;
@@ -22,7 +22,7 @@ interface TopBarProps {
 export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBarProps) {
   const { document, panels, selection } = session.editor;
   const styles = useStyles();
-  const { id: designId, name } = document.design;
+  const { designId } = session;
 
   function openScreen(href: Parameters<typeof router.navigate>[0]) {
     panels.closePanel();
@@ -32,11 +32,7 @@ export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBa
   return (
     <View role="toolbar" style={styles.bar}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo('/')} />
-      <View style={styles.title}>
-        <Text weight="semibold" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
-      </View>
+      <DesignTitle session={session} />
       <IconButton
         label="Undo"
         icon={Undo2}
@@ -75,12 +71,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  title: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    minHeight: TOUCH_TARGET_SIZE,
-  },
-  name: { flexShrink: 1 },
 }));

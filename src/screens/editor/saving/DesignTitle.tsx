@@ -1,0 +1,57 @@
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+
+import { type EditorSession } from '../../../editor/session/EditorSession';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { useApp } from '../../../ui/contexts/AppContext';
+import { useDialog } from '../../../ui/overlays/useDialog';
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
+import { promptDesignName } from '../../promptDesignName';
+
+/** The design's name, with a dot while changes will not be saved unless the user acts. */
+export const DesignTitle = observer(function DesignTitle({ session }: { session: EditorSession }) {
+  const styles = useStyles();
+  const dialog = useDialog();
+  const { settings } = useApp();
+  const { saver, editor } = session;
+  const { name } = editor.document.design;
+  const isAutoSaveWorking = settings.value.autoSave && !saver.error;
+  const hasDot = !isAutoSaveWorking && saver.hasUnsavedChanges;
+
+  async function renameDesign() {
+    const newName = await promptDesignName(dialog, name);
+    if (newName !== null) editor.document.renameDesign(newName);
+  }
+
+  return (
+    <Touchable
+      label={hasDot ? `Rename ${name}, unsaved changes` : `Rename ${name}`}
+      onPress={renameDesign}
+      style={styles.title}
+    >
+      <Text weight="semibold" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+      {hasDot && <View style={styles.dot} />}
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  name: { flexShrink: 1 },
+  dot: {
+    width: SPACING.sm,
+    height: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+  },
+}));
