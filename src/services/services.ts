@@ -93,6 +93,11 @@ export interface AppState {
   addBackgroundListener(listener: () => void): () => void;
 }
 
+export interface UncaughtErrors {
+  /** Calls `listener` with an error that would end the app. Returns the unsubscribe function. */
+  addListener(listener: (error: unknown) => void): () => void;
+}
+
 export interface SystemSettings {
   openAppSettings(): Promise<void>;
 }
@@ -130,6 +135,7 @@ export interface Services {
   printer: Printer;
   haptics: Haptics;
   appState: AppState;
+  uncaughtErrors: UncaughtErrors;
   systemSettings: SystemSettings;
   clock: Clock;
   generateId: () => string;

@@ -8,7 +8,13 @@ import { FakeKeyValueStore } from './FakeKeyValueStore';
 import { FakeMediaLibrary, FakePrinter, FakeShare } from './fakeOutputs';
 import { FakePermissions } from './FakePermissions';
 import { FakeFilePicker, FakeImageConverter, FakeImagePicker } from './fakePickers';
-import { FakeAppState, FakeHaptics, FakePurchases, FakeSystemSettings } from './fakeSystem';
+import {
+  FakeAppState,
+  FakeHaptics,
+  FakePurchases,
+  FakeSystemSettings,
+  FakeUncaughtErrors,
+} from './fakeSystem';
 import { nodeAssetLoader, nodeCodec } from './nodeServices';
 
 /** The state that outlives the app's process. */
@@ -32,6 +38,7 @@ export interface FakeServices extends FakeDevice, Pick<Services, 'skia' | 'asset
   printer: FakePrinter;
   haptics: FakeHaptics;
   appState: FakeAppState;
+  uncaughtErrors: FakeUncaughtErrors;
   systemSettings: FakeSystemSettings;
   clock: FakeClock;
   /**
@@ -82,6 +89,7 @@ function launchServices(
     printer: new FakePrinter(fileSystem),
     haptics: new FakeHaptics(),
     appState: new FakeAppState(),
+    uncaughtErrors: new FakeUncaughtErrors(),
     systemSettings: new FakeSystemSettings(),
     openDatabase() {
       database ??= databaseBytes.then((bytes) => FakeDatabase.open(disk, bytes));

@@ -5,6 +5,7 @@ import {
   type Haptics,
   type Purchases,
   type SystemSettings,
+  type UncaughtErrors,
 } from '../../src/services/services';
 
 export class FakeHaptics implements Haptics {
@@ -27,6 +28,19 @@ export class FakeAppState implements AppState {
   async enterBackground(): Promise<void> {
     for (const listener of this.listeners) listener();
     await setImmediate();
+  }
+}
+
+export class FakeUncaughtErrors implements UncaughtErrors {
+  private readonly listeners = new Set<(error: unknown) => void>();
+
+  addListener(listener: (error: unknown) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  emitError(error: Error): void {
+    for (const listener of this.listeners) listener(error);
   }
 }
 

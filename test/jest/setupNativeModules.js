@@ -2,8 +2,6 @@ const { getSkia } = require('../support/skia');
 
 global.SkiaApi = getSkia();
 global.SkiaViewApi = { setJsiProperty() {}, requestRedraw() {} };
-// Expo's TextDecoder accepts UTF-8 only, and @exodus/bytes assumes a full one outside Hermes.
-global.TextDecoder = require('node:util').TextDecoder;
 
 jest.mock('@shopify/react-native-skia/src/sksg/Container', () =>
   require('@shopify/react-native-skia/src/sksg/Container.web'),
@@ -25,3 +23,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
+
+// Under fake timers this is a number of polls, and a trace or an export needs one for each yield.
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
