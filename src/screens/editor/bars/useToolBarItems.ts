@@ -1,5 +1,8 @@
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import Pipette from 'lucide-react-native/icons/pipette';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Smile from 'lucide-react-native/icons/smile';
+import Star from 'lucide-react-native/icons/star';
 
 import { type Color } from '../../../document/paint';
 import { setMainColor } from '../../../editor/commands/style';
@@ -31,6 +34,9 @@ export function useToolBarItems(): ToolBarItem[] {
 
   return [
     { label: 'Select', icon: MousePointer2, toolId: 'select' },
+    { label: 'Shape', icon: Shapes, panelId: 'shapes' },
+    { label: 'Icon', icon: Star, panelId: 'icons' },
+    { label: 'Emoji', icon: Smile, panelId: 'emoji' },
     {
       label: 'Dropper',
       icon: Pipette,

@@ -7,6 +7,9 @@ import { type PanelId } from '../../../editor/stores/PanelStore';
 import { AlignPanel } from '../arrange/AlignPanel';
 import { PositionPanel } from '../arrange/PositionPanel';
 import { ShapeParametersPanel } from '../arrange/ShapeParametersPanel';
+import { AssetPicker } from '../assets/AssetPicker';
+import { LayersHeaderActions } from '../layers/LayersHeaderActions';
+import { LayersPanel } from '../layers/LayersPanel';
 import { BackgroundPanel } from '../paint/BackgroundPanel';
 import { DesignColorsPanel } from '../paint/DesignColorsPanel';
 import { FillPanel } from '../paint/FillPanel';
@@ -27,8 +30,19 @@ export interface PanelDefinition {
 }
 
 const SHAPE_TYPES = ['rect', 'ellipse', 'polygon', 'star', 'path'] as const;
+const ASSET_PICKER: PanelDefinition = { title: 'Add', Content: AssetPicker, isVirtualized: true };
 
 export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
+  layers: {
+    title: 'Layers',
+    Content: LayersPanel,
+    HeaderActions: LayersHeaderActions,
+    isVirtualized: true,
+  },
+  shapes: ASSET_PICKER,
+  icons: ASSET_PICKER,
+  emoji: ASSET_PICKER,
+
   fill: { title: 'Fill', Content: FillPanel, nodeTypes: SHAPE_TYPES },
   stroke: { title: 'Stroke', Content: StrokePanel, nodeTypes: [...SHAPE_TYPES, 'icon', 'image'] },
   shadow: { title: 'Shadow', Content: ShadowPanel, nodeTypes: 'any' },
