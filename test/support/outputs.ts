@@ -23,7 +23,7 @@ import { type SkCanvas } from '../../src/services/skia';
 import { createTextEngine } from '../../src/text/createTextEngine';
 import { createFakeServices, createSequentialIds } from '../fakes/createFakeServices';
 import { decodeImage, type RgbaImage } from './pixels';
-import { renderPdfPage, renderSvg } from './viewers';
+import { renderSupersampledPdf, renderSvg } from './viewers';
 
 export const OUTPUTS = ['png', 'jpg', 'webp', 'svg', 'svg with live text', 'pdf'] as const;
 
@@ -90,7 +90,7 @@ export async function renderOutput(
 ): Promise<RgbaImage> {
   switch (output) {
     case 'pdf':
-      return renderPdfPage(await exportPdf(design), sizePx);
+      return renderSupersampledPdf(await exportPdf(design), sizePx);
     case 'svg':
       return renderSvg(await exportSvg(design), sizePx);
     case 'svg with live text':

@@ -7,8 +7,12 @@ import { strFromU8 } from 'fflate';
 
 import { FONT_IDS } from '../../src/document/textProps';
 import { type Size } from '../../src/geometry/bounds';
+import { AllocationError } from '../../src/images/errors';
+import { resampleImage } from '../../src/images/rasterImage';
+import { AlphaType, ColorType } from '../../src/services/skia';
 import { FONT_FAMILIES, resolveFace } from '../../src/text/fonts/fontCatalog';
-import { type RgbaImage } from './pixels';
+import { readRgbaImage, type RgbaImage } from './pixels';
+import { getSkia } from './skia';
 
 const FONT_FACE_PATTERN = /@font-face\{font-family:'(.+?)';font-weight:(\d+);font-style:(\w+)/g;
 
@@ -38,6 +42,21 @@ export function renderPdfPage(bytes: Uint8Array, size: Size, pageIndex = 0): Pro
     const { data } = await document.getPage(pageIndex).render({ ...size, render: 'bitmap' });
     return { ...size, pixels: data };
   });
+}
+
+/** PDFium snaps baselines and rectangles to whole pixels. Rendering at twice the size halves that. */
+export async function renderSupersampledPdf(bytes: Uint8Array, size: Size): Promise<RgbaImage> {
+  const skia = getSkia();
+  const doubledSize = { width: 2 * size.width, height: 2 * size.height };
+  const { pixels } = await renderPdfPage(bytes, doubledSize);
+  const info = { ...doubledSize, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  const image = skia.Image.MakeImage(info, skia.Data.fromBytes(pixels), 4 * doubledSize.width);
+  if (!image) throw new AllocationError(doubledSize);
+  const halvedImage = resampleImage(skia, image, size);
+  const result = readRgbaImage(halvedImage);
+  halvedImage.dispose();
+  image.dispose();
+  return result;
 }
 
 /** Returns the text of each page. */

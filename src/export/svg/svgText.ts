@@ -4,7 +4,7 @@ import { getGlyphRunOutline } from '../../text/glyphOutlines';
 import { type GlyphRun, type RunCluster } from '../../text/textLayout';
 import { formatNumbers } from '../vector/numberFormat';
 import { type SvgDefinitions } from './SvgDefinitions';
-import { getPaintAttributes } from './svgPaint';
+import { getOpacityAttribute, getPaintAttributes } from './svgPaint';
 import { escapeXml, formatElement, type Attributes } from './xml';
 
 const GAP_TOLERANCE_PX = 0.01;
@@ -29,7 +29,12 @@ export function formatLiveText(item: GlyphRunItem, definitions: SvgDefinitions):
   if (run.direction === 'rtl' && isCurved) return formatTextOutline(item, definitions);
 
   definitions.defineFont(run.face);
-  const style = { ...getFontAttributes(run), ...getPaintAttributes('fill', fill, definitions) };
+  // `fill-opacity` applies to each glyph, which would darken their overlaps.
+  const fillAttributes =
+    fill?.kind === 'solid'
+      ? { fill: fill.color, opacity: getOpacityAttribute(fill.alpha) }
+      : getPaintAttributes('fill', fill, definitions);
+  const style = { ...getFontAttributes(run), ...fillAttributes };
   const spans = joinAdjacentClusters(run);
   if (run.direction === 'rtl') return formatElement('g', style, spans.map(formatRtlSpan).join(''));
   if (spans.length === 1 || spans.every(({ text }) => text.length === 1)) {
