@@ -4,6 +4,7 @@ export const LIMITS = {
   pageCount: 200,
   textLength: 20_000,
   imageMegapixels: 65,
+  imageFileMegabytes: 200,
   mergeRowCount: 2_000,
   designFileMegabytes: 200,
   unzippedDesignFileMegabytes: 400,

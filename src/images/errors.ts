@@ -16,3 +16,8 @@ export class AllocationError extends Error {
     this.name = 'AllocationError';
   }
 }
+
+/** A file that was offered for import is damaged, or is not an image in a supported format. */
+export class UnreadableImageError extends Error {
+  override name = 'UnreadableImageError';
+}

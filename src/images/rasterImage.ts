@@ -1,26 +1,45 @@
-import { createBounds, type Bounds, type Size } from '../geometry/bounds';
-import { FilterMode, MipmapMode, type SkCanvas, type Skia, type SkImage } from '../services/skia';
+import { createBounds, createStretchMatrix, type Bounds, type Size } from '../geometry/bounds';
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  TileMode,
+  type SkCanvas,
+  type Skia,
+  type SkImage,
+  type SkPaint,
+} from '../services/skia';
 import { AllocationError } from './errors';
+
+export interface ImagePixels extends Size {
+  /** Rows from the top, with unpremultiplied alpha. */
+  rgbaBytes: Uint8Array;
+}
 
 /**
  * Reads only the file's header; Skia decodes the pixels when the image is first drawn. Returns null
  * for a format that Skia does not support.
  */
 export function openEncodedImage(skia: Skia, bytes: Uint8Array): SkImage | null {
-  const data = skia.Data.fromBytes(bytes);
-  return skia.Image.MakeImageFromEncoded(data);
+  // Native Skia reads the whole underlying buffer, whatever part of it `bytes` views.
+  const isWholeBuffer = bytes.byteLength === bytes.buffer.byteLength;
+  const data = skia.Data.fromBytes(isWholeBuffer ? bytes : new Uint8Array(bytes));
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  return image;
 }
 
 export function getImageSize(image: SkImage): Size {
   return { width: image.width(), height: image.height() };
 }
 
-/** Returns `size` times `scale` in whole pixels. A `scale` above 1 leaves the size unchanged. */
+/** Returns `size` times `scale` in whole pixels. A `scale` above 1 counts as 1. */
 export function downscaleSize({ width, height }: Size, scale: number): Size {
-  if (scale >= 1) return { width, height };
+  const factor = Math.min(1, scale);
   return {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
+    width: Math.max(1, Math.round(width * factor)),
+    height: Math.max(1, Math.round(height * factor)),
   };
 }
 
@@ -45,14 +64,55 @@ export function resampleImage(
   size: Size,
   sourceRect: Bounds = createBounds(getImageSize(image)),
 ): SkImage {
-  return renderImage(skia, size, (canvas) => {
-    const targetRect = createBounds(size);
-    canvas.drawImageRectOptions(
-      image,
-      sourceRect,
-      targetRect,
-      FilterMode.Linear,
-      MipmapMode.Nearest,
+  const paint = skia.Paint();
+  try {
+    return renderImage(skia, size, (canvas) =>
+      drawImageRegion(canvas, image, sourceRect, createBounds(size), paint),
     );
-  });
+  } finally {
+    paint.dispose();
+  }
+}
+
+/**
+ * Draws `sourceRect`, in pixels, onto `targetRect`, and leaves the image as the shader of `paint`.
+ * Skia's `drawImageRectOptions` ignores mipmaps, so a reduced photo would alias.
+ */
+export function drawImageRegion(
+  canvas: SkCanvas,
+  image: SkImage,
+  sourceRect: Bounds,
+  targetRect: Bounds,
+  paint: SkPaint,
+): void {
+  const {
+    a: scaleX,
+    d: scaleY,
+    e: offsetX,
+    f: offsetY,
+  } = createStretchMatrix(sourceRect, targetRect);
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.Linear,
+  );
+  paint.setShader(shader);
+  shader.dispose();
+  canvas.save();
+  canvas.translate(offsetX, offsetY);
+  canvas.scale(scaleX, scaleY);
+  canvas.drawRect(sourceRect, paint);
+  canvas.restore();
+}
+
+export function readImagePixels(image: SkImage): ImagePixels {
+  const size = getImageSize(image);
+  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+  const rgbaBytes = image.readPixels(0, 0, { ...size, ...format });
+  if (!rgbaBytes) throw new AllocationError(size);
+  return {
+    ...size,
+    rgbaBytes: new Uint8Array(rgbaBytes.buffer, rgbaBytes.byteOffset, rgbaBytes.byteLength),
+  };
 }

@@ -1,6 +1,6 @@
 import { LimitExceededError, type LimitName, LIMITS } from '../document/limits';
 import { InvalidDesignError } from '../document/validation';
-import { AllocationError, MissingImageError } from '../images/errors';
+import { AllocationError, MissingImageError, UnreadableImageError } from '../images/errors';
 import { type Permission, PermissionDeniedError, StorageFullError } from '../services/errors';
 import { CorruptFileError, DesignNotFoundError, UnsupportedVersionError } from '../storage/errors';
 
@@ -18,6 +18,11 @@ const ERROR_DESCRIPTIONS: readonly [ErrorClass, title: string, message: string][
   [DesignNotFoundError, 'Design not found', 'It may have been deleted.'],
   [InvalidDesignError, "Can't open this design", 'Its saved data is damaged.'],
   [MissingImageError, 'A photo is missing', 'Replace it in the design, then try again.'],
+  [
+    UnreadableImageError,
+    "Can't read this image",
+    'It may be damaged. Choose a JPG, PNG, WebP, GIF or HEIC image.',
+  ],
   [AllocationError, 'Not enough memory', 'Close other apps or use a smaller size, then try again.'],
 ];
 
@@ -59,6 +64,8 @@ function describeLimit(limitName: LimitName): ErrorDescription {
       return { title: 'Too much text', message: `A text box holds up to ${limit} characters.` };
     case 'imageMegapixels':
       return { title: 'This photo is too large', message: `The limit is ${limit} megapixels.` };
+    case 'imageFileMegabytes':
+      return { title: 'This photo is too large', message: `The limit is ${limit} MB.` };
     case 'mergeRowCount':
       return { title: 'This list is too long', message: `A list can have up to ${limit} rows.` };
     case 'designFileMegabytes':

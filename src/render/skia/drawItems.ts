@@ -1,14 +1,7 @@
 import { transformBounds } from '../../geometry/bounds';
 import { createScale } from '../../geometry/matrix';
-import {
-  ClipOp,
-  FilterMode,
-  MipmapMode,
-  type SkCanvas,
-  type Skia,
-  type SkPaint,
-  type SkPath,
-} from '../../services/skia';
+import { drawImageRegion } from '../../images/rasterImage';
+import { ClipOp, type SkCanvas, type Skia, type SkPaint, type SkPath } from '../../services/skia';
 import {
   isIsolatedGroup,
   type DisplayItem,
@@ -103,13 +96,6 @@ function drawImageItem(canvas: SkCanvas, item: ImageItem, resources: DrawResourc
     colorFilter.dispose();
   }
   const sourceRectPx = transformBounds(item.sourceRect, createScale(image.width(), image.height()));
-  canvas.drawImageRectOptions(
-    image,
-    sourceRectPx,
-    item.bounds,
-    FilterMode.Linear,
-    MipmapMode.Linear,
-    paint,
-  );
+  drawImageRegion(canvas, image, sourceRectPx, item.bounds, paint);
   paint.dispose();
 }
