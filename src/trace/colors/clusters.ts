@@ -1,0 +1,91 @@
+import { processInChunks, type Task } from '../task';
+import { type ColorBin } from './histogram';
+import { findNearestColor, getSquaredDistance, type Rgb } from './rgb';
+
+const REFINEMENT_COUNT = 5;
+const BINS_PER_CHUNK = 1000;
+/** Closer colors look the same, and the border between them would only trace noise. */
+const MIN_COLOR_DISTANCE = 12;
+const MIN_CLUSTER_SAMPLE_COUNT = 3;
+/** The least that one more color must take off the mean squared error of the image. */
+const MIN_ERROR_REDUCTION = 1.5;
+
+/** Similar histogram bins and their mean color. */
+export interface Cluster extends ColorBin {
+  bins: ColorBin[];
+  /** The sum over all samples of the squared distance to the mean. */
+  squaredError: number;
+  widestChannel: keyof Rgb;
+}
+
+/** Splits the cluster with the largest error until there are `maxCount` or no split is visible. */
+export function* splitClusters(bins: ColorBin[], maxCount: number): Task<Cluster[]> {
+  const finalClusters: Cluster[] = [];
+  const openClusters = bins.length > 0 ? [createCluster(bins)] : [];
+  const minErrorReduction = MIN_ERROR_REDUCTION * (openClusters[0]?.sampleCount ?? 0);
+  while (finalClusters.length + openClusters.length < maxCount) {
+    const cluster = openClusters.sort((a, b) => a.squaredError - b.squaredError).pop();
+    if (!cluster) break;
+    const halves = splitCluster(cluster, minErrorReduction);
+    if (halves) openClusters.push(...halves);
+    else finalClusters.push(cluster);
+    yield;
+  }
+  return [...finalClusters, ...openClusters];
+}
+
+/** Runs k-means. Bins that are nearest to one of `fixedColors` belong to no cluster. */
+export function* refineClusters(
+  initialClusters: Cluster[],
+  bins: readonly ColorBin[],
+  fixedColors: readonly Rgb[],
+): Task<Cluster[]> {
+  let clusters = initialClusters;
+  for (let iteration = 0; iteration < REFINEMENT_COUNT; iteration++) {
+    const centers = [...clusters, ...fixedColors];
+    const binGroups = clusters.map((): ColorBin[] => []);
+    yield* processInChunks(bins.length, BINS_PER_CHUNK, (startIndex, endIndex) => {
+      for (const bin of bins.slice(startIndex, endIndex)) {
+        binGroups[findNearestColor(bin, centers)]?.push(bin);
+      }
+    });
+    clusters = binGroups.filter((group) => group.length > 0).map(createCluster);
+  }
+  return clusters;
+}
+
+function splitCluster(cluster: Cluster, minErrorReduction: number): [Cluster, Cluster] | null {
+  const channel = cluster.widestChannel;
+  const lower = createCluster(cluster.bins.filter((bin) => bin[channel] <= cluster[channel]));
+  const upper = createCluster(cluster.bins.filter((bin) => bin[channel] > cluster[channel]));
+  if (Math.min(lower.sampleCount, upper.sampleCount) < MIN_CLUSTER_SAMPLE_COUNT) return null;
+  if (cluster.squaredError - lower.squaredError - upper.squaredError < minErrorReduction)
+    return null;
+  return getSquaredDistance(lower, upper) < MIN_COLOR_DISTANCE ** 2 ? null : [lower, upper];
+}
+
+function createCluster(bins: ColorBin[]): Cluster {
+  const sums = { r: 0, g: 0, b: 0 };
+  const squareSums = { r: 0, g: 0, b: 0 };
+  let sampleCount = 0;
+  for (const { r, g, b, sampleCount: weight } of bins) {
+    sampleCount += weight;
+    sums.r += weight * r;
+    sums.g += weight * g;
+    sums.b += weight * b;
+    squareSums.r += weight * r * r;
+    squareSums.g += weight * g * g;
+    squareSums.b += weight * b * b;
+  }
+  const getError = (channel: keyof Rgb) => squareSums[channel] - sums[channel] ** 2 / sampleCount;
+  const widerChannel = getError('r') > getError('g') ? 'r' : 'g';
+  return {
+    r: sums.r / sampleCount,
+    g: sums.g / sampleCount,
+    b: sums.b / sampleCount,
+    sampleCount,
+    bins,
+    squaredError: Math.max(0, getError('r') + getError('g') + getError('b')),
+    widestChannel: getError('b') > getError(widerChannel) ? 'b' : widerChannel,
+  };
+}

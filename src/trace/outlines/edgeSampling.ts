@@ -1,0 +1,160 @@
+import { PADDING_PX, type Bitmap } from '../bitmap';
+import { type PaletteColor } from '../colors/palette';
+import { type Layer, type LayerStack } from '../regions/layers';
+import { type Task } from '../task';
+import { getNeighborOffsets, type Contour } from './contours';
+import { type EdgePoint } from './edgePoint';
+
+const POINTS_PER_CHUNK = 1024;
+/** The number of pixel sides from one sample to the next. */
+const BLURRED_STEP = 4;
+const HIDDEN_STEP = 6;
+const MIN_POINT_COUNT = 6;
+/** An edge is sharp when the color step across it is this many times the noise of its colors. */
+const SHARP_STEP_RATIO = 2;
+const MIN_COLOR_NOISE = 8;
+const MIN_TOLERANCE_FACTOR = 0.8;
+const ALIASED_TOLERANCE_FACTOR = 1.3;
+const MAX_TOLERANCE_FACTOR = 3;
+const MAX_OVERLAP_PX = 4;
+const MIN_OVERLAP_PX = 0.6;
+const NORMALS_X = [-1, 0, 1, 0];
+const NORMALS_Y = [0, -1, 0, 1];
+/** From a pixel's column or row in the bitmap to its center in the source image. */
+const CENTER_OFFSET = 0.5 - PADDING_PX;
+
+/** Turns contours on the pixel grid into points on the edges of the source image. */
+export class EdgeSampler {
+  private readonly neighborOffsets: number[];
+
+  constructor(
+    private readonly bitmap: Bitmap,
+    private readonly stack: LayerStack,
+    private readonly tolerancePx: number,
+  ) {
+    this.neighborOffsets = getNeighborOffsets(bitmap.width);
+  }
+
+  *sampleContour(contour: Contour, layer: Layer): Task<EdgePoint[]> {
+    const { neighborOffsets } = this;
+    const { pixelLayers, layers } = this.stack;
+    const { length } = contour;
+    const layerIndex = layer.index;
+    const points: EdgePoint[] = [];
+    const maxStep = Math.ceil(length / MIN_POINT_COUNT);
+    let nextVisiblePosition = 0;
+    let nextHiddenPosition = 0;
+    for (let position = 0; position < length; position++) {
+      const entry = contour[position] ?? 0;
+      const side = entry & 3;
+      const outerIndex = pixelLayers[(entry >> 2) + (neighborOffsets[side] ?? 0)] ?? 0;
+      if (outerIndex > layerIndex || pixelLayers[entry >> 2] !== layerIndex) {
+        if (position < nextHiddenPosition) continue;
+        points.push(
+          this.locateHiddenPoint(contour, position, layerIndex, outerIndex > layerIndex ? 1 : -1),
+        );
+        nextHiddenPosition = position + Math.min(maxStep, HIDDEN_STEP);
+      } else {
+        if (position < nextVisiblePosition) continue;
+        if (position === nextVisiblePosition && position > 0) {
+          // The single step of a staircase runs across the edge, where the color barely changes.
+          const previousSide = (contour[position - 1] ?? 0) & 3;
+          if (previousSide !== side && previousSide === ((contour[position + 1] ?? 0) & 3))
+            continue;
+        }
+        const point = this.locateVisiblePoint(
+          entry,
+          layer.color,
+          (layers[outerIndex] ?? layer).color,
+        );
+        points.push(point);
+        nextVisiblePosition =
+          position + (point.kind === 'sharp' ? 1 : Math.min(maxStep, BLURRED_STEP));
+      }
+      if (points.length % POINTS_PER_CHUNK === 0) yield;
+    }
+    return points;
+  }
+
+  /** Finds where the color is halfway between the two layers, from one pixel center to the next. */
+  private locateVisiblePoint(entry: number, inner: PaletteColor, outer: PaletteColor): EdgePoint {
+    const { pixels, width } = this.bitmap;
+    const side = entry & 3;
+    const index = entry >> 2;
+    const innerPixel = pixels[index] ?? 0;
+    const outerPixel = pixels[index + (this.neighborOffsets[side] ?? 0)] ?? 0;
+    let offset;
+    let toleranceFactor = 0;
+    if (innerPixel >= 0 || outerPixel >= 0) {
+      const innerAlpha = innerPixel >>> 24;
+      offset = (innerAlpha - 127.5) / (innerAlpha - (outerPixel >>> 24));
+    } else {
+      const r = inner.r - outer.r;
+      const g = inner.g - outer.g;
+      const b = inner.b - outer.b;
+      const squaredLength = r * r + g * g + b * b;
+      const innerValue =
+        r * (innerPixel & 255) + g * ((innerPixel >> 8) & 255) + b * ((innerPixel >> 16) & 255);
+      const outerValue =
+        r * (outerPixel & 255) + g * ((outerPixel >> 8) & 255) + b * ((outerPixel >> 16) & 255);
+      const middleValue = r * outer.r + g * outer.g + b * outer.b + squaredLength / 2;
+      const step = innerValue > outerValue ? innerValue - outerValue : 1;
+      offset = (innerValue - middleValue) / step;
+      const noise = inner.spread + outer.spread + MIN_COLOR_NOISE;
+      toleranceFactor = (SHARP_STEP_RATIO * noise * Math.sqrt(squaredLength)) / step;
+    }
+    // The colors do not cross here when an earlier stage has relabeled one of the pixels.
+    if (!(offset > -0.25 && offset < 1.25)) offset = 0.5;
+    const column = index % width;
+    // Without antialiasing every offset is one half, and a close fit would follow the pixel steps.
+    const minFactor = offset === 0.5 ? ALIASED_TOLERANCE_FACTOR : MIN_TOLERANCE_FACTOR;
+    return {
+      x: column + CENTER_OFFSET + offset * (NORMALS_X[side] ?? 0),
+      y: (index - column) / width + CENTER_OFFSET + offset * (NORMALS_Y[side] ?? 0),
+      tolerancePx:
+        this.tolerancePx *
+        (toleranceFactor < minFactor ? minFactor : Math.min(toleranceFactor, MAX_TOLERANCE_FACTOR)),
+      kind: toleranceFactor <= 1 ? 'sharp' : 'blurred',
+    };
+  }
+
+  /**
+   * Moves the point to the middle of the later layers that lie outside (`direction` 1) or inside
+   * (-1) the contour. Two outlines along one edge would show a hairline or a fringe.
+   */
+  private locateHiddenPoint(
+    contour: Contour,
+    position: number,
+    layerIndex: number,
+    direction: 1 | -1,
+  ): EdgePoint {
+    const { width } = this.bitmap;
+    const { pixelLayers } = this.stack;
+    const { length } = contour;
+    const entry = contour[position] ?? 0;
+    const side = entry & 3;
+    const previousSide = (contour[(position + length - 1) % length] ?? 0) & 3;
+    const nextSide = (contour[(position + 1) % length] ?? 0) & 3;
+    const normalX = NORMALS_X[side] ?? 0;
+    const normalY = NORMALS_Y[side] ?? 0;
+    const stepX =
+      direction *
+      (normalX || Math.sign((NORMALS_X[previousSide] ?? 0) + (NORMALS_X[nextSide] ?? 0)));
+    const stepY =
+      direction *
+      (normalY || Math.sign((NORMALS_Y[previousSide] ?? 0) + (NORMALS_Y[nextSide] ?? 0)));
+    const indexStep = (stepY * width + stepX) | 0;
+    const innerIndex = entry >> 2;
+    let index = direction === 1 ? innerIndex + normalY * width + normalX : innerIndex;
+    const maxDepth = Math.min(2 * MAX_OVERLAP_PX, length / MIN_POINT_COUNT);
+    let depth = 0;
+    for (; depth < maxDepth && (pixelLayers[index] ?? 0) > layerIndex; index += indexStep) depth++;
+    const column = innerIndex % width;
+    return {
+      x: column + CENTER_OFFSET + (normalX + stepX * depth) / 2,
+      y: (innerIndex - column) / width + CENTER_OFFSET + (normalY + stepY * depth) / 2,
+      tolerancePx: Math.max(this.tolerancePx, depth / 2 - MIN_OVERLAP_PX),
+      kind: 'hidden',
+    };
+  }
+}

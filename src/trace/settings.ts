@@ -1,0 +1,28 @@
+export const MAX_TRACE_SIDE_PX = 1024;
+export const MIN_COLOR_COUNT = 2;
+export const MAX_COLOR_COUNT = 16;
+
+export type TraceDetail = 'low' | 'medium' | 'high';
+
+export interface TraceSettings {
+  /** The most colors in the result. Ignored white counts as one of them; transparency does not. */
+  colorCount: number;
+  detail: TraceDetail;
+  ignoreWhite: boolean;
+}
+
+export interface DetailLimits {
+  /** How far a curve may lie from a sharp edge. Blurred edges allow a multiple of it. */
+  tolerancePx: number;
+  /** A region with fewer pixels is merged into a neighbor, whatever its contrast. */
+  minRegionArea: number;
+  /** A region is merged when its area times its squared color distance to a neighbor is less. */
+  minMergeCost: number;
+  maxPathCount: number;
+}
+
+export const DETAIL_LIMITS: Record<TraceDetail, DetailLimits> = {
+  low: { tolerancePx: 1, minRegionArea: 10, minMergeCost: 100_000, maxPathCount: 300 },
+  medium: { tolerancePx: 0.6, minRegionArea: 3, minMergeCost: 20_000, maxPathCount: 1500 },
+  high: { tolerancePx: 0.4, minRegionArea: 2, minMergeCost: 4000, maxPathCount: 3000 },
+};
