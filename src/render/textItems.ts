@@ -5,11 +5,18 @@ import { type PathGeometry } from '../geometry/path';
 import { createRectSubpaths } from '../geometry/primitives';
 import { type Skia } from '../services/skia';
 import { getGlyphRunOutline } from '../text/glyphOutlines';
-import { type TextLayout } from '../text/textLayout';
+import { type InlineEmoji, type TextLayout } from '../text/textLayout';
 import { createArtworkItems, createGroupItem, createPathItem } from './displayItems';
-import { type DisplayItem, type DisplayStroke, type GlyphRunItem } from './displayList';
+import {
+  type DisplayItem,
+  type DisplayStroke,
+  type GlyphRunItem,
+  type GroupItem,
+} from './displayList';
 import { resolvePaint, resolveStroke } from './displayPaint';
 import { uniteGlyphRuns } from './skia/glyphUnion';
+
+const itemsByEmoji = new WeakMap<InlineEmoji, GroupItem>();
 
 /** Returns the outline, then the glyph runs, then the inline emoji. */
 export function buildTextItems(node: TextNode, layout: TextLayout, skia: Skia): DisplayItem[] {
@@ -20,12 +27,22 @@ export function buildTextItems(node: TextNode, layout: TextLayout, skia: Skia): 
     fill,
     bounds: layout.inkBounds,
   }));
-  const emojiItems = layout.emoji.map(({ artwork, size, matrix }) =>
+  return [
+    ...buildOutlineItems(node, layout, skia),
+    ...runItems,
+    ...layout.emoji.map(buildEmojiItem),
+  ];
+}
+
+function buildEmojiItem(emoji: InlineEmoji): GroupItem {
+  const { artwork, size, matrix } = emoji;
+  const item =
+    itemsByEmoji.get(emoji) ??
     createGroupItem(createArtworkItems(artwork, createBounds({ width: size, height: size })), {
       matrix,
-    }),
-  );
-  return [...buildOutlineItems(node, layout, skia), ...runItems, ...emojiItems];
+    });
+  itemsByEmoji.set(emoji, item);
+  return item;
 }
 
 /**

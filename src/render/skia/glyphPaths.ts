@@ -1,11 +1,12 @@
+import { LIMITS } from '../../document/limits';
 import { type Subpath } from '../../geometry/path';
 import { type Skia, type SkPath } from '../../services/skia';
 import { getGlyphMatrix } from '../../text/glyphOutlines';
 import { type GlyphRun } from '../../text/textLayout';
 import { convertToSkiaMatrix, createSkiaPath } from './skiaPath';
 
-/** About 8 MB of path data. */
-const MAX_CACHED_RUN_GLYPH_COUNT = 10_000;
+/** Holds the longest text, in about 20 MB of path data. */
+const MAX_CACHED_RUN_GLYPH_COUNT = 1.25 * LIMITS.textLength;
 
 // Building a path from JavaScript takes one native call for each segment. With these caches a new
 // run takes a few calls for each glyph, and a run that a keystroke left unchanged takes none.

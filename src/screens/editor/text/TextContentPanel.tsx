@@ -1,0 +1,77 @@
+import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import { observer } from 'mobx-react-lite';
+import { useEffect, useRef, useState } from 'react';
+import { type TextInput } from 'react-native';
+
+import { LIMITS } from '../../../document/limits';
+import { finishTyping, typeText } from '../../../editor/text/typing';
+import { IconButton } from '../../../ui/components/IconButton';
+import { TextField } from '../../../ui/components/inputs/TextField';
+import { Notice } from '../../../ui/components/Notice';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { TYPE_SCALE } from '../../../ui/theme/tokens';
+import { useSelectedText, type SelectedText } from './useSelectedText';
+
+/** Text up to this length is usually replaced, and longer text is usually corrected. */
+const SHORT_TEXT_LENGTH = 60;
+const MAX_NAMED_CHARACTER_COUNT = 8;
+const LENGTH_ERROR = `A text box holds up to ${LIMITS.textLength.toLocaleString('en-US')} characters.`;
+
+export const TextContentPanel = observer(function TextContentPanel() {
+  const text = useSelectedText();
+  return text && <ContentField text={text} />;
+});
+
+export function TextContentActions() {
+  const { panels } = useEditor();
+  return (
+    <IconButton label="Text style" icon={ALargeSmall} onPress={() => panels.openPanel('font')} />
+  );
+}
+
+function ContentField({ text: { node, layout } }: { text: SelectedText }) {
+  const editor = useEditor();
+  const inputRef = useRef<TextInput>(null);
+  const [isOverLimit, setIsOverLimit] = useState(false);
+  const isShort = node.content.length <= SHORT_TEXT_LENGTH && node.listStyle === 'none';
+  const [startsSelected] = useState(isShort);
+  const hasNotice = layout.missingCharacters.length > 0;
+  const rowCount = hasNotice || isOverLimit || (isShort && layout.lineCount <= 2) ? 2 : 4;
+
+  // On iOS, `selectTextOnFocus` applies to the focus command but not to `autoFocus`.
+  useEffect(() => inputRef.current?.focus(), []);
+  useEffect(() => () => finishTyping(editor, node.id), [editor, node.id]);
+
+  function changeContent(content: string) {
+    const isWithinLimit = content.length <= LIMITS.textLength;
+    setIsOverLimit(!isWithinLimit);
+    if (isWithinLimit) typeText(editor, node.id, content);
+  }
+
+  return (
+    <>
+      <TextField
+        ref={inputRef}
+        label="Text content"
+        isLabelHidden
+        multiline
+        placeholder="Type your text"
+        selectTextOnFocus={startsSelected}
+        value={node.content}
+        error={isOverLimit ? LENGTH_ERROR : null}
+        onChangeText={changeContent}
+        style={{ height: rowCount * TYPE_SCALE.body.lineHeight }}
+      />
+      {hasNotice && (
+        <Notice tone="warning" message={describeMissingCharacters(layout.missingCharacters)} />
+      )}
+    </>
+  );
+}
+
+function describeMissingCharacters(characters: readonly string[]): string {
+  const unnamedCount = characters.length - MAX_NAMED_CHARACTER_COUNT;
+  const names = characters.slice(0, MAX_NAMED_CHARACTER_COUNT).join(' ');
+  const list = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
+  return `No font here has ${list}, so ${characters.length === 1 ? 'it shows as a box' : 'they show as boxes'}.`;
+}
