@@ -1,0 +1,43 @@
+import { createTestEditor } from '../../../test/support/createTestEditor';
+import { PALETTES } from '../../catalog/palettes';
+import { getContrastRatio } from '../../document/color';
+import { createSolidPaint } from '../../document/paint';
+import { applyPalette } from './applyPalette';
+
+/** The label has a contrast of 4.7 against the button, between two colors of middle lightness. */
+async function createButtonDesign() {
+  const editor = createTestEditor();
+  const buttonId = editor.addRect({ width: 400, height: 200, fill: createSolidPaint('#1F4FB0') });
+  const labelId = await editor.addText({ x: 50, y: 50, fill: createSolidPaint('#FFC24B') });
+  return { editor, buttonId, labelId };
+}
+
+test.each(PALETTES)('the $name palette keeps a label readable on its button', async (palette) => {
+  const { editor, buttonId, labelId } = await createButtonDesign();
+
+  applyPalette(editor, palette);
+
+  const ratio = getContrastRatio(
+    editor.getNode(labelId).fill.color,
+    editor.getNode(buttonId).fill.color,
+  );
+  expect(ratio).toBeGreaterThanOrEqual(4.5);
+});
+
+test('a white page takes the lightest color of the palette', async () => {
+  const { editor } = await createButtonDesign();
+
+  applyPalette(editor, { name: 'Test', colors: ['#102030', '#C04020', '#FFF4E4'] });
+
+  expect(editor.getPage().background.paint.color).toBe('#FFF4E4');
+});
+
+test('a palette is one undo step', async () => {
+  const { editor } = await createButtonDesign();
+  const startingDesign = editor.document.design;
+  applyPalette(editor, PALETTES[0]);
+
+  editor.document.undo();
+
+  expect(editor.document.design).toEqual(startingDesign);
+});
