@@ -13,11 +13,19 @@ interface ChipProps {
   icon?: IconComponent;
   /** Drawn before the label, such as a color swatch. */
   leading?: ReactNode;
+  isLabelHidden?: boolean;
   selected?: boolean;
   disabled?: boolean;
 }
 
-export function Chip({ label, icon, leading, selected, ...touchableProps }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  leading,
+  isLabelHidden,
+  selected,
+  ...touchableProps
+}: ChipProps) {
   const styles = useStyles();
   const color = selected ? 'background' : 'text';
   return (
@@ -30,9 +38,11 @@ export function Chip({ label, icon, leading, selected, ...touchableProps }: Chip
     >
       {leading}
       {icon && <Icon icon={icon} size={17} color={color} />}
-      <Text variant="label" color={color} numberOfLines={1}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" color={color} numberOfLines={1}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -26,8 +26,15 @@ export const ContextBar = observer(function ContextBar() {
     <View style={styles.bar}>
       {/* The key scrolls the row back to its start for each selection. */}
       <ChipRow key={selection.nodeIds[0]}>
-        {entries.map(({ label, icon, preview, onPress }) => (
-          <Chip key={label} label={label} icon={icon} leading={preview} onPress={onPress} />
+        {entries.map(({ label, icon, preview, isChipLabelHidden, onPress }) => (
+          <Chip
+            key={label}
+            label={label}
+            icon={icon}
+            leading={preview}
+            isLabelHidden={isChipLabelHidden}
+            onPress={onPress}
+          />
         ))}
       </ChipRow>
     </View>

@@ -3,6 +3,7 @@ import Pipette from 'lucide-react-native/icons/pipette';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Smile from 'lucide-react-native/icons/smile';
 import Star from 'lucide-react-native/icons/star';
+import Type from 'lucide-react-native/icons/type';
 
 import { type Color } from '../../../document/paint';
 import { setMainColor } from '../../../editor/commands/style';
@@ -37,6 +38,7 @@ export function useToolBarItems(): ToolBarItem[] {
     { label: 'Shape', icon: Shapes, panelId: 'shapes' },
     { label: 'Icon', icon: Star, panelId: 'icons' },
     { label: 'Emoji', icon: Smile, panelId: 'emoji' },
+    { label: 'Text', icon: Type, panelId: 'addText' },
     {
       label: 'Dropper',
       icon: Pipette,

@@ -17,6 +17,10 @@ import { OpacityPanel } from '../paint/OpacityPanel';
 import { SelectionColorsPanel } from '../paint/SelectionColorsPanel';
 import { ShadowPanel } from '../paint/ShadowPanel';
 import { StrokePanel } from '../paint/StrokePanel';
+import { AddTextPanel } from '../text/AddTextPanel';
+import { FontPanel } from '../text/FontPanel';
+import { TextContentActions, TextContentPanel } from '../text/TextContentPanel';
+import { TextFormatPanel } from '../text/TextFormatPanel';
 
 export interface PanelDefinition {
   title: string;
@@ -56,6 +60,15 @@ export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
   position: { title: 'Position', Content: PositionPanel, nodeTypes: 'any' },
   align: { title: 'Align', Content: AlignPanel, nodeTypes: 'any' },
 
+  addText: { title: 'Add text', Content: AddTextPanel },
+  textContent: {
+    title: 'Edit text',
+    Content: TextContentPanel,
+    HeaderActions: TextContentActions,
+    nodeTypes: ['text'],
+  },
+  font: { title: 'Font', Content: FontPanel, nodeTypes: ['text'] },
+  textFormat: { title: 'Format', Content: TextFormatPanel, nodeTypes: ['text'] },
   textColor: { title: 'Color', Content: FillPanel, nodeTypes: ['text'] },
   textOutline: { title: 'Outline', Content: StrokePanel, nodeTypes: ['text'] },
 

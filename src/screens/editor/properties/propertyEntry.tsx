@@ -15,6 +15,8 @@ export interface PropertyEntry {
   icon?: IconComponent;
   /** Shows the current value, such as a color swatch. */
   preview?: ReactNode;
+  /** For a preview that is text itself, such as a font's name. */
+  isChipLabelHidden?: boolean;
   /** The current value in words. Only a row has room for it. */
   value?: string;
   onPress: (event: GestureResponderEvent) => void;

@@ -13,6 +13,7 @@ import { isStrokeOnly } from '../../../editor/commands/style';
 import { type Editor } from '../../../editor/editor';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { getSelectionActions } from '../selectionActions';
+import { getTextEntries, getTextStyleEntries } from '../text/textEntries';
 import { getPageEntries } from './pageEntries';
 import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
 
@@ -35,9 +36,16 @@ export function usePropertyEntries(): PropertyEntry[] {
   return [
     getSelectionActions(editor).group,
     alignEntry,
-    createColorsEntry(editor),
+    ...getMultiSelectionEntries(editor),
     ...sharedEntries,
   ];
+}
+
+function getMultiSelectionEntries(editor: Editor): PropertyEntry[] {
+  const { nodes } = editor.selection;
+  return nodes.every((node) => node.type === 'text') && nodes[0]
+    ? getTextStyleEntries(editor, nodes[0])
+    : [createColorsEntry(editor)];
 }
 
 function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
@@ -47,7 +55,7 @@ function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
     case 'emoji':
       return [createColorsEntry(editor)];
     case 'text':
-      return [createPaintEntry(editor, 'textColor', 'Color', node.fill)];
+      return getTextEntries(editor, node);
     case 'rect':
       return [
         ...getPaintEntries(editor, node),

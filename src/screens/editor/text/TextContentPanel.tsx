@@ -34,7 +34,7 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
   const inputRef = useRef<TextInput>(null);
   const [isOverLimit, setIsOverLimit] = useState(false);
   const isShort = node.content.length <= SHORT_TEXT_LENGTH && node.listStyle === 'none';
-  const [startsSelected] = useState(isShort);
+  const [selectsOnFocus, setSelectsOnFocus] = useState(isShort);
   const hasNotice = layout.missingCharacters.length > 0;
   const rowCount = hasNotice || isOverLimit || (isShort && layout.lineCount <= 2) ? 2 : 4;
 
@@ -43,6 +43,8 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
   useEffect(() => () => finishTyping(editor, node.id), [editor, node.id]);
 
   function changeContent(content: string) {
+    // Android would select everything again when the field changes height during typing.
+    setSelectsOnFocus(false);
     const isWithinLimit = content.length <= LIMITS.textLength;
     setIsOverLimit(!isWithinLimit);
     if (isWithinLimit) typeText(editor, node.id, content);
@@ -56,7 +58,7 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
         isLabelHidden
         multiline
         placeholder="Type your text"
-        selectTextOnFocus={startsSelected}
+        selectTextOnFocus={selectsOnFocus}
         value={node.content}
         error={isOverLimit ? LENGTH_ERROR : null}
         onChangeText={changeContent}
