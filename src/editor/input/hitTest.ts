@@ -1,5 +1,6 @@
 import { getPage } from '../../document/design';
 import { type DesignNode, type LeafNode, type NodeId } from '../../document/node';
+import { getPageRect } from '../../document/pageSize';
 import { isStrokeVisible } from '../../document/paint';
 import { convertToMatrix } from '../../document/transform';
 import { getAncestors, getNode, getParentMatrix } from '../../document/tree';
@@ -16,6 +17,7 @@ import { type Editor } from '../editor';
 import { type ToolPointerEvent } from '../tools/tool';
 
 const HIT_TOLERANCE_SCREEN_PX = 12;
+const PAGE_EDGE_TOLERANCE_SCREEN_PX = 4;
 const THIN_NODE_SCREEN_PX = 16;
 
 type HitQuery = Pick<ToolPointerEvent, 'point' | 'zoom'>;
@@ -33,8 +35,12 @@ interface HitShape {
 }
 
 /** Returns the visible, unlocked leaf that a finger at `point` means. */
-export function findLeafAtPoint(editor: Editor, query: HitQuery): LeafNode | null {
-  const { rootLayerIds } = getPage(editor.document.design, editor.selection.pageId);
+function findLeafAtPoint(editor: Editor, query: HitQuery): LeafNode | null {
+  const { design } = editor.document;
+  // Artwork past the page edge is clipped, so a drag there pans.
+  const pageBounds = expandBounds(getPageRect(design), PAGE_EDGE_TOLERANCE_SCREEN_PX / query.zoom);
+  if (!containsPoint(pageBounds, query.point)) return null;
+  const { rootLayerIds } = getPage(design, editor.selection.pageId);
   const hits = collectHits(editor, rootLayerIds, query);
   const [nearestHit] = hits.sort((first, second) => first.distance - second.distance);
   if (!nearestHit) return null;
@@ -113,8 +119,8 @@ function convertToLocalPoint(parentPoint: Point, { transform }: DesignNode): Poi
 
 /** `point` is in the space of the leaf's parent. A result above `tolerance` is only approximate. */
 function getLeafDistance(editor: Editor, leaf: LeafNode, point: Point, tolerance: number): number {
-  // The box of a text node can be much larger than the bounds of what it paints.
-  if (leaf.type !== 'text') {
+  // Text and empty image frames take taps in places where they paint nothing.
+  if (leaf.type !== 'text' && leaf.type !== 'image') {
     const { bounds } = buildLeafItem(leaf, editor.resources);
     if (!containsPoint(expandBounds(bounds, tolerance), point)) return Infinity;
   }

@@ -30,18 +30,16 @@ export class SelectTool implements Tool {
       usesSnapping: true,
       startDrag: () => this.startHandleDrag(target, handle, event),
     };
-    // A resize handle reaches far past its drawn edge, so taps pass through it, unlike a button.
-    if (handlePress && handle.kind === 'button') return handlePress;
     const path = findSelectablePath(editor, event);
     const [nodeId] = path;
+    // A resize handle reaches far past its drawn edge, so a tap passes through it to a node.
+    if (handlePress && (handle.kind === 'button' || nodeId === undefined)) return handlePress;
     return {
       ...(handlePress ?? this.createDragPress(target, nodeId, event)),
       onTap: ({ isDoubleTap }) => handleTap(editor, path, isDoubleTap),
       onLongPress: () => {
         if (nodeId !== undefined) this.includeInSelection(nodeId);
-        else if (!handle && !this.isOnSelection(target, nodeId, event)) {
-          editor.selection.clearSelection();
-        }
+        else if (!this.isOnSelection(target, nodeId, event)) editor.selection.clearSelection();
       },
     };
   }
