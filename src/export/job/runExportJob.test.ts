@@ -103,7 +103,8 @@ test('progress is reported after each slow file', async () => {
 
   await runJob(services, { files, onProgress });
 
-  expect(onProgress.mock.calls.map(([{ completedCount }]) => completedCount)).toEqual([0, 1, 2]);
+  const counts = onProgress.mock.calls.map(([progress]) => progress && progress.completedCount);
+  expect(counts).toEqual([0, 1, 2, null]);
 });
 
 test('a denied Photos permission stops the job at its first image', async () => {

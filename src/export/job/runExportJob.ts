@@ -24,7 +24,8 @@ interface ExportJob {
   destination: Destination;
   /** Aborting stops the job before its next page. */
   signal: AbortSignal;
-  onProgress(progress: ExportProgress): void;
+  /** Receives null once the files are written, before a system dialog opens. */
+  onProgress(progress: ExportProgress | null): void;
 }
 
 type JobServices = Pick<Services, 'clock' | 'fileSystem' | 'mediaLibrary' | 'printer' | 'share'>;
@@ -36,7 +37,9 @@ export async function runExportJob(job: ExportJob, services: JobServices): Promi
   // Another app may read a shared file after the share sheet closes, so it stays until the next job.
   await deleteExportedFiles(services.fileSystem);
   try {
-    return await deliverFiles(await writeFiles(job, services), job.destination, services);
+    const outputFiles = await writeFiles(job, services);
+    job.onProgress(null);
+    return await deliverFiles(outputFiles, job.destination, services);
   } catch (error) {
     await deleteExportedFiles(services.fileSystem);
     if (error instanceof JobCancelledError) return 'cancelled';
