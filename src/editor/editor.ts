@@ -8,6 +8,7 @@ import { ArtworkRenderer } from '../render/skia/ArtworkRenderer';
 import { type Haptics } from '../services/services';
 import { type ClipboardStore } from './stores/ClipboardStore';
 import { DocumentStore, type DocumentOptions } from './stores/DocumentStore';
+import { FrameStore } from './stores/FrameStore';
 import { PanelStore } from './stores/PanelStore';
 import { PointerStore } from './stores/PointerStore';
 import { SelectionStore } from './stores/SelectionStore';
@@ -18,6 +19,7 @@ import { ViewportStore } from './stores/ViewportStore';
 export interface Editor {
   document: DocumentStore;
   selection: SelectionStore;
+  frames: FrameStore;
   viewport: ViewportStore;
   panels: PanelStore;
   tools: ToolStore;
@@ -52,7 +54,10 @@ export function createEditor(options: EditorOptions): Editor {
     artworkRenderer: new ArtworkRenderer(resources),
     haptics,
     generateId,
-    // These two stores act on the whole editor, so they are created after it.
+    // These stores act on the whole editor, so they are created after it.
+    get frames() {
+      return frames;
+    },
     get tools() {
       return tools;
     },
@@ -60,6 +65,7 @@ export function createEditor(options: EditorOptions): Editor {
       return pointer;
     },
   };
+  const frames = new FrameStore(editor);
   const pointer = new PointerStore(editor);
   const tools = new ToolStore(editor);
   return editor;

@@ -25,6 +25,7 @@ import { ClipboardStore } from '../../src/editor/stores/ClipboardStore';
 import { type OverlayItem } from '../../src/editor/tools/overlay';
 import { type ImageSource } from '../../src/images/imageSource';
 import { getPageBounds } from '../../src/render/nodeBounds';
+import { type Skia } from '../../src/services/skia';
 import { createTextEngine } from '../../src/text/createTextEngine';
 import { createSequentialIds } from '../fakes/createFakeServices';
 import { FakeHaptics } from '../fakes/fakeSystem';
@@ -49,6 +50,7 @@ interface TestEditorOptions {
   undoLimit?: number;
   clipboard?: ClipboardStore;
   imageSource?: ImageSource;
+  skia?: Skia;
 }
 
 /** `rotation` turns the node about its top left corner at (`x`, `y`). */
@@ -74,7 +76,7 @@ export function createTestEditor(options: TestEditorOptions = {}) {
     clipboard,
     generateId,
     haptics,
-    resources: { skia: getSkia(), textEngine, imageSource },
+    resources: { skia: options.skia ?? getSkia(), textEngine, imageSource },
     getUndoLimit: () => undoLimit,
     onEditRejected: (error) => rejectedEdits.push(error),
   });

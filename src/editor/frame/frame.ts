@@ -51,15 +51,14 @@ export function getNodesFrame(
 }
 
 /** Returns the frame of the selection, following any gesture in progress, or null without one. */
-export function getSelectionFrame({ document, selection, resources }: Editor): Frame | null {
-  if (selection.nodeIds.length === 0) return null;
-  const frame = getNodesFrame(selection.liveDesign, selection.nodeIds, resources.textEngine);
+export function getSelectionFrame({ document, frames }: Editor): Frame | null {
+  const frame = frames.selectionFrame;
   const matrix = document.preview?.matrix;
-  return matrix ? transformFrame(frame, matrix) : frame;
+  return frame && matrix ? transformFrame(frame, matrix) : frame;
 }
 
 /** Returns the node's angle on the page. A flip alone does not count as a half turn. */
-export function getPageRotation(design: Design, nodeId: NodeId): number {
+function getPageRotation(design: Design, nodeId: NodeId): number {
   const flipCount = [getNode(design, nodeId), ...getAncestors(design, nodeId)].filter(
     ({ transform }) => transform.scaleX === -1,
   ).length;

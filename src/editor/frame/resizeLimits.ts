@@ -2,10 +2,9 @@ import { type Design } from '../../document/design';
 import { type NodeId } from '../../document/node';
 import { getPixelsPerTypographicUnit } from '../../document/pageSize';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '../../document/textProps';
-import { getLeafNodes, getSubtreeNodes } from '../../document/tree';
-import { convertToRadians } from '../../geometry/scalar';
+import { getLeafNodes, getPageMatrix, getSubtreeNodes } from '../../document/tree';
 import { type Axis } from '../commands/alignment';
-import { getPageRotation, type Frame } from './frame';
+import { rotateWithFrame, type Frame } from './frame';
 
 export const MIN_FRAME_LENGTH_PX = 1;
 const PARALLEL_TOLERANCE = 1e-9;
@@ -38,9 +37,10 @@ export function getStretchAxes(design: Design, nodeIds: readonly NodeId[], frame
     return firstNode.curveAngle === 0 ? ['x'] : [];
   }
   // Stretching a rotated member would skew it, which a transform cannot express.
+  const frameAxis = rotateWithFrame(frame, { x: 1, y: 0 });
   const hasRotatedMember = nodes.some(({ id }) => {
-    const radians = convertToRadians(getPageRotation(design, id) - frame.rotation);
-    return Math.abs(Math.sin(radians)) > PARALLEL_TOLERANCE;
+    const { a, b } = getPageMatrix(design, id);
+    return Math.abs(a * frameAxis.y - b * frameAxis.x) > PARALLEL_TOLERANCE;
   });
   if (hasRotatedMember) return [];
   return (['x', 'y'] as const).filter((axis) => getFrameLength(frame, axis) > 0);

@@ -4,14 +4,14 @@ import { getPageRect } from '../../document/pageSize';
 import { isStrokeVisible } from '../../document/paint';
 import { convertToMatrix } from '../../document/transform';
 import { getAncestors, getNode, getParentMatrix } from '../../document/tree';
-import { containsPoint, expandBounds } from '../../geometry/bounds';
+import { containsPoint, expandBounds, type Bounds } from '../../geometry/bounds';
 import { invertMatrix, transformPoint } from '../../geometry/matrix';
 import { type PathGeometry } from '../../geometry/path';
 import { measurePathProximity } from '../../geometry/pathDistance';
 import { type Point } from '../../geometry/point';
 import { createRectSubpaths } from '../../geometry/primitives';
 import { buildLeafItem } from '../../render/buildDisplayList';
-import { getLocalBounds } from '../../render/nodeBounds';
+import { getLocalBounds, getNodeDataBounds } from '../../render/nodeBounds';
 import { getNodeGeometry } from '../../render/nodeGeometry';
 import { type Editor } from '../editor';
 import { type ToolPointerEvent } from '../tools/tool';
@@ -119,11 +119,9 @@ function convertToLocalPoint(parentPoint: Point, { transform }: DesignNode): Poi
 
 /** `point` is in the space of the leaf's parent. A result above `tolerance` is only approximate. */
 function getLeafDistance(editor: Editor, leaf: LeafNode, point: Point, tolerance: number): number {
-  // Text and empty image frames take taps in places where they paint nothing.
-  if (leaf.type !== 'text' && leaf.type !== 'image') {
-    const { bounds } = buildLeafItem(leaf, editor.resources);
-    if (!containsPoint(expandBounds(bounds, tolerance), point)) return Infinity;
-  }
+  const { x, y, width, height } = getHitBounds(editor, leaf);
+  const gap = Math.max(x - point.x, point.x - x - width, y - point.y, point.y - y - height);
+  if (gap > tolerance) return gap;
   const localPoint = convertToLocalPoint(point, leaf);
   const distances = getHitShapes(editor, leaf).map(({ geometry, isFilled, strokeWidth }) => {
     const maxDistance = tolerance + strokeWidth / 2;
@@ -131,6 +129,13 @@ function getLeafDistance(editor: Editor, leaf: LeafNode, point: Point, tolerance
     return isFilled && isInside ? 0 : Math.max(0, distance - strokeWidth / 2);
   });
   return Math.min(...distances);
+}
+
+function getHitBounds({ resources }: Editor, leaf: LeafNode): Bounds {
+  // Text and empty image frames take taps in places where they paint nothing.
+  return leaf.type === 'text' || leaf.type === 'image'
+    ? getNodeDataBounds(leaf, resources.textEngine)
+    : buildLeafItem(leaf, resources).bounds;
 }
 
 function getHitShapes({ resources }: Editor, leaf: LeafNode): HitShape[] {

@@ -12,7 +12,6 @@ import { getUncoveredScreenBounds } from '../camera/framing';
 import { type Editor } from '../editor';
 import { getFrameBounds, getSelectionFrame } from '../frame/frame';
 import { getTransformHandles } from '../tools/select/transformHandles';
-import { getTransformTarget } from '../tools/select/transformTarget';
 
 const HANDLE_CLEARANCE_SCREEN_PX = 20;
 const VIEWPORT_MARGIN_SCREEN_PX = 8;
@@ -33,7 +32,7 @@ export function getQuickActionsPosition(editor: Editor, size: Size): Point | nul
   const bounds = convertToScreenBounds(getFrameBounds(frame), camera);
   if (!intersectsBounds(bounds, region)) return null;
 
-  const target = getTransformTarget(editor);
+  const target = editor.frames.transformTarget;
   const handlePoints = (target ? getTransformHandles(target, viewport) : []).map((handle) =>
     addPoints(convertToScreenPoint(handle.point, camera), handle.screenOffset ?? ORIGIN),
   );

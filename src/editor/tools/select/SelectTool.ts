@@ -2,21 +2,17 @@ import { type NodeId } from '../../../document/node';
 import { type Editor } from '../../editor';
 import { getNodesFrame, isPointInFrame } from '../../frame/frame';
 import { findSelectablePath, isNodeAtPoint } from '../../input/hitTest';
+import { type TransformTarget } from '../../stores/FrameStore';
 import { createGuidePress } from '../guideGesture';
 import { type OverlayItem } from '../overlay';
 import { type Drag, type Press, type Tool, type ToolPointerEvent } from '../tool';
+import { createFramesOutline, MAX_OUTLINED_NODE_COUNT } from './frameOutline';
 import { startMarqueeDrag } from './marqueeGesture';
 import { startMoveDrag } from './moveGesture';
 import { startResizeDrag } from './resizeGesture';
 import { startRotateDrag } from './rotateGesture';
 import { handleTap } from './tapGesture';
 import { findTransformHandle, getTransformHandles, type TransformHandle } from './transformHandles';
-import {
-  createFramesOutline,
-  getTransformTarget,
-  MAX_OUTLINED_NODE_COUNT,
-  type TransformTarget,
-} from './transformTarget';
 
 /** Selects, moves, resizes and rotates nodes, and moves guides. */
 export class SelectTool implements Tool {
@@ -24,7 +20,7 @@ export class SelectTool implements Tool {
 
   handlePointerDown(event: ToolPointerEvent): Press {
     const { editor } = this;
-    const target = getTransformTarget(editor);
+    const target = editor.frames.transformTarget;
     const handle = target && findTransformHandle(target, editor.viewport, event.point);
     const handlePress = handle && {
       usesSnapping: true,
@@ -45,10 +41,10 @@ export class SelectTool implements Tool {
   }
 
   getOverlay(): OverlayItem[] {
-    const { pointer, selection, viewport, resources } = this.editor;
+    const { pointer, selection, frames, viewport, resources } = this.editor;
     if (pointer.isDragging || selection.nodeIds.length === 0) return [];
     const { nodeIds, liveDesign } = selection;
-    const target = getTransformTarget(this.editor);
+    const target = frames.transformTarget;
     const items: OverlayItem[] = [];
     if ((!target || nodeIds.length > 1) && nodeIds.length <= MAX_OUTLINED_NODE_COUNT) {
       const frames = nodeIds.map((id) => getNodesFrame(liveDesign, [id], resources.textEngine));

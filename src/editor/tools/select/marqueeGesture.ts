@@ -7,7 +7,7 @@ import { type Editor } from '../../editor';
 import { getTopLevelNodeIds } from '../../input/hitTest';
 import { createOutline } from '../overlay';
 import { type Drag } from '../tool';
-import { MAX_OUTLINED_NODE_COUNT } from './transformTarget';
+import { MAX_OUTLINED_NODE_COUNT } from './frameOutline';
 
 /** Adds the nodes that the marquee touches to the selection, when the finger lifts. */
 export function startMarqueeDrag(editor: Editor, startPoint: Point): Drag {

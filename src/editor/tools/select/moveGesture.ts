@@ -5,7 +5,7 @@ import { getFrameBounds, getNodesFrame, transformFrame } from '../../frame/frame
 import { Snapper } from '../../snapping/Snapper';
 import { formatLengths } from '../overlay';
 import { type Drag } from '../tool';
-import { createFramesOutline } from './transformTarget';
+import { createFramesOutline } from './frameOutline';
 
 /** Moves the unlocked part of the selection. */
 export function startMoveDrag(editor: Editor, startPoint: Point): Drag {

@@ -21,9 +21,10 @@ import { getFrameLength, getScaleRange, MIN_FRAME_LENGTH_PX } from '../../frame/
 import { convertStretchToMatrix, stretchNodes } from '../../frame/stretchNodes';
 import { Snapper } from '../../snapping/Snapper';
 import { type Transaction } from '../../stores/DocumentStore';
+import { type TransformTarget } from '../../stores/FrameStore';
 import { formatLengths } from '../overlay';
 import { type Drag } from '../tool';
-import { createFramesOutline, type TransformTarget } from './transformTarget';
+import { createFramesOutline } from './frameOutline';
 
 /** A stretch of more nodes previews through a matrix, which distorts strokes until the commit. */
 const MAX_EXACT_PREVIEW_NODE_COUNT = 50;

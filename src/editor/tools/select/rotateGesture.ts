@@ -2,8 +2,9 @@ import { createRotation } from '../../../geometry/matrix';
 import { type Point } from '../../../geometry/point';
 import { convertToDegrees, normalizeDegrees } from '../../../geometry/scalar';
 import { type Editor } from '../../editor';
+import { type TransformTarget } from '../../stores/FrameStore';
 import { type Drag } from '../tool';
-import { createFramesOutline, type TransformTarget } from './transformTarget';
+import { createFramesOutline } from './frameOutline';
 
 const SNAP_STEP_DEGREES = 45;
 const SNAP_THRESHOLD_DEGREES = 4;

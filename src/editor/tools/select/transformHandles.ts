@@ -12,9 +12,9 @@ import {
   type Frame,
   type FrameLocation,
 } from '../../frame/frame';
+import { type TransformTarget } from '../../stores/FrameStore';
 import { type ViewportStore } from '../../stores/ViewportStore';
 import { type ButtonItem, type HandleItem } from '../overlay';
-import { type TransformTarget } from './transformTarget';
 
 const TOUCH_RADIUS_SCREEN_PX = 22;
 /** Inside the frame a drag usually means a move, so handles reach less far there. */
