@@ -7,6 +7,7 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { AssetPreview } from './AssetPreview';
 
 const MIN_TILE_SIZE = 48;
@@ -25,7 +26,9 @@ interface AssetGridProps {
 
 export function AssetGrid({ contentKey, sections, onSelect }: AssetGridProps) {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const { width: windowWidth, isTablet } = useLayout();
+  // A sheet spans the window, so it shows its tiles without waiting for a measurement.
+  const [width, setWidth] = useState(isTablet ? 0 : windowWidth);
 
   const rowWidth = width - 2 * GRID_MARGIN + TILE_GAP;
   const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP));

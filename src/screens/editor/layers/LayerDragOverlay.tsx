@@ -45,7 +45,6 @@ export const LayerDragOverlay = observer(function LayerDragOverlay({
       </GestureDetector>
       {drop && (
         <Animated.View
-          testID="layer-drop-indicator"
           style={[styles.indicator, getIndicatorLayout(drop.indicator), scrolledStyle]}
         />
       )}

@@ -52,8 +52,8 @@ export function useLayerScroll(store: LayerListStore) {
   });
   const isMeasured = isLoaded && visibleLength > 0;
   useEffect(() => {
-    if (!isMeasured) return;
     store.expandSelectionAncestors();
+    if (!isMeasured) return;
     // The list cannot scroll to the rows of a newly expanded group until it has laid them out.
     const frameId = requestAnimationFrame(scrollToSelection);
     return () => cancelAnimationFrame(frameId);
