@@ -1,15 +1,8 @@
 import { type ImageId } from '../document/photo';
 import { type Skia, type SkImage } from '../services/skia';
-import { MissingImageError } from './errors';
 import { type ImageSource } from './imageSource';
-import { type ImageStore } from './imageStore';
-import {
-  downscaleSize,
-  getImageSize,
-  openEncodedImage,
-  renderImage,
-  resampleImage,
-} from './rasterImage';
+import { openStoredImage, type ImageStore } from './imageStore';
+import { downscaleSize, getImageSize, renderImage, resampleImage } from './rasterImage';
 
 const MAX_PIXEL_COUNTS = {
   thumbnail: 250_000,
@@ -74,8 +67,7 @@ export class ImageCache implements ImageSource {
   }
 
   private async decodeImage(imageId: ImageId): Promise<SkImage> {
-    const image = openEncodedImage(this.skia, await this.imageStore.readImage(imageId));
-    if (!image) throw new MissingImageError(imageId);
+    const image = await openStoredImage(this.skia, this.imageStore, imageId);
     // An export leaves images encoded, so that it holds the pixels of one at a time.
     if (this.purpose === 'export') return image;
     try {

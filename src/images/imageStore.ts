@@ -1,6 +1,8 @@
 import { type ImageId } from '../document/photo';
 import { type AppPath, type Services } from '../services/services';
+import { type Skia, type SkImage } from '../services/skia';
 import { MissingImageError } from './errors';
+import { openEncodedImage } from './rasterImage';
 
 const IMAGE_DIRECTORY = 'documents/images';
 
@@ -32,6 +34,17 @@ export class ImageStore {
   listImageIds(): Promise<ImageId[]> {
     return this.services.fileSystem.listFileNames(IMAGE_DIRECTORY);
   }
+}
+
+/** Returns the image without decoding its pixels. The caller disposes it. */
+export async function openStoredImage(
+  skia: Skia,
+  imageStore: Pick<ImageStore, 'readImage'>,
+  imageId: ImageId,
+): Promise<SkImage> {
+  const image = openEncodedImage(skia, await imageStore.readImage(imageId));
+  if (!image) throw new MissingImageError(imageId);
+  return image;
 }
 
 function getImagePath(imageId: ImageId): AppPath {

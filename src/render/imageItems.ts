@@ -3,17 +3,18 @@ import { type Adjustments, type Photo } from '../document/photo';
 import { createBounds, fitSize, transformBounds, type Bounds, type Size } from '../geometry/bounds';
 import { createScale } from '../geometry/matrix';
 import { createArtworkItems, createGroupItem, createPathItem } from './displayItems';
-import { type DisplayItem } from './displayList';
+import { type DisplayItem, type ImageItem } from './displayList';
 import { resolvePaint, resolveStroke } from './displayPaint';
 import { getNodeGeometry } from './nodeGeometry';
 
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
-/** Returns the fill, then the clipped photo or placeholder, then the border. */
+/** Returns the clipped photo, or the fill and placeholder of an empty frame, then the border. */
 export function buildImageItems(node: ImageNode): DisplayItem[] {
   const bounds = createBounds(node);
   const geometry = getNodeGeometry(node);
-  const fill = resolvePaint(node.fill, bounds);
+  // A fill beneath a photo would show as a colored fringe along its antialiased edge.
+  const fill = node.photo ? null : resolvePaint(node.fill, bounds);
   const stroke = resolveStroke(node.stroke, bounds);
   const contentItems = buildContentItems(node, bounds);
   const items: DisplayItem[] = [];
@@ -30,13 +31,26 @@ export function getVisibleSourceRect(photo: Photo, boxSize: Size): Bounds {
   return transformBounds(visibleRectPx, createScale(1 / photo.widthPx, 1 / photo.heightPx));
 }
 
+export function createImageItem(
+  { imageId }: Photo,
+  adjustments: Adjustments,
+  sourceRect: Bounds,
+  bounds: Bounds,
+): ImageItem {
+  return {
+    type: 'image',
+    imageId,
+    sourceRect,
+    colorMatrix: createColorMatrix(adjustments),
+    bounds,
+  };
+}
+
 function buildContentItems(node: ImageNode, bounds: Bounds): DisplayItem[] {
   const { photo, placeholder } = node;
   if (bounds.width === 0 || bounds.height === 0) return [];
   if (photo) {
-    const sourceRect = getVisibleSourceRect(photo, bounds);
-    const colorMatrix = createColorMatrix(node.adjustments);
-    return [{ type: 'image', imageId: photo.imageId, sourceRect, colorMatrix, bounds }];
+    return [createImageItem(photo, node.adjustments, getVisibleSourceRect(photo, bounds), bounds)];
   }
   return placeholder ? createArtworkItems(placeholder, fitSize(placeholder, bounds, 'cover')) : [];
 }

@@ -1,4 +1,3 @@
-export const MAX_TRACE_SIDE_PX = 1024;
 export const MIN_COLOR_COUNT = 2;
 export const MAX_COLOR_COUNT = 16;
 

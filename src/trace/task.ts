@@ -33,15 +33,15 @@ export async function runTask<Result>(
   { clock, signal, onProgress }: TaskOptions,
 ): Promise<Result | null> {
   let progress = 0;
-  while (!signal.aborted) {
+  for (;;) {
+    onProgress(progress);
+    await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+    if (signal.aborted) return null;
     const deadlineMs = clock.getNow().getTime() + TIME_SLICE_MS;
     do {
       const step = task.next();
       if (step.done) return step.value;
       progress = step.value ?? progress;
     } while (clock.getNow().getTime() < deadlineMs);
-    onProgress(progress);
-    await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
   }
-  return null;
 }

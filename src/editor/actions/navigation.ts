@@ -21,6 +21,7 @@ export function editNode({ panels, selection, tools }: Editor, node: DesignNode)
     case 'text':
       return panels.openPanel('textContent');
     case 'image':
+      return node.photo ? tools.activateToolForNode(node) : panels.openPanel('placePhoto');
     case 'path':
       return tools.activateToolForNode(node);
     case 'group':

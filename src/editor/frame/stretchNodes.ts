@@ -119,7 +119,7 @@ export function moveOrigin({ transform }: TextNode | ImageNode, localPoint: Poin
 }
 
 /** Removes the rounding error that would otherwise fail the crop's validation. */
-function clampToUnitRect({ x, y, width, height }: Bounds): Bounds {
+export function clampToUnitRect({ x, y, width, height }: Bounds): Bounds {
   return {
     x: clampNumber(x, 0, 1),
     y: clampNumber(y, 0, 1),

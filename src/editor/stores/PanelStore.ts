@@ -23,6 +23,11 @@ export type PanelId =
   | 'textFormat'
   | 'textColor'
   | 'textOutline'
+  // Image
+  | 'placePhoto'
+  | 'imageAdjustments'
+  | 'imageCorners'
+  | 'imageBorder'
   // Page
   | 'background'
   | 'designColors'

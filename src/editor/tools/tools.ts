@@ -1,4 +1,5 @@
 import { type Editor } from '../editor';
+import { CropTool } from '../image/CropTool';
 import { EyedropperTool } from './EyedropperTool';
 import { SelectTool } from './select/SelectTool';
 
@@ -6,6 +7,7 @@ import { SelectTool } from './select/SelectTool';
 export function createTools(editor: Editor) {
   return {
     select: new SelectTool(editor),
+    crop: new CropTool(editor),
     eyedropper: new EyedropperTool(editor),
   };
 }

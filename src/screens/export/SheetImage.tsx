@@ -2,15 +2,14 @@ import { dequal } from 'dequal';
 import { memo, useCallback, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { NO_PAINT } from '../../document/paint';
 import { renderSheetPreview, type SheetPreview } from '../../export/raster/renderSheetPreview';
 import { createBounds, EMPTY_BOUNDS, fitSize, type Size } from '../../geometry/bounds';
 import { ImageCache } from '../../images/ImageCache';
+import { Checkerboard } from '../../ui/components/Checkerboard';
 import { Spinner } from '../../ui/components/Spinner';
 import { Text } from '../../ui/components/Text';
 import { useApp } from '../../ui/contexts/AppContext';
 import { ELEVATION, FIXED_COLORS } from '../../ui/theme/tokens';
-import { PaintPreview } from '../editor/color/PaintPreview';
 import { useAsyncValue } from './useAsyncValue';
 
 interface SheetImageProps extends SheetPreview {
@@ -35,7 +34,7 @@ export const SheetImage = memo(function SheetImage(props: SheetImageProps) {
     } = fitSize(sheet.size, createBounds(areaSize), 'contain');
     return (
       <View style={[styles.sheet, { left, top, width, height }]}>
-        {showsTransparency && <PaintPreview paint={NO_PAINT} style={styles.layer} />}
+        {showsTransparency && <Checkerboard />}
         <Image
           accessible
           role="img"
@@ -78,5 +77,5 @@ function usePreview(props: SheetImageProps) {
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   sheet: { ...ELEVATION.medium, position: 'absolute', backgroundColor: FIXED_COLORS.paper },
-  layer: { position: 'absolute', width: '100%', height: '100%', borderRadius: 0 },
+  layer: { position: 'absolute', width: '100%', height: '100%' },
 });

@@ -1,6 +1,7 @@
 import { type NodeId } from '../../../document/node';
 import { type Editor } from '../../editor';
 import { getNodesFrame, isPointInFrame } from '../../frame/frame';
+import { findPromptedFrame, promptForPhoto } from '../../image/photoPrompt';
 import { findSelectablePath, isNodeAtPoint } from '../../input/hitTest';
 import { type TransformTarget } from '../../stores/FrameStore';
 import { createGuidePress } from '../guideGesture';
@@ -32,7 +33,11 @@ export class SelectTool implements Tool {
     if (handlePress && (handle.kind === 'button' || nodeId === undefined)) return handlePress;
     return {
       ...(handlePress ?? this.createDragPress(target, nodeId, event)),
-      onTap: ({ isDoubleTap }) => handleTap(editor, path, isDoubleTap),
+      onTap: ({ isDoubleTap }) => {
+        const frameId = findPromptedFrame(editor, path, event);
+        if (frameId === null) handleTap(editor, path, isDoubleTap);
+        else promptForPhoto(editor, frameId);
+      },
       onLongPress: () => {
         if (nodeId !== undefined) this.includeInSelection(nodeId);
         else if (!this.isOnSelection(target, nodeId, event)) editor.selection.clearSelection();

@@ -2,6 +2,7 @@ import { type ComponentType } from 'react';
 
 import { type Editor } from '../../../editor/editor';
 import { type ToolId } from '../../../editor/tools/tools';
+import { CropActionBar } from '../image/CropActionBar';
 
 interface ToolControls {
   /** Returns the line of guidance that is shown above the page. */
@@ -11,5 +12,6 @@ interface ToolControls {
 }
 
 export const TOOL_CONTROLS: Partial<Record<ToolId, ToolControls>> = {
+  crop: { getHint: () => 'Drag the photo or its handles', ActionBar: CropActionBar },
   eyedropper: { getHint: () => 'Drag over the page to pick a color' },
 };

@@ -1,3 +1,4 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Shapes from 'lucide-react-native/icons/shapes';
@@ -39,6 +40,7 @@ export function useToolBarItems(): ToolBarItem[] {
     { label: 'Icon', icon: Star, panelId: 'icons' },
     { label: 'Emoji', icon: Smile, panelId: 'emoji' },
     { label: 'Text', icon: Type, panelId: 'addText' },
+    { label: 'Image', icon: ImageIcon, panelId: 'addImage' },
     {
       label: 'Dropper',
       icon: Pipette,

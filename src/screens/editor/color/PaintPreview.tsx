@@ -1,18 +1,11 @@
 import { useId } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, {
-  Defs,
-  LinearGradient,
-  Path,
-  Pattern,
-  RadialGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
+import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { isPaintOpaque, type Paint } from '../../../document/paint';
 import { type DisplayPaint } from '../../../render/displayList';
 import { resolvePaint } from '../../../render/displayPaint';
+import { Checkerboard } from '../../../ui/components/Checkerboard';
 import { FIXED_COLORS, RADIUS } from '../../../ui/theme/tokens';
 
 const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
@@ -22,9 +15,11 @@ export function PaintPreview({ paint, style }: { paint: Paint; style: StyleProp<
   if (paint.kind === 'solid' && isPaintOpaque(paint)) {
     return <View style={[styles.shape, styles.outline, { backgroundColor: paint.color }, style]} />;
   }
+  const displayPaint = resolvePaint(paint, UNIT_SQUARE);
   return (
     <View style={[styles.shape, style]}>
-      <PaintSvg paint={resolvePaint(paint, UNIT_SQUARE)} />
+      <Checkerboard cellSize={5} />
+      {displayPaint && <PaintSvg paint={displayPaint} />}
       <View style={[StyleSheet.absoluteFill, styles.shape, styles.outline]} />
     </View>
   );
@@ -34,27 +29,17 @@ export function PaintDot({ paint, size }: { paint: Paint; size: number }) {
   return <PaintPreview paint={paint} style={{ width: size, height: size }} />;
 }
 
-function PaintSvg({ paint }: { paint: DisplayPaint | null }) {
-  const patternId = useId();
+function PaintSvg({ paint }: { paint: DisplayPaint }) {
   const gradientId = useId();
   return (
-    <Svg width="100%" height="100%">
-      <Defs>
-        <Pattern id={patternId} width={10} height={10} patternUnits="userSpaceOnUse">
-          <Rect width={10} height={10} fill={FIXED_COLORS.paper} />
-          <Path d="M0 0H5V10H10V5H0Z" fill={FIXED_COLORS.hairline} />
-        </Pattern>
-        {paint && paint.kind !== 'solid' && renderGradient(gradientId, paint)}
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-      {paint && (
-        <Rect
-          width="100%"
-          height="100%"
-          fill={paint.kind === 'solid' ? paint.color : `url(#${gradientId})`}
-          fillOpacity={paint.kind === 'solid' ? paint.alpha : 1}
-        />
-      )}
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      {paint.kind !== 'solid' && <Defs>{renderGradient(gradientId, paint)}</Defs>}
+      <Rect
+        width="100%"
+        height="100%"
+        fill={paint.kind === 'solid' ? paint.color : `url(#${gradientId})`}
+        fillOpacity={paint.kind === 'solid' ? paint.alpha : 1}
+      />
     </Svg>
   );
 }

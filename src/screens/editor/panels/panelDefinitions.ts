@@ -8,6 +8,9 @@ import { AlignPanel } from '../arrange/AlignPanel';
 import { PositionPanel } from '../arrange/PositionPanel';
 import { ShapeParametersPanel } from '../arrange/ShapeParametersPanel';
 import { AssetPicker } from '../assets/AssetPicker';
+import { AddImagePanel } from '../image/AddImagePanel';
+import { AdjustmentsPanel, ResetAdjustmentsButton } from '../image/AdjustmentsPanel';
+import { PlacePhotoPanel } from '../image/PlacePhotoPanel';
 import { LayersHeaderActions } from '../layers/LayersHeaderActions';
 import { LayersPanel } from '../layers/LayersPanel';
 import { BackgroundPanel } from '../paint/BackgroundPanel';
@@ -71,6 +74,21 @@ export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
   textFormat: { title: 'Format', Content: TextFormatPanel, nodeTypes: ['text'] },
   textColor: { title: 'Color', Content: FillPanel, nodeTypes: ['text'] },
   textOutline: { title: 'Outline', Content: StrokePanel, nodeTypes: ['text'] },
+
+  addImage: { title: 'Image', Content: AddImagePanel },
+  placePhoto: {
+    title: 'Choose a photo',
+    Content: PlacePhotoPanel,
+    nodeTypes: [...SHAPE_TYPES, 'image'],
+  },
+  imageAdjustments: {
+    title: 'Adjust',
+    Content: AdjustmentsPanel,
+    HeaderActions: ResetAdjustmentsButton,
+    nodeTypes: ['image'],
+  },
+  imageCorners: { title: 'Corners', Content: ShapeParametersPanel, nodeTypes: ['image'] },
+  imageBorder: { title: 'Border', Content: StrokePanel, nodeTypes: ['image'] },
 
   background: { title: 'Background', Content: BackgroundPanel },
   designColors: { title: 'Colors', Content: DesignColorsPanel },

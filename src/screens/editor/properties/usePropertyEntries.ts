@@ -12,6 +12,7 @@ import { isStrokeVisible, NO_PAINT } from '../../../document/paint';
 import { isStrokeOnly } from '../../../editor/commands/style';
 import { type Editor } from '../../../editor/editor';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { getAddPhotoEntries, getImageEntries } from '../image/imageEntries';
 import { getSelectionActions } from '../selectionActions';
 import { getTextEntries, getTextStyleEntries } from '../text/textEntries';
 import { getPageEntries } from './pageEntries';
@@ -74,8 +75,9 @@ function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
     case 'ellipse':
     case 'path':
     case 'icon':
-    case 'image':
       return getPaintEntries(editor, node);
+    case 'image':
+      return getImageEntries(editor, node);
   }
 }
 
@@ -85,6 +87,7 @@ function getPaintEntries(editor: Editor, node: LeafNode): PropertyEntry[] {
   return [
     createPaintEntry(editor, 'fill', 'Fill', node.fill),
     createPaintEntry(editor, 'stroke', 'Stroke', strokePaint),
+    ...getAddPhotoEntries(editor, node),
   ];
 }
 
