@@ -75,6 +75,16 @@ test('leaves the camera alone when the selection is already above the sheet', ()
   expect(editor.viewport.camera).toEqual({ x: 34, y: 134, zoom: 0.4 });
 });
 
+test('pans back when the cover shrinks', () => {
+  const editor = createFramedEditor();
+  editor.selection.selectNodes([editor.addRect({ y: 500 })]);
+  editor.viewport.setLayout(COVERED_LAYOUT);
+
+  editor.viewport.setLayout({ ...LAYOUT, coveredHeight: 50 });
+
+  expect(editor.viewport.camera).toEqual({ x: 34, y: 134, zoom: 0.4 });
+});
+
 test('zooms in until small text is readable', async () => {
   const editor = createFramedEditor();
   editor.selection.selectNodes([await editor.addText({ size: 7 })]);

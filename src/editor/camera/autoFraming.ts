@@ -46,7 +46,11 @@ export function startAutoFraming(editor: Editor): () => void {
       if (hasChanged('layout')) viewport.setCamera(restingCamera ?? viewport.fitCamera);
       if (hasNewSubject) revealOffscreenSelection(editor, input.layout);
     } else if (hasNewSubject || viewport.camera === automaticCamera) {
-      automaticCamera = createCoveredCamera(editor, input, (restingCamera ?? viewport).zoom);
+      // Starting from the resting camera gives the space back when the cover shrinks.
+      const baseCamera = hasChanged('layout')
+        ? (restingCamera ?? viewport.camera)
+        : viewport.camera;
+      automaticCamera = createCoveredCamera(editor, input, baseCamera);
       viewport.setCamera(automaticCamera);
     }
     previousInput = input;
@@ -76,17 +80,12 @@ function getFramingInput(editor: Editor): FramingInput | null {
 function createCoveredCamera(
   { viewport, selection }: Editor,
   { layout, selectionBounds }: FramingInput,
-  restingZoom: number,
+  baseCamera: Camera,
 ): Camera {
   if (!selectionBounds) return viewport.fitCamera;
   const node = selection.singleNode;
   const readableZoom = node?.type === 'text' ? READABLE_TEXT_SIZE_SCREEN_PX / node.size : 0;
-  return revealBounds(
-    viewport.camera,
-    selectionBounds,
-    Math.max(restingZoom, readableZoom),
-    layout,
-  );
+  return revealBounds(baseCamera, selectionBounds, Math.max(baseCamera.zoom, readableZoom), layout);
 }
 
 /** Brings a node that was inserted or selected in a panel into view. */

@@ -21,11 +21,9 @@ const VIEWPORT_MARGIN_SCREEN_PX = 8;
  * its handles, or else below them, or else at the top of the viewport. Null hides the bar.
  */
 export function getQuickActionsPosition(editor: Editor, size: Size): Point | null {
-  const { viewport, pointer, tools, document } = editor;
+  const { viewport, pointer, document } = editor;
   const { layout, camera } = viewport;
-  if (!layout || pointer.isDragging || document.preview || tools.activeToolId !== 'select') {
-    return null;
-  }
+  if (!layout || pointer.isDragging || document.preview || viewport.isCovered) return null;
   const frame = getSelectionFrame(editor);
   if (!frame) return null;
   const region = expandBounds(getUncoveredScreenBounds(layout), -VIEWPORT_MARGIN_SCREEN_PX);

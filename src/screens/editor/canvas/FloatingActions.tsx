@@ -1,3 +1,4 @@
+import { observer } from 'mobx-react-lite';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -19,7 +20,13 @@ interface FloatingActionsProps {
 }
 
 /** Shows `children` beside the selection while neither the selection nor the camera is moving. */
-export function FloatingActions({ camera, children }: FloatingActionsProps) {
+export const FloatingActions = observer(function FloatingActions(props: FloatingActionsProps) {
+  const { selection, tools } = useEditor();
+  if (selection.nodeIds.length === 0 || tools.activeToolId !== 'select') return null;
+  return <PositionedActions {...props} />;
+});
+
+function PositionedActions({ camera, children }: FloatingActionsProps) {
   const [size, setSize] = useState<Size | null>(null);
   const getPlacement = useCallback(
     (editor: Editor) => ({

@@ -106,8 +106,12 @@ function createTouchGesture(
     .withTestId('canvas touches')
     .onTouchesDown((event, manager) => {
       'worklet';
-      const isFirstTouch = touches.get().length === 0;
-      if (isFirstTouch) pressId.set(pressId.get() + 1);
+      const isFirstTouch = event.numberOfTouches === event.changedTouches.length;
+      if (isFirstTouch) {
+        // Drops any finger whose lift was never reported, which would turn every drag into a pinch.
+        cancelGesture();
+        pressId.set(pressId.get() + 1);
+      }
       applyChanges(event, true);
       if (isFirstTouch) manager.activate();
     })
