@@ -17,18 +17,21 @@ import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { SPACING } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { useKeyboardHeight } from '../../../ui/useKeyboardHeight';
 import { AssetGrid } from './AssetGrid';
 import { ASSET_TABS } from './assetTabs';
 import { NoAssetMatches } from './NoAssetMatches';
 
+/** Above a phone's keyboard, and on a phone in landscape, the grid needs the height of the tabs. */
+const TABS_MIN_WINDOW_HEIGHT = 560;
 const TAB_OPTIONS = ASSET_KINDS.map((kind) => ({ value: kind, label: ASSET_TABS[kind].label }));
 
 /** The content of the shapes, icons and emoji panels. The query carries over between them. */
 export const AssetPicker = observer(function AssetPicker() {
   const editor = useEditor();
   const { preferences } = useApp();
-  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const hasRoomForTabs = useLayout().height - useKeyboardHeight() >= TABS_MIN_WINDOW_HEIGHT;
   const [query, setQuery] = useState('');
 
   const { panels } = editor;
@@ -51,8 +54,7 @@ export const AssetPicker = observer(function AssetPicker() {
   return (
     <View style={styles.panel}>
       <View style={styles.controls}>
-        {/* Above a keyboard, the results need the height of the tabs. */}
-        {!isKeyboardOpen && (
+        {hasRoomForTabs && (
           <SegmentedControl
             label="Artwork type"
             options={TAB_OPTIONS}
