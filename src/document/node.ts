@@ -51,7 +51,17 @@ export const nodeSchema = z.discriminatedUnion('type', [
     innerRadiusRatio: unitIntervalSchema,
   }),
   // The subpaths are stretched until their bounds fill the box, so a resize rewrites no point.
-  boxNodeSchema.extend({ type: z.literal('path'), ...pathGeometrySchema.shape }),
+  boxNodeSchema.extend({
+    type: z.literal('path'),
+    ...pathGeometrySchema.shape,
+    // These two let a converted node paint as it did before.
+    /** The region that gradients span, in fractions of the box. The default is the whole box. */
+    gradientRect: z
+      .object({ x: z.number(), y: z.number(), width: z.number().min(0), height: z.number().min(0) })
+      .optional(),
+    /** The default stroke is centered on the path. */
+    strokeAlignment: z.literal('outside').optional(),
+  }),
   // The stroke is the outline, painted outside the glyphs.
   paintedNodeSchema.extend({ type: z.literal('text'), ...textPropsSchema.shape }),
   boxNodeSchema.extend({

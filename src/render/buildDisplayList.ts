@@ -12,6 +12,7 @@ import { type DisplayItem, type DisplayList, type GroupItem } from './displayLis
 import { resolvePaint, resolveStroke } from './displayPaint';
 import { buildImageItems } from './imageItems';
 import { getNodeGeometry } from './nodeGeometry';
+import { buildPathItems } from './pathItems';
 import { type LayoutResources } from './resources';
 import { buildTextItems } from './textItems';
 
@@ -115,6 +116,8 @@ function buildLeafContent(node: LeafNode, resources: LayoutResources): DisplayIt
   switch (node.type) {
     case 'text':
       return buildTextItems(node, resources.textEngine.layoutText(node), resources.skia);
+    case 'path':
+      return buildPathItems(node);
     case 'image':
       return buildImageItems(node);
     case 'emoji':

@@ -1,19 +1,14 @@
 import { type TextNode } from '../document/node';
 import { isPaintOpaque } from '../document/paint';
-import { createBounds, expandBounds } from '../geometry/bounds';
+import { createBounds } from '../geometry/bounds';
 import { type PathGeometry } from '../geometry/path';
-import { createRectSubpaths } from '../geometry/primitives';
 import { type Skia } from '../services/skia';
 import { getGlyphRunOutline } from '../text/glyphOutlines';
 import { type InlineEmoji, type TextLayout } from '../text/textLayout';
-import { createArtworkItems, createGroupItem, createPathItem } from './displayItems';
-import {
-  type DisplayItem,
-  type DisplayStroke,
-  type GlyphRunItem,
-  type GroupItem,
-} from './displayList';
+import { createArtworkItems, createGroupItem } from './displayItems';
+import { type DisplayItem, type GlyphRunItem, type GroupItem } from './displayList';
 import { resolvePaint, resolveStroke } from './displayPaint';
+import { clipToOutside, createOutlineItem } from './pathItems';
 import { uniteGlyphRuns } from './skia/glyphUnion';
 
 const itemsByEmoji = new WeakMap<InlineEmoji, GroupItem>();
@@ -57,11 +52,6 @@ function buildOutlineItems(node: TextNode, layout: TextLayout, skia: Skia): Disp
     subpaths: runs.flatMap(getGlyphRunOutline),
     fillRule: 'nonzero',
   };
-  // A miter at a corner inside a letter would stick out of the outline.
-  const doubledStroke: DisplayStroke = { ...stroke, width: stroke.width * 2, lineJoin: 'round' };
-  const item = { ...createPathItem(geometry, inkBounds, null, doubledStroke), glyphRuns: runs };
-  if (isPaintOpaque(node.fill)) return [item];
-  const frame = createRectSubpaths(expandBounds(item.bounds, layout.drawnSize));
-  const subpaths = [...frame, ...uniteGlyphRuns(skia, runs)];
-  return [createGroupItem([item], { clip: { subpaths, fillRule: 'evenodd' } })];
+  const item = { ...createOutlineItem(geometry, inkBounds, stroke), glyphRuns: runs };
+  return [isPaintOpaque(node.fill) ? item : clipToOutside(item, uniteGlyphRuns(skia, runs))];
 }
