@@ -17,6 +17,7 @@ export type PanelId =
   | 'shapeParameters'
   | 'position'
   | 'align'
+  | 'combine'
   // Text
   | 'textContent'
   | 'font'

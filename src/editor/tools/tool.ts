@@ -47,6 +47,9 @@ export interface Tool {
   getOverlayArtwork?(): DisplayItem[];
   /** A double tap on a node for which this returns true activates the tool. */
   canEditNode?(node: DesignNode): boolean;
+  /** True while the tool holds work that is not in the design yet. Undo removes that work first. */
+  readonly hasPendingEdit?: boolean;
+  undoPendingEdit?(): void;
   activate?(): void;
   deactivate?(): void;
 }

@@ -1,0 +1,89 @@
+import { type Design } from '../../document/design';
+import { type NodeId } from '../../document/node';
+import { getLeafData, type LeafData } from '../../document/nodeData';
+import { isStrokeVisible, NO_STROKE } from '../../document/paint';
+import { convertToMatrix, IDENTITY_TRANSFORM } from '../../document/transform';
+import {
+  getLeafNodes,
+  getParentMatrix,
+  getVisibleLeafNodes,
+  sortInPaintOrder,
+} from '../../document/tree';
+import { invertMatrix, multiplyMatrices, type Matrix } from '../../geometry/matrix';
+import { transformSubpaths, type PathGeometry } from '../../geometry/path';
+import { stretchSubpaths } from '../../geometry/pathBounds';
+import { type LayoutResources } from '../../render/resources';
+import {
+  combineGeometries,
+  getStrokeGeometry,
+  type BooleanOperation,
+} from '../../render/skia/pathOperations';
+import { deleteNodes, replaceNode } from '../commands/nodes';
+import { isStrokeOnly } from '../commands/style';
+import { type Editor } from '../editor';
+import { convertLeafToPaths, createPathData } from './pathConversion';
+
+const EMPTY_GEOMETRY: PathGeometry = { subpaths: [], fillRule: 'nonzero' };
+
+export function canCombineNodes(design: Design, nodeIds: readonly NodeId[]): boolean {
+  return nodeIds.length > 1 && getLeafNodes(design, nodeIds).every(({ type }) => type !== 'image');
+}
+
+/**
+ * Replaces the selection with one path in the style of its backmost leaf. Subtract removes the other
+ * nodes from the backmost one. Returns false, and changes nothing, when no area would remain.
+ */
+export function combineSelection(editor: Editor, operation: BooleanOperation): boolean {
+  const { document, selection, resources, generateId } = editor;
+  const { design } = document;
+  const nodeIds = sortInPaintOrder(design, selection.unlockedNodeIds);
+  const [backmostId, ...otherIds] = nodeIds;
+  const [styleLeaf] = getVisibleLeafNodes(design, nodeIds);
+  if (backmostId === undefined || !styleLeaf) return false;
+  const pageGeometry = nodeIds
+    .map((nodeId) => getPageArea(design, nodeId, resources))
+    .reduce((result, geometry) => combineGeometries(resources.skia, result, geometry, operation));
+  if (pageGeometry.subpaths.length === 0) return false;
+
+  const paints = isStrokeOnly(styleLeaf) ? { fill: styleLeaf.stroke.paint, stroke: NO_STROKE } : {};
+  const data = createPathData(
+    { ...styleLeaf, ...paints, name: '', transform: IDENTITY_TRANSFORM },
+    transformGeometry(pageGeometry, invertMatrix(getParentMatrix(design, backmostId))),
+  );
+  if (styleLeaf.type === 'emoji') data.fill = styleLeaf.artwork.layers[0]?.fill ?? data.fill;
+  document.runTransaction(
+    'Combine',
+    (draft) => replaceNode(draft, backmostId, data, generateId),
+    (draft) => deleteNodes(draft, otherIds),
+  );
+  selection.setMultiSelecting(false);
+  return true;
+}
+
+/** Returns the area that the node covers. An icon or a line counts with the area of its stroke. */
+function getPageArea(design: Design, nodeId: NodeId, resources: LayoutResources): PathGeometry {
+  const areas = getVisibleLeafNodes(design, [nodeId]).flatMap((leaf) => {
+    const data = convertLeafToPaths(leaf, resources);
+    const paths = getLeafData(data ? [data] : []).filter(
+      (part): part is LeafData<'path'> => part.type === 'path',
+    );
+    return paths.map((path) => {
+      const geometry = { subpaths: stretchSubpaths(path.subpaths, path), fillRule: path.fillRule };
+      const usesStroke = isStrokeOnly(leaf) && isStrokeVisible(path.stroke);
+      const area = usesStroke ? getStrokeGeometry(resources.skia, geometry, path.stroke) : geometry;
+      return transformGeometry(
+        area,
+        multiplyMatrices(getParentMatrix(design, leaf.id), convertToMatrix(path.transform)),
+      );
+    });
+  });
+  const [firstArea = EMPTY_GEOMETRY, ...otherAreas] = areas;
+  return otherAreas.reduce(
+    (union, area) => combineGeometries(resources.skia, union, area, 'union'),
+    firstArea,
+  );
+}
+
+function transformGeometry({ subpaths, fillRule }: PathGeometry, matrix: Matrix): PathGeometry {
+  return { subpaths: transformSubpaths(subpaths, matrix), fillRule };
+}

@@ -1,0 +1,142 @@
+import { type Draft } from 'immer';
+
+import { type Artwork } from '../../document/artwork';
+import { type Design } from '../../document/design';
+import { type GenerateId } from '../../document/id';
+import { MAX_NAME_LENGTH, type LeafNode, type NodeId, type TextNode } from '../../document/node';
+import {
+  LEAF_DEFAULTS,
+  NODE_DEFAULTS,
+  type GroupData,
+  type LeafData,
+  type NodeData,
+} from '../../document/nodeData';
+import { mapPaintColors } from '../../document/nodeColors';
+import { transformNodeData } from '../../document/nodeTransform';
+import { type Color } from '../../document/paint';
+import { createPathFields } from '../../document/pathNode';
+import { getLeafNodes } from '../../document/tree';
+import {
+  createBounds,
+  createStretchMatrix,
+  transformBounds,
+  type Bounds,
+  type Size,
+} from '../../geometry/bounds';
+import { transformSubpaths, type PathGeometry } from '../../geometry/path';
+import { getSubpathsBounds } from '../../geometry/pathBounds';
+import { getNodeGeometry } from '../../render/nodeGeometry';
+import { type LayoutResources } from '../../render/resources';
+import { uniteGlyphRuns } from '../../render/skia/glyphUnion';
+import { getBaseDesign } from '../commands/command';
+import { replaceNode } from '../commands/nodes';
+
+const UNIT_SQUARE = createBounds({ width: 1, height: 1 });
+
+type PathStyle = Pick<LeafData, keyof typeof LEAF_DEFAULTS>;
+
+/** Returns the leaves of the nodes that are neither photos nor paths already. */
+export function getConvertibleLeaves(design: Design, nodeIds: readonly NodeId[]): LeafNode[] {
+  return getLeafNodes(design, nodeIds).filter(({ type }) => type !== 'path' && type !== 'image');
+}
+
+/** Replaces each convertible leaf with paths that paint the same pixels. */
+export function convertNodesToPaths(
+  draft: Draft<Design>,
+  nodeIds: readonly NodeId[],
+  resources: LayoutResources,
+  generateId: GenerateId,
+): void {
+  for (const leaf of getConvertibleLeaves(getBaseDesign(draft), nodeIds)) {
+    const data = convertLeafToPaths(leaf, resources);
+    if (data) replaceNode(draft, leaf.id, data, generateId);
+  }
+}
+
+/** Returns one path, a group of paths where one paint is not enough, or null for blank text. */
+export function convertLeafToPaths(node: LeafNode, resources: LayoutResources): NodeData | null {
+  switch (node.type) {
+    case 'text':
+      return convertText(node, resources);
+    case 'emoji':
+      return createGroupData(node, createArtworkPaths(node.artwork, node, node.colorOverrides));
+    default:
+      return createPathData(node, getNodeGeometry(node), createBounds(node));
+  }
+}
+
+/** `geometry` and `paintBounds`, which a gradient spans, are in the local space of `style`. */
+export function createPathData(
+  style: PathStyle,
+  geometry: PathGeometry,
+  paintBounds?: Bounds,
+): LeafData<'path'> {
+  const { fill, stroke } = style;
+  const data: LeafData<'path'> = {
+    ...getSharedFields(style),
+    ...createPathFields(geometry.subpaths, style.transform),
+    type: 'path',
+    fillRule: geometry.fillRule,
+    fill,
+    stroke,
+  };
+  if (!paintBounds || !('stops' in fill || 'stops' in stroke.paint)) return data;
+  const localToFractions = createStretchMatrix(getSubpathsBounds(geometry.subpaths), UNIT_SQUARE);
+  return { ...data, gradientRect: transformBounds(paintBounds, localToFractions) };
+}
+
+function convertText(node: TextNode, { skia, textEngine }: LayoutResources): NodeData | null {
+  const layout = textEngine.layoutText(node);
+  const name = node.name || node.content.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH);
+  const subpaths = uniteGlyphRuns(skia, layout.runs);
+  const createLetters = (style: PathStyle): NodeData[] =>
+    subpaths.length === 0
+      ? []
+      : [
+          {
+            ...createPathData(style, { subpaths, fillRule: 'evenodd' }, layout.bounds),
+            name,
+            strokeAlignment: 'outside',
+          },
+        ];
+  if (layout.emoji.length === 0) return createLetters(node)[0] ?? null;
+  const emojiPaths = layout.emoji.flatMap(({ artwork, size, matrix }) =>
+    createArtworkPaths(artwork, { width: size, height: size }).map((data) =>
+      transformNodeData(data, matrix),
+    ),
+  );
+  return createGroupData({ ...node, name }, [
+    ...createLetters({ ...node, ...NODE_DEFAULTS }),
+    ...emojiPaths,
+  ]);
+}
+
+function createArtworkPaths(
+  artwork: Artwork,
+  size: Size,
+  colorOverrides: Record<Color, Color> = {},
+): NodeData[] {
+  const matrix = createStretchMatrix(createBounds(artwork), createBounds(size));
+  return artwork.layers.map(({ subpaths, fillRule, fill }) =>
+    createPathData(
+      { ...LEAF_DEFAULTS, fill: mapPaintColors(fill, (color) => colorOverrides[color] ?? color) },
+      { subpaths: transformSubpaths(subpaths, matrix), fillRule },
+    ),
+  );
+}
+
+export function createGroupData(style: PathStyle, children: NodeData[]): GroupData {
+  return { ...getSharedFields(style), type: 'group', children };
+}
+
+function getSharedFields({
+  name,
+  transform,
+  opacity,
+  blendMode,
+  shadow,
+  locked,
+  hidden,
+}: PathStyle) {
+  return { name, transform, opacity, blendMode, shadow, locked, hidden };
+}

@@ -1,0 +1,140 @@
+import { action, computed, makeObservable, observableRef } from 'mobx';
+
+import { createCornerPoint, type PathPoint, type Subpath } from '../../../geometry/path';
+import { addPoints, subtractPoints, type Point } from '../../../geometry/point';
+import { type Editor } from '../../editor';
+import { Snapper } from '../../snapping/Snapper';
+import { createOutline, type OverlayItem } from '../overlay';
+import { createHandleMarkers, createPointMarker, findNearestCandidate } from '../pathOverlay';
+import { type Press, type Tool, type ToolPointerEvent } from '../tool';
+import { getPointsToward, listOpenEnds, type OpenEnd } from './openEnds';
+import { insertPath, replaceSubpath } from './penEdits';
+
+/** Draws a path point by point. Each point after the first is one undo step. */
+export class PenTool implements Tool {
+  /** A single point paints nothing, so it becomes a node only together with the second point. */
+  private firstPoint: PathPoint | null = null;
+  private end: OpenEnd | null = null;
+
+  constructor(private readonly editor: Editor) {
+    makeObservable<this, 'firstPoint' | 'end'>(this, {
+      firstPoint: observableRef,
+      end: observableRef,
+      points: computed,
+      closePath: action,
+      undoPendingEdit: action,
+      deactivate: action,
+    });
+  }
+
+  /** The points of the subpath being drawn, in page space and in drawing order. */
+  get points(): PathPoint[] {
+    const { document, selection } = this.editor;
+    const { end, firstPoint } = this;
+    if (!end || !document.design.nodes[end.nodeId]) return firstPoint ? [firstPoint] : [];
+    const isEditable = selection.unlockedNodeIds.includes(end.nodeId);
+    return (isEditable && getPointsToward(document.design, end)) || [];
+  }
+
+  /** Two corners enclose no area. */
+  get canClosePath(): boolean {
+    const { points } = this;
+    return points.length > 2 || (points.length === 2 && points.some(({ outHandle }) => outHandle));
+  }
+
+  get hasPendingEdit(): boolean {
+    return this.points.length === 1;
+  }
+
+  handlePointerDown(event: ToolPointerEvent): Press {
+    const { editor, points } = this;
+    const [startPoint] = points;
+    if (startPoint && this.canClosePath && findNearestCandidate([{ point: startPoint }], event)) {
+      return this.createPress(
+        () => startPoint,
+        (point) => ({ closed: true, points: [point, ...points.slice(1)] }),
+      );
+    }
+    const openEnd = startPoint ? null : findNearestCandidate(listOpenEnds(editor), event);
+    if (openEnd) return { onTap: () => this.continuePath(openEnd.end) };
+    const excludedIds = this.end ? [this.end.nodeId] : [];
+    const getSnappedPoint = () =>
+      createCornerPoint(
+        new Snapper(editor, { excludedIds, extraPoints: points }).snapPoint(event.point, event),
+      );
+    return this.createPress(getSnappedPoint, (point) => ({
+      closed: false,
+      points: [...points, point],
+    }));
+  }
+
+  getOverlay(): OverlayItem[] {
+    if (this.editor.pointer.isDragging) return [];
+    return createSubpathOverlay({ closed: false, points: this.points }, this.points.at(-1));
+  }
+
+  closePath(): void {
+    this.commitSubpath({ closed: true, points: this.points });
+  }
+
+  undoPendingEdit(): void {
+    this.deactivate();
+  }
+
+  deactivate(): void {
+    this.firstPoint = null;
+    this.end = null;
+  }
+
+  /** A tap commits the subpath with the anchor as it is. A drag pulls handles out of the anchor. */
+  private createPress(
+    getAnchor: () => PathPoint,
+    createSubpath: (point: PathPoint) => Subpath,
+  ): Press {
+    return {
+      onTap: () => this.commitSubpath(createSubpath(getAnchor())),
+      startDrag: () => {
+        let point = getAnchor();
+        return {
+          update: (event) => {
+            point = createSymmetricPoint(point, event.point);
+            return createSubpathOverlay(createSubpath(point), point);
+          },
+          commit: () => this.commitSubpath(createSubpath(point)),
+        };
+      },
+    };
+  }
+
+  private continuePath(end: OpenEnd): void {
+    this.end = end;
+    this.editor.selection.selectNodes([end.nodeId]);
+  }
+
+  private commitSubpath(subpath: Subpath): void {
+    if (this.points.length === 0) {
+      this.firstPoint = subpath.points[0] ?? null;
+      this.end = null;
+      this.editor.selection.clearSelection();
+    } else if (this.end && !this.hasPendingEdit) {
+      replaceSubpath(this.editor, this.end, subpath);
+    } else {
+      this.end = insertPath(this.editor, subpath);
+    }
+    if (subpath.closed) this.editor.tools.activateTool('select');
+  }
+}
+
+function createSymmetricPoint(anchor: Point, outHandle: Point): PathPoint {
+  const inHandle = addPoints(anchor, subtractPoints(anchor, outHandle));
+  return { x: anchor.x, y: anchor.y, inHandle, outHandle, kind: 'symmetric' };
+}
+
+function createSubpathOverlay(subpath: Subpath, activePoint: PathPoint | undefined): OverlayItem[] {
+  if (!activePoint) return [];
+  return [
+    createOutline([subpath]),
+    ...createHandleMarkers(activePoint),
+    ...subpath.points.map((point) => createPointMarker(point, point === activePoint)),
+  ];
+}

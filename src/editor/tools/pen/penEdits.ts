@@ -1,0 +1,53 @@
+import { LEAF_DEFAULTS } from '../../../document/nodeData';
+import { createSolidPaint, type Stroke } from '../../../document/paint';
+import { getNode } from '../../../document/tree';
+import { type Subpath } from '../../../geometry/path';
+import { insertAndSelectNodes } from '../../actions/insertion';
+import { chooseVisibleColor, FILL_COLORS } from '../../color/visibleColor';
+import { setFill } from '../../commands/style';
+import { type Editor } from '../../editor';
+import { getPageSubpaths, setPageSubpaths } from '../../path/pageSubpaths';
+import { createPathData } from '../../path/pathConversion';
+import { mapSubpath, reversePoints } from '../../path/subpathEditing';
+import { type OpenEnd } from './openEnds';
+
+/** As a fraction of the shorter page side. */
+const STROKE_WIDTH_RATIO = 0.008;
+
+/** Adds a stroked path. Returns its last end, or null when the edit is rejected. */
+export function insertPath(editor: Editor, subpath: Subpath): OpenEnd | null {
+  const { widthPx, heightPx } = editor.document.design;
+  const stroke: Stroke = {
+    paint: createSolidPaint(chooseVisibleColor(editor, FILL_COLORS, subpath.points[0])),
+    width: Math.min(widthPx, heightPx) * STROKE_WIDTH_RATIO,
+    lineCap: 'round',
+    lineJoin: 'round',
+    dashPattern: null,
+  };
+  const data = createPathData(
+    { ...LEAF_DEFAULTS, stroke },
+    { subpaths: [subpath], fillRule: 'nonzero' },
+  );
+  const [nodeId] = insertAndSelectNodes(editor, 'Draw path', [data]);
+  return nodeId ? { nodeId, subpathIndex: 0, isStart: false } : null;
+}
+
+/** Replaces the subpath of `end`. Closing an unfilled path fills it with the paint of its stroke. */
+export function replaceSubpath(
+  { document }: Editor,
+  end: OpenEnd,
+  { closed, points }: Subpath,
+): void {
+  const node = getNode(document.design, end.nodeId);
+  if (node.type !== 'path') return;
+  const subpaths = mapSubpath(getPageSubpaths(document.design, node), end.subpathIndex, () => ({
+    closed,
+    points: end.isStart ? reversePoints(points) : points,
+  }));
+  const needsFill = closed && subpaths.length === 1 && node.fill.kind === 'none';
+  document.runTransaction(
+    closed ? 'Close path' : 'Add point',
+    (draft) => setPageSubpaths(draft, node, subpaths),
+    (draft) => setFill(draft, [node.id], needsFill ? node.stroke.paint : node.fill),
+  );
+}

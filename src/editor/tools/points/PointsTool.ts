@@ -1,0 +1,129 @@
+import { type DesignNode, type PathNode } from '../../../document/node';
+import { type Editor } from '../../editor';
+import { findSelectablePath } from '../../input/hitTest';
+import {
+  getPathPoint,
+  HANDLE_SIDES,
+  listPathPoints,
+  removeHandles,
+  setPointKind,
+  type PointIndex,
+} from '../../path/pointEditing';
+import { findNearestSegmentPosition, splitSegment } from '../../path/subpathEditing';
+import { type OverlayItem } from '../overlay';
+import { findNearestCandidate } from '../pathOverlay';
+import { type Press, type Tool, type ToolPointerEvent } from '../tool';
+import { startPointDrag, startPointMarquee, type DragTarget } from './pointGestures';
+import { PointSelection } from './PointSelection';
+import { createPathOverlay, createSelectedPointsOverlay } from './pointsOverlay';
+
+const SEGMENT_TOLERANCE_SCREEN_PX = 12;
+
+/** Edits the points and handles of the selected path. */
+export class PointsTool implements Tool {
+  readonly pointSelection: PointSelection;
+
+  constructor(private readonly editor: Editor) {
+    this.pointSelection = new PointSelection(editor);
+  }
+
+  canEditNode(node: DesignNode): boolean {
+    return node.type === 'path';
+  }
+
+  handlePointerDown(event: ToolPointerEvent): Press {
+    const { pointSelection } = this;
+    const { node } = pointSelection;
+    const target = findNearestCandidate(this.listDragTargets(), event);
+    if (node && target) return this.createTargetPress(node, target, event);
+    const drawsMarquee = node && pointSelection.isMultiSelecting;
+    return {
+      startDrag: drawsMarquee ? () => startPointMarquee(pointSelection, event.point) : undefined,
+      onTap: () => this.handleTapBetweenPoints(event),
+    };
+  }
+
+  getOverlay(): OverlayItem[] {
+    const { document, viewport, tools } = this.editor;
+    const { node, subpaths, indexes } = this.pointSelection;
+    if (document.preview) return [];
+    if (!node)
+      return tools
+        .getTool('select')
+        .getOverlay()
+        .filter(({ kind }) => kind === 'outline');
+    return [
+      ...createPathOverlay(subpaths, viewport.uncoveredPageBounds),
+      ...createSelectedPointsOverlay(subpaths, indexes),
+    ];
+  }
+
+  deactivate(): void {
+    this.pointSelection.selectPoints([]);
+    this.pointSelection.setMultiSelecting(false);
+  }
+
+  private listDragTargets(): DragTarget[] {
+    const { subpaths, indexes } = this.pointSelection;
+    const handleTargets = (indexes.length === 1 ? indexes : []).flatMap((index) =>
+      HANDLE_SIDES.flatMap((side) => {
+        const point = getPathPoint(subpaths, index)?.[side];
+        return point ? [{ index, point, side }] : [];
+      }),
+    );
+    return [...listPathPoints(subpaths), ...handleTargets];
+  }
+
+  private createTargetPress(node: PathNode, target: DragTarget, event: ToolPointerEvent): Press {
+    const { editor, pointSelection } = this;
+    return {
+      usesSnapping: true,
+      startDrag: () => {
+        if (!pointSelection.includesPoint(target.index)) this.choosePoint(target.index);
+        return startPointDrag(editor, pointSelection, node, target, event.point);
+      },
+      onTap: ({ isDoubleTap }) => {
+        if (target.side) return;
+        const isSamePoint = pointSelection.includesPoint(target.index);
+        if (isDoubleTap && isSamePoint && !pointSelection.isMultiSelecting)
+          this.toggleCurve(target.index);
+        else this.choosePoint(target.index);
+      },
+    };
+  }
+
+  private choosePoint(index: PointIndex): void {
+    const { pointSelection } = this;
+    if (pointSelection.isMultiSelecting) pointSelection.togglePoint(index);
+    else pointSelection.selectPoints([index]);
+  }
+
+  private toggleCurve(index: PointIndex): void {
+    const { subpaths } = this.pointSelection;
+    const point = getPathPoint(subpaths, index);
+    const hasHandles = point?.inHandle || point?.outHandle;
+    const newSubpaths = hasHandles
+      ? removeHandles(subpaths, [index])
+      : setPointKind(subpaths, [index], 'smooth');
+    this.pointSelection.commitSubpaths('Point type', newSubpaths);
+  }
+
+  /** Adds a point on a segment. Elsewhere it deselects the points, or selects another leaf. */
+  private handleTapBetweenPoints(event: ToolPointerEvent): void {
+    const { editor, pointSelection } = this;
+    const { subpaths, indexes } = pointSelection;
+    const position = findNearestSegmentPosition(
+      subpaths,
+      event.point,
+      SEGMENT_TOLERANCE_SCREEN_PX / event.zoom,
+    );
+    if (position) {
+      const newIndex = { subpathIndex: position.subpathIndex, pointIndex: position.pointIndex + 1 };
+      pointSelection.commitSubpaths('Add point', splitSegment(subpaths, position), [newIndex]);
+      return;
+    }
+    const leafId = findSelectablePath(editor, event).at(-1);
+    if (indexes.length === 0 && leafId) editor.selection.selectNodes([leafId]);
+    pointSelection.selectPoints([]);
+  }
+}
