@@ -11,6 +11,7 @@ import { type MenuSection } from '../../ui/overlays/MenuSectionRows';
 import { useMenu } from '../../ui/overlays/useMenu';
 import { useStableCallback } from '../../ui/useStableCallback';
 import { getSelectionActions } from './selectionActions';
+import { useConvertToPath } from './vector/useConvertToPath';
 
 const REORDER_ITEMS = [
   { label: 'To front', icon: BringToFront, direction: 'front' },
@@ -23,12 +24,14 @@ const REORDER_ITEMS = [
 export function useContextMenu(): (anchor: MenuAnchor | null) => void {
   const editor = useEditor();
   const menu = useMenu();
+  const { isAvailable: canConvert, ...convertAction } = useConvertToPath();
   return useStableCallback((anchor: MenuAnchor | null) => {
-    menu.showMenu({ anchor, sections: getMenuSections(editor) });
+    const convertItem = { ...convertAction, disabled: !canConvert() };
+    menu.showMenu({ anchor, sections: getMenuSections(editor, convertItem) });
   });
 }
 
-function getMenuSections(editor: Editor): MenuSection[] {
+function getMenuSections(editor: Editor, convertItem: MenuSection['items'][number]): MenuSection[] {
   const actions = getSelectionActions(editor);
   if (editor.selection.nodeIds.length === 0) {
     return [{ items: [actions.paste, actions.selectAll, actions.selectMore] }];
@@ -42,6 +45,7 @@ function getMenuSections(editor: Editor): MenuSection[] {
     actions.selectMore,
     actions.group,
     actions.ungroup,
+    convertItem,
     actions.toggleLocked,
     actions.toggleHidden,
     actions.delete,

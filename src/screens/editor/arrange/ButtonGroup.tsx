@@ -6,7 +6,13 @@ import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS } from '../../../ui/theme/tokens';
 
 interface ButtonGroupProps {
-  buttons: readonly { label: string; icon: IconComponent; onPress: () => void }[];
+  buttons: readonly {
+    label: string;
+    icon: IconComponent;
+    onPress: () => void;
+    selected?: boolean;
+    disabled?: boolean;
+  }[];
   disabled?: boolean;
 }
 
@@ -20,7 +26,7 @@ export function ButtonGroup({ buttons, disabled }: ButtonGroupProps) {
           key={button.label}
           {...button}
           iconSize={20}
-          disabled={disabled}
+          disabled={disabled || button.disabled}
           style={styles.button}
         />
       ))}
@@ -31,8 +37,9 @@ export function ButtonGroup({ buttons, disabled }: ButtonGroupProps) {
 const useStyles = createThemedStyles((colors) => ({
   group: {
     flexDirection: 'row',
+    flexShrink: 1,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -91,12 +91,12 @@ export const PositionPanel = observer(function PositionPanel() {
           buttons={[
             {
               label: 'Flip horizontally',
-              icon: FlipHorizontal2,
+              icon: FlipVertical2,
               onPress: () => flipSelection(editor, 'x'),
             },
             {
               label: 'Flip vertically',
-              icon: FlipVertical2,
+              icon: FlipHorizontal2,
               onPress: () => flipSelection(editor, 'y'),
             },
           ]}

@@ -20,9 +20,10 @@ interface TopBarProps {
 }
 
 export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBarProps) {
-  const { document, panels, selection } = session.editor;
+  const { document, panels, selection, tools } = session.editor;
   const styles = useStyles();
   const { designId } = session;
+  const { hasPendingEdit } = tools.activeTool;
 
   function openScreen(href: Parameters<typeof router.navigate>[0]) {
     panels.closePanel();
@@ -36,8 +37,8 @@ export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBa
       <IconButton
         label="Undo"
         icon={Undo2}
-        disabled={!document.canUndo}
-        onPress={() => document.undo()}
+        disabled={!document.canUndo && !hasPendingEdit}
+        onPress={() => (hasPendingEdit ? tools.activeTool.undoPendingEdit?.() : document.undo())}
       />
       <IconButton
         label="Redo"

@@ -1,8 +1,10 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import MousePointer2 from 'lucide-react-native/icons/mouse-pointer-2';
+import PenTool from 'lucide-react-native/icons/pen-tool';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Smile from 'lucide-react-native/icons/smile';
+import Spline from 'lucide-react-native/icons/spline';
 import Star from 'lucide-react-native/icons/star';
 import Type from 'lucide-react-native/icons/type';
 
@@ -36,6 +38,8 @@ export function useToolBarItems(): ToolBarItem[] {
 
   return [
     { label: 'Select', icon: MousePointer2, toolId: 'select' },
+    { label: 'Pen', icon: PenTool, toolId: 'pen' },
+    { label: 'Points', icon: Spline, toolId: 'points' },
     { label: 'Shape', icon: Shapes, panelId: 'shapes' },
     { label: 'Icon', icon: Star, panelId: 'icons' },
     { label: 'Emoji', icon: Smile, panelId: 'emoji' },

@@ -24,6 +24,7 @@ import { AddTextPanel } from '../text/AddTextPanel';
 import { FontPanel } from '../text/FontPanel';
 import { TextContentActions, TextContentPanel } from '../text/TextContentPanel';
 import { TextFormatPanel } from '../text/TextFormatPanel';
+import { CombinePanel } from '../vector/CombinePanel';
 
 export interface PanelDefinition {
   title: string;
@@ -61,6 +62,7 @@ export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
     nodeTypes: ['rect', 'polygon', 'star'],
   },
   position: { title: 'Position', Content: PositionPanel, nodeTypes: 'any' },
+  combine: { title: 'Combine', Content: CombinePanel, nodeTypes: 'any' },
   align: { title: 'Align', Content: AlignPanel, nodeTypes: 'any' },
 
   addText: { title: 'Add text', Content: AddTextPanel },

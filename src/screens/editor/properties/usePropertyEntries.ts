@@ -5,6 +5,7 @@ import Hexagon from 'lucide-react-native/icons/hexagon';
 import Move from 'lucide-react-native/icons/move';
 import Palette from 'lucide-react-native/icons/palette';
 import SquareRoundCorner from 'lucide-react-native/icons/square-round-corner';
+import SquaresUnite from 'lucide-react-native/icons/squares-unite';
 import Star from 'lucide-react-native/icons/star';
 
 import { type DesignNode, type LeafNode } from '../../../document/node';
@@ -15,6 +16,7 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { getAddPhotoEntries, getImageEntries } from '../image/imageEntries';
 import { getSelectionActions } from '../selectionActions';
 import { getTextEntries, getTextStyleEntries } from '../text/textEntries';
+import { getPathEntries } from '../vector/pathEntries';
 import { getPageEntries } from './pageEntries';
 import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
 
@@ -38,6 +40,7 @@ export function usePropertyEntries(): PropertyEntry[] {
     getSelectionActions(editor).group,
     alignEntry,
     ...getMultiSelectionEntries(editor),
+    createPanelEntry(editor, 'combine', 'Combine', SquaresUnite),
     ...sharedEntries,
   ];
 }
@@ -72,8 +75,9 @@ function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
         ...getPaintEntries(editor, node),
         createPanelEntry(editor, 'shapeParameters', 'Star points', Star),
       ];
-    case 'ellipse':
     case 'path':
+      return [...getPaintEntries(editor, node), ...getPathEntries(editor, node)];
+    case 'ellipse':
     case 'icon':
       return getPaintEntries(editor, node);
     case 'image':

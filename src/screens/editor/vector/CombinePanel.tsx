@@ -1,0 +1,83 @@
+import SquaresExclude from 'lucide-react-native/icons/squares-exclude';
+import SquaresIntersect from 'lucide-react-native/icons/squares-intersect';
+import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
+import SquaresUnite from 'lucide-react-native/icons/squares-unite';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { canCombineNodes, combineSelection } from '../../../editor/path/pathCombination';
+import { PathOperationError, type BooleanOperation } from '../../../render/skia/pathOperations';
+import { Icon } from '../../../ui/components/Icon';
+import { Notice } from '../../../ui/components/Notice';
+import { Text } from '../../../ui/components/Text';
+import { Touchable } from '../../../ui/components/Touchable';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+
+const OPERATIONS = [
+  { operation: 'union', label: 'Union', icon: SquaresUnite },
+  { operation: 'subtract', label: 'Subtract', icon: SquaresSubtract },
+  { operation: 'intersect', label: 'Intersect', icon: SquaresIntersect },
+  { operation: 'exclude', label: 'Exclude', icon: SquaresExclude },
+] as const;
+
+export const CombinePanel = observer(function CombinePanel() {
+  const editor = useEditor();
+  const styles = useStyles();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const canCombine = canCombineNodes(editor.document.design, editor.selection.unlockedNodeIds);
+
+  function applyOperation(operation: BooleanOperation) {
+    try {
+      if (combineSelection(editor, operation)) editor.panels.closePanel();
+      else setFailureMessage('Nothing would be left of these shapes, so they are unchanged.');
+    } catch (error) {
+      if (!(error instanceof PathOperationError)) throw error;
+      setFailureMessage(
+        'These shapes can’t be combined as they are. Move one slightly and try again.',
+      );
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        {OPERATIONS.map(({ operation, label, icon }) => (
+          <Touchable
+            key={operation}
+            label={label}
+            disabled={!canCombine}
+            onPress={() => applyOperation(operation)}
+            style={styles.tile}
+          >
+            <Icon icon={icon} />
+            <Text variant="footnote">{label}</Text>
+          </Touchable>
+        ))}
+      </View>
+      {failureMessage ? (
+        <Notice tone="warning" message={failureMessage} />
+      ) : (
+        <Text variant="caption" color="textMuted">
+          {canCombine
+            ? 'The result looks like the back shape. Subtract cuts the others out of it.'
+            : 'Needs 2 or more objects that are not photos'}
+        </Text>
+      )}
+    </>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+}));
