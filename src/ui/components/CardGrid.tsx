@@ -41,7 +41,7 @@ export function CardGrid<Item extends { id: string }>({
 
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
   return (

@@ -1,17 +1,17 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useBackHandler } from '../useBackHandler';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { useStableCallback } from '../useStableCallback';
 import { type ChoiceProps } from './option';
 import { SHEET_HEADER_HEIGHT, SheetHeader, SheetHeaderContext } from './SheetHeader';
+import { SheetScrollView } from './SheetScrollView';
 import { Tabs } from './Tabs';
 
 /** Keeps the header and one field visible above a landscape keyboard. */
@@ -94,14 +94,7 @@ export function Sheet<Tab>({
             }}
           >
             {scrollable ? (
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView onContentHeightChange={setContentHeight}>{children}</SheetScrollView>
             ) : (
               children
             )}
@@ -132,11 +125,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,
-  },
-  content: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.md,
   },
 }));

@@ -1,4 +1,4 @@
-import { roundNumber } from '../../../geometry/scalar';
+import { clampNumber, roundNumber } from '../../../geometry/scalar';
 
 export interface NumberRules {
   min: number;
@@ -9,31 +9,36 @@ export interface NumberRules {
 }
 
 /** `error` is in the user's words. */
-export type ParsedNumber = { value: number; error: null } | { value: null; error: string };
+type ParsedNumber = { value: number; error: null } | { value: null; error: string };
 
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** Reads as a whole number with a thousands separator, and also as a number with three decimals. */
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const THOUSANDS_SPACE_PATTERN = /(\d)\s(?=\d{3}(\D|$))/g;
+/** The digits of Arabic, Persian and Hindi keypads, each from 0 to 9. */
+const LOCAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
+const LOCAL_DIGIT_PATTERN = new RegExp(`[${LOCAL_DIGITS}]`, 'g');
+const ARABIC_DECIMAL_SEPARATOR = '\u066B';
 
 /** Reads a number as people type it: `8.5`, `8,5`, `1 080`, `−4`, or with the field's unit. */
 export function parseNumber(text: string, rules: NumberRules): ParsedNumber {
   const { decimalCount, unit } = rules;
-  const min = roundNumber(rules.min, decimalCount);
-  const max = roundNumber(rules.max, decimalCount);
-  const rangeText = `from ${min} to ${formatNumber(max, rules)}`;
   const digits = normalizeNumberText(text, unit);
-  if (!DECIMAL_PATTERN.test(digits)) return { value: null, error: `Enter a number ${rangeText}` };
+  const exactValue = DECIMAL_PATTERN.test(digits) ? Number(digits.replace(',', '.')) : NaN;
 
-  const value = roundNumber(Number(digits.replace(',', '.')), decimalCount);
   // A field with three decimals displays values such as 8.125 itself.
   const isDisplayFormat = decimalCount >= 3 && digits.includes('.');
   if (AMBIGUOUS_PATTERN.test(digits) && !isDisplayFormat) {
-    const decimalValue = Number(digits.replace(',', '.'));
+    const decimalValue = roundNumber(exactValue, Math.max(2, decimalCount));
     return { value: null, error: `Did you mean ${digits.replace(/[.,]/, '')} or ${decimalValue}?` };
   }
-  if (value < min || value > max) return { value: null, error: `Enter a number ${rangeText}` };
-  return { value: Math.min(rules.max, Math.max(rules.min, value)), error: null };
+
+  const value = roundNumber(exactValue, decimalCount);
+  const min = roundNumber(rules.min, decimalCount);
+  const max = roundNumber(rules.max, decimalCount);
+  return value >= min && value <= max
+    ? { value: clampNumber(value, rules.min, rules.max), error: null }
+    : { value: null, error: `Enter a number from ${min} to ${formatNumber(max, rules)}` };
 }
 
 /** Formats a value with its unit, such as "90°" or "12.5 mm". */
@@ -51,6 +56,8 @@ function normalizeNumberText(text: string, unit = ''): string {
   return trimmedText
     .slice(0, trimmedText.length - unitLength)
     .trim()
+    .replace(LOCAL_DIGIT_PATTERN, (digit) => String(LOCAL_DIGITS.indexOf(digit) % 10))
+    .replace(ARABIC_DECIMAL_SEPARATOR, '.')
     .replace(/^[−–-]\s*/, '-')
     .replace(THOUSANDS_SPACE_PATTERN, '$1');
 }
