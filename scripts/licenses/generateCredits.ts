@@ -23,12 +23,12 @@ function collectArtworkLicenses(): License[] {
   return [
     {
       name: 'Lucide',
-      summary: 'Icons by the Lucide and Feather contributors · ISC and MIT',
+      summary: 'Icons · ISC and MIT licenses',
       text: readPackageFile('lucide-static', 'LICENSE'),
     },
     {
       name: 'Twemoji',
-      summary: 'Emoji by Twitter, Inc. and other contributors · CC BY 4.0',
+      summary: 'Emoji · CC BY 4.0',
       text: TWEMOJI_ATTRIBUTION,
     },
   ];

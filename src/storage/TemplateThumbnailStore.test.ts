@@ -32,7 +32,10 @@ test("renders a thumbnail with the template's aspect ratio", async () => {
 
   const uri = await store.loadUri(createTemplate());
 
-  expect(decodeImage(services.fileSystem.readUri(uri))).toMatchObject({ width: 540, height: 54 });
+  expect(decodeImage(await services.fileSystem.readUri(uri))).toMatchObject({
+    width: 540,
+    height: 54,
+  });
 });
 
 test('lays out no text for a thumbnail from an earlier launch', async () => {
@@ -59,7 +62,7 @@ test('renders again when the background changes', async () => {
 
   const uri = await store.loadUri(createTemplate({ background: '#FFFFFF' }));
 
-  expect(getPixel(decodeImage(services.fileSystem.readUri(uri)), 500, 20)).toEqual([
+  expect(getPixel(decodeImage(await services.fileSystem.readUri(uri)), 500, 20)).toEqual([
     255, 255, 255, 255,
   ]);
 });
@@ -84,7 +87,7 @@ test('renders again after the system empties the cache', async () => {
 
   const uri = await store.loadUri(template);
 
-  expect(decodeImage(services.fileSystem.readUri(uri)).width).toBe(540);
+  expect(decodeImage(await services.fileSystem.readUri(uri)).width).toBe(540);
 });
 
 test('skips a request that is aborted before its turn', async () => {

@@ -41,7 +41,8 @@ export function DesignGallery({ summaries }: { summaries: readonly DesignSummary
       )}
       <CardGrid
         items={matches}
-        scrollResetKey={query}
+        // A design that was just edited or added moves to the top, and the grid follows it.
+        scrollResetKey={`${query} ${matches[0]?.id}`}
         renderCard={(summary, width) => (
           <DesignCard summary={summary} width={width} now={now} onShowMenu={showDesignMenu} />
         )}

@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  labels: { flex: 1, paddingVertical: SPACING.xs },
+  labels: { flex: 1, paddingVertical: 6 },
   value: { maxWidth: '50%' },
   disabled: { opacity: STATE_OPACITY.disabled },
 });

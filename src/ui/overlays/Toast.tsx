@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { Button } from '../components/Button';
 import { Icon, type IconComponent } from '../components/Icon';
 import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -38,20 +38,18 @@ export function Toast({ request, onClose }: { request: ToastRequest; onClose: ()
   }
 
   return (
-    <View style={[styles.area, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.area, !action && styles.untouchable, { top: insets.top + TOP_OFFSET }]}>
       <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
-        {icon && <Icon icon={icon} size={20} color="accent" />}
-        <Text role="alert" variant="label" style={styles.message}>
+        {icon && <Icon icon={icon} size={20} color="background" />}
+        <Text role="alert" variant="label" color="background" style={styles.message}>
           {message}
         </Text>
         {action && (
-          <Button
-            label={action.label}
-            variant="ghost"
-            size="compact"
-            onPress={runAction}
-            style={styles.action}
-          />
+          <Touchable label={action.label} onPress={runAction} style={styles.action}>
+            <Text variant="label" weight="bold" color="background" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
         )}
       </Animated.View>
     </View>
@@ -76,10 +74,15 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 480,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.text,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
-  action: { marginRight: -SPACING.md },
+  action: {
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingLeft: SPACING.sm,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+  untouchable: { pointerEvents: 'none' },
 }));

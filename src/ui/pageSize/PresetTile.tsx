@@ -66,7 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  column: { gap: SPACING.xs, paddingVertical: 10 },
+  column: { gap: 6, paddingTop: SPACING.md },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentMuted },
   preview: {
     alignItems: 'center',

@@ -1,0 +1,9 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates } from './renderApp';
+
+/** Presses the control with this accessible name, and lets the resulting updates settle. */
+export async function pressControl(name: string, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
