@@ -35,7 +35,7 @@ export const TextFormatPanel = observer(function TextFormatPanel() {
     <>
       <SizeSlider text={text} />
       <PercentSlider
-        label="Spacing"
+        label="Letter spacing"
         ratio={node.letterSpacing}
         minRatio={-0.2}
         edit={mapLiveEdit(edit, (letterSpacing: number) => ({ letterSpacing }))}

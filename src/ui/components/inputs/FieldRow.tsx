@@ -1,8 +1,11 @@
 import { type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../Text';
+
+/** Fixed, so that the controls of consecutive rows line up. A longer label wraps. */
+const LABEL_WIDTH = 76;
 
 interface FieldRowProps {
   label: string;
@@ -12,13 +15,14 @@ interface FieldRowProps {
 
 /** A label column followed by its controls. */
 export function FieldRow({ label, disabled, children }: FieldRowProps) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <Text
         variant="label"
         weight="regular"
         color={disabled ? 'textMuted' : 'text'}
-        style={styles.label}
+        style={[styles.label, { width: LABEL_WIDTH * fontScale }]}
       >
         {label}
       </Text>
@@ -29,5 +33,5 @@ export function FieldRow({ label, disabled, children }: FieldRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { minWidth: 68, maxWidth: '35%' },
+  label: { maxWidth: '35%' },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampNumber } from '../../../geometry/scalar';
-import { MAX_FONT_SCALE, SPACING } from '../../theme/tokens';
-import { Text } from '../Text';
+import { MAX_FONT_SCALE } from '../../theme/tokens';
 import { FieldError } from './FieldError';
+import { FieldRow } from './FieldRow';
 import { Slider, type SliderProps } from './Slider';
 import { countDecimals } from './sliderScale';
 import { TextField } from './TextField';
@@ -35,15 +35,7 @@ export function SliderField({ decimalCount, style, ...sliderProps }: SliderField
 
   return (
     <View style={style}>
-      <View style={styles.row}>
-        <Text
-          variant="label"
-          weight="regular"
-          color={disabled ? 'textMuted' : 'text'}
-          style={styles.label}
-        >
-          {label}
-        </Text>
+      <FieldRow label={label} disabled={disabled}>
         <Slider {...sliderProps} style={styles.slider} />
         <TextField
           {...inputProps}
@@ -54,14 +46,12 @@ export function SliderField({ decimalCount, style, ...sliderProps }: SliderField
           editable={!disabled}
           containerStyle={{ width: NUMBER_WIDTH * clampNumber(fontScale, 1, MAX_FONT_SCALE) }}
         />
-      </View>
+      </FieldRow>
       {error !== null && <FieldError message={error} align="right" />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { minWidth: 68, maxWidth: '35%' },
   slider: { flex: 1 },
 });
