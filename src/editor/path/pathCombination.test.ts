@@ -1,0 +1,73 @@
+import { createTestEditor } from '../../../test/support/createTestEditor';
+import { createPath } from '../../catalog/templates/nodeBuilder';
+import { createStroke } from '../../catalog/templates/paintBuilder';
+import { createSolidPaint } from '../../document/paint';
+import { createRotation } from '../../geometry/matrix';
+import { transformNodes } from '../commands/transform';
+import { readArtworkColor } from '../scene/artwork';
+import { combineSelection } from './pathCombination';
+
+const RED = '#FF0000';
+const WHITE = '#FFFFFF';
+
+/** A red square from x = 0 to 100, behind a black one that starts at `frontX`. */
+function selectTwoSquares(frontX = 50) {
+  const editor = createTestEditor();
+  const nodeIds = [editor.addRect({ fill: createSolidPaint(RED) }), editor.addRect({ x: frontX })];
+  editor.selection.selectNodes([...nodeIds].reverse());
+  return editor;
+}
+
+const readColors = (editor, xPositions) =>
+  xPositions.map((x) => readArtworkColor(editor, { x, y: 50 }).color);
+
+test.each([
+  ['union', [RED, RED, RED]],
+  ['subtract', [RED, WHITE, WHITE]],
+  ['intersect', [WHITE, RED, WHITE]],
+  ['exclude', [RED, WHITE, RED]],
+])('%s paints the back, shared and front areas as %j', (operation, expectedColors) => {
+  const editor = selectTwoSquares();
+
+  combineSelection(editor, operation);
+
+  expect(readColors(editor, [25, 75, 125])).toEqual(expectedColors);
+});
+
+test('an empty result leaves the design unchanged', () => {
+  const editor = selectTwoSquares(500);
+  const startingDesign = editor.document.design;
+
+  expect(combineSelection(editor, 'intersect')).toBe(false);
+  expect(editor.document.design).toBe(startingDesign);
+});
+
+test('a result inside a rotated group stays where the shapes were', () => {
+  const editor = selectTwoSquares();
+  const groupId = editor.addGroup(editor.selection.nodeIds);
+  editor.document.runTransaction('Rotate', (draft) =>
+    transformNodes(draft, [groupId], createRotation(90, { x: 100, y: 100 })),
+  );
+
+  combineSelection(editor, 'union');
+
+  expect(editor.getNodeBounds(editor.selection.singleNode.id)).toEqual({
+    x: expect.closeTo(100),
+    y: expect.closeTo(0),
+    width: expect.closeTo(100),
+    height: expect.closeTo(150),
+  });
+});
+
+test('subtracting a line removes the area of its stroke', () => {
+  const editor = createTestEditor();
+  const squareId = editor.addRect({ fill: createSolidPaint(RED) });
+  const lineId = editor.addNode(
+    createPath({ name: '', pathData: 'M50 0V100', stroke: createStroke('#000000', 20) }),
+  );
+  editor.selection.selectNodes([squareId, lineId]);
+
+  combineSelection(editor, 'subtract');
+
+  expect(readColors(editor, [30, 50, 70])).toEqual([RED, WHITE, RED]);
+});
