@@ -21,7 +21,7 @@ import { ProgressDialog } from './ProgressDialog';
 import { useExportActions } from './useExportActions';
 
 const OPTIONS_COLUMN_WIDTH = 420;
-const PREVIEW_HEIGHT_RATIOS = { phone: 0.34, tablet: 0.44 };
+const PREVIEW_HEIGHT_RATIOS = { phone: 0.34, tablet: 0.52 };
 
 interface ExportViewProps {
   /** Keep its identity between renders. */
