@@ -2,7 +2,7 @@ import { strFromU8 } from 'fflate';
 
 import { type Bounds } from '../../geometry/bounds';
 import { AllocationError } from '../../images/errors';
-import { getImageSize } from '../../images/rasterImage';
+import { readImagePixels } from '../../images/rasterImage';
 import { AlphaType, ColorType, type Skia, type SkImage } from '../../services/skia';
 import { concatenateBytes } from '../concatenateBytes';
 import { encodeImage } from '../raster/rasterize';
@@ -51,14 +51,12 @@ function createImageDictionary(image: SkImage): PdfDictionary {
 
 /** Skia omits the alpha channel only for an image that is declared opaque. */
 function encodeRgbPng(image: SkImage, skia: Skia): Uint8Array {
-  const info = { ...getImageSize(image), colorType: ColorType.RGBA_8888 };
-  const pixels = image.readPixels(0, 0, { ...info, alphaType: AlphaType.Unpremul });
-  if (!pixels) throw new AllocationError(info);
-  const data = skia.Data.fromBytes(new Uint8Array(pixels.buffer));
-  const opaqueInfo = { ...info, alphaType: AlphaType.Opaque };
-  const opaqueImage = skia.Image.MakeImage(opaqueInfo, data, info.width * RGBA_BYTE_COUNT);
+  const { rgbaBytes, ...size } = readImagePixels(image);
+  const data = skia.Data.fromBytes(rgbaBytes);
+  const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  const opaqueImage = skia.Image.MakeImage(info, data, size.width * RGBA_BYTE_COUNT);
   try {
-    if (!opaqueImage) throw new AllocationError(info);
+    if (!opaqueImage) throw new AllocationError(size);
     return encodeImage(opaqueImage, 'png');
   } finally {
     opaqueImage?.dispose();

@@ -1,3 +1,4 @@
+import { FULL_CROP_RECT } from '../../document/photo';
 import {
   createBounds,
   createStretchMatrix,
@@ -56,9 +57,11 @@ export function rasterizeImageRegion<Result>(
   resources: DrawResources,
   readImage: (image: SkImage) => Result,
 ): Result {
+  // The region may exceed the crop by part of a pixel, which must not be left transparent.
+  const bounds = transformBounds(FULL_CROP_RECT, createStretchMatrix(item.sourceRect, item.bounds));
   const drawContent = (canvas: SkCanvas) => {
     fitCanvasToRegion(canvas, region);
-    drawItems(canvas, [item], resources);
+    drawItems(canvas, [{ ...item, sourceRect: FULL_CROP_RECT, bounds }], resources);
   };
   return rasterizeDrawing(resources.skia, region.sizePx, drawContent, readImage);
 }

@@ -34,14 +34,14 @@ export const SheetImage = memo(function SheetImage(props: SheetImageProps) {
     } = fitSize(sheet.size, createBounds(areaSize), 'contain');
     return (
       <View style={[styles.sheet, { left, top, width, height }]}>
-        {showsTransparency && <Checkerboard />}
+        <View style={styles.backdrop}>{showsTransparency && <Checkerboard />}</View>
         <Image
           accessible
           role="img"
           aria-label="Preview"
           source={{ uri }}
           fadeDuration={0}
-          style={styles.layer}
+          style={styles.image}
         />
       </View>
     );
@@ -76,6 +76,8 @@ function usePreview(props: SheetImageProps) {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  sheet: { ...ELEVATION.medium, position: 'absolute', backgroundColor: FIXED_COLORS.paper },
-  layer: { position: 'absolute', width: '100%', height: '100%' },
+  sheet: { ...ELEVATION.medium, position: 'absolute' },
+  // Inset, so that it shows no light fringe around a dark page.
+  backdrop: { position: 'absolute', inset: 1, backgroundColor: FIXED_COLORS.paper },
+  image: { width: '100%', height: '100%' },
 });
