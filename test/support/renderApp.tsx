@@ -79,5 +79,10 @@ export async function navigateTo(url: string): Promise<void> {
 
 /** Settles pending promises and advances React Native's timers and animations by `durationMs`. */
 export async function flushUpdates(durationMs = 0): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await act(async () => {
+    await jest.advanceTimersByTimeAsync(durationMs);
+    // Fake timers also hold back `queueMicrotask`, through which pdfkit delivers its bytes.
+    jest.runAllTicks();
+    await jest.advanceTimersByTimeAsync(0);
+  });
 }
