@@ -149,10 +149,12 @@ function connectTouchDriver(editor: Editor) {
   const { viewport } = editor;
   let state: TouchState = { phase: 'idle' };
   let gestureMode: GestureMode = 'pending';
+  let timestampMs = 0;
   let movingCamera: Camera | null = null;
   return createTouchDriver({
     getCamera: () => viewport.camera,
-    setTouches(touches, timestampMs) {
+    advanceTime: (durationMs) => (timestampMs += durationMs),
+    setTouches(touches) {
       if (!viewport.isNavigating) movingCamera = null;
       state = updateTouches(state, touches, {
         gestureMode,

@@ -10,23 +10,23 @@ const DOUBLE_TAP_INTERVAL_MS = 100;
 interface TouchTarget {
   getCamera(): Camera;
   /** Receives every finger that is down, in screen space. */
-  setTouches(touches: Touch[], timestampMs: number): void;
+  setTouches(touches: Touch[]): void;
+  advanceTime(durationMs: number): void;
 }
 
 /** Returns finger gestures whose points are in page space. */
 export function createTouchDriver(target: TouchTarget) {
   let touches: Touch[] = [];
-  let timestampMs = 0;
   const setTouches = (nextTouches: Touch[]) => {
     touches = nextTouches;
-    target.setTouches(touches, timestampMs);
+    target.setTouches(touches);
   };
   const createTouch = (point: Point) => ({
     id: 0,
     ...convertToScreenPoint(point, target.getCamera()),
   });
   const pressPointer = (point: Point, delayMs = GESTURE_INTERVAL_MS) => {
-    timestampMs += delayMs;
+    target.advanceTime(delayMs);
     setTouches([createTouch(point)]);
   };
   const movePointer = (point: Point) => setTouches([createTouch(point), ...touches.slice(1)]);
@@ -64,7 +64,7 @@ export function createTouchDriver(target: TouchTarget) {
     pressSecondFinger(delayMs = 0) {
       const [firstTouch] = touches;
       if (!firstTouch) throw new Error('pressSecondFinger requires a finger that is already down');
-      timestampMs += delayMs;
+      target.advanceTime(delayMs);
       setTouches([firstTouch, { id: 1, ...addPoints(firstTouch, SECOND_FINGER_OFFSET) }]);
     },
     pinchFingers({ center, scale }: { center: Point; scale: number }) {
@@ -73,7 +73,7 @@ export function createTouchDriver(target: TouchTarget) {
         { id: 0, x: x - radius, y },
         { id: 1, x: x + radius, y },
       ];
-      timestampMs += GESTURE_INTERVAL_MS;
+      target.advanceTime(GESTURE_INTERVAL_MS);
       setTouches(createPair(PINCH_START_RADIUS_SCREEN_PX).slice(0, 1));
       setTouches(createPair(PINCH_START_RADIUS_SCREEN_PX));
       setTouches(createPair(PINCH_START_RADIUS_SCREEN_PX * scale));

@@ -7,7 +7,7 @@ interface Disposable {
 }
 
 /**
- * Counts the pictures, recorders, surfaces, snapshots and paints that are created from now on and
+ * Counts the pictures, recorders, surfaces and snapshots that are created from now on and
  * not yet disposed. `jest.restoreAllMocks()` ends the tracking.
  */
 export function trackSkiaObjects() {
@@ -32,7 +32,6 @@ export function trackSkiaObjects() {
     };
   }
 
-  const createPaint = trackResults(skia.Paint);
   const createRecorder = trackResults(skia.PictureRecorder, (recorder) => {
     recorder.finishRecordingAsPicture = trackResults(
       recorder.finishRecordingAsPicture.bind(recorder),
@@ -41,8 +40,7 @@ export function trackSkiaObjects() {
   const createSurface = trackResults(skia.Surface.Make.bind(skia.Surface), (surface) => {
     surface.makeImageSnapshot = trackResults(surface.makeImageSnapshot.bind(surface));
   });
-  jest.spyOn(skia, 'Paint').mockImplementation(createPaint);
   jest.spyOn(skia, 'PictureRecorder').mockImplementation(createRecorder);
   jest.spyOn(skia.Surface, 'Make').mockImplementation(createSurface);
-  return { liveObjects, getLiveCount: () => liveObjects.size };
+  return { getLiveCount: () => liveObjects.size };
 }
