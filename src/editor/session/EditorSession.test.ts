@@ -4,6 +4,7 @@ import { when } from 'mobx';
 
 import { getPixel, readRgbaImage } from '../../../test/support/pixels';
 import { createImageData, openTestSession } from '../../../test/support/testSession';
+import { trackSkiaObjects } from '../../../test/support/trackSkiaObjects';
 import { createPage } from '../../document/design';
 import { TEXT_DEFAULTS } from '../../document/nodeData';
 import { DesignNotFoundError } from '../../storage/errors';
@@ -18,6 +19,8 @@ function waitForResources({ session: { editor } }) {
 
 const getLoadedImage = ({ session }, { imageId }) =>
   session.editor.resources.imageSource.getImage(imageId);
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('resources', () => {
   test("loads a photo before the design opens, also after the app's directory moves", async () => {
@@ -126,6 +129,21 @@ describe('opening and closing', () => {
     expect(context.services.clock.pendingTimerCount).toBe(0);
     expect(context.services.appState.listeners.size).toBe(0);
     expect(getLoadedImage(context, photo)).toBeNull();
+  });
+
+  test('leaks no Skia object over 50 opens and a thumbnail', async () => {
+    const context = await openTestSession();
+    const { sessions, library } = context.app;
+    await context.addPhoto();
+    await context.closeSession();
+    const { getLiveCount } = trackSkiaObjects();
+
+    for (let openIndex = 0; openIndex < 50; openIndex++) {
+      await sessions.closeSession(await sessions.openSession(context.designId));
+    }
+    await library.loadThumbnailUri(library.summaries[0]);
+
+    expect(getLiveCount()).toBe(0);
   });
 
   test('stays open while a second screen shares it', async () => {

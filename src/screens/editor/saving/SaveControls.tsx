@@ -47,7 +47,8 @@ export const SaveControls = observer(function SaveControls({
           <View style={styles.notice}>
             <Notice
               tone="error"
-              {...describeSaveError(saver.error)}
+              title={describeSaveError(saver.error).title}
+              message="Changes aren't saved."
               action={{ label: 'Try again', onPress: retrySave }}
             />
           </View>
