@@ -35,6 +35,8 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
   const [isOverLimit, setIsOverLimit] = useState(false);
   const isShort = node.content.length <= SHORT_TEXT_LENGTH && node.listStyle === 'none';
   const [selectsOnFocus, setSelectsOnFocus] = useState(isShort);
+  const [hasFocused, setHasFocused] = useState(false);
+  const endCaret = { start: node.content.length, end: node.content.length };
   const hasNotice = layout.missingCharacters.length > 0;
   const rowCount = hasNotice || isOverLimit || (isShort && layout.lineCount <= 2) ? 2 : 4;
 
@@ -59,8 +61,10 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
         multiline
         placeholder="Type your text"
         selectTextOnFocus={selectsOnFocus}
+        selection={hasFocused || selectsOnFocus ? undefined : endCaret}
         value={node.content}
         error={isOverLimit ? LENGTH_ERROR : null}
+        onFocus={() => setHasFocused(true)}
         onChangeText={changeContent}
         style={{ height: rowCount * TYPE_SCALE.body.lineHeight }}
       />
