@@ -26,8 +26,9 @@ export class FrameStore {
     return nodeIds.length === 0 ? null : this.measureNodes(nodeIds);
   }
 
-  /** Null when every selected node is locked or hidden. */
+  /** Null when every selected node is locked or hidden, and while handles would cover typed text. */
   get transformTarget(): TransformTarget | null {
+    if (this.editor.panels.openPanelId === 'textContent') return null;
     const { liveDesign, nodeIds: selectedIds, unlockedNodeIds: nodeIds } = this.editor.selection;
     const { selectionFrame } = this;
     if (!selectionFrame || nodeIds.every((nodeId) => isNodeHidden(liveDesign, nodeId))) return null;

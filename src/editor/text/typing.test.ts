@@ -25,6 +25,15 @@ test('starts a new undo step after typing has finished', async () => {
   expect(editor.getNode(nodeId).content).toBe('First');
 });
 
+test('shows no transform handles over the text while it is typed', async () => {
+  const editor = createTestEditor();
+  editor.selection.selectNodes([await editor.addText()]);
+
+  editor.panels.openPanel('textContent');
+
+  expect(editor.getOverlayItems('handle')).toEqual([]);
+});
+
 test('deletes text that is left blank', async () => {
   const editor = createTestEditor();
   const nodeId = await editor.addText();

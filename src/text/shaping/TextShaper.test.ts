@@ -87,6 +87,12 @@ test('sets an Urdu word in one font although the chosen font has some of its let
   expect(getRunFonts(await layoutText('ٹیچر', { fontId: 'rubik' }))).toEqual([['ٹیچر', 'Amiri']]);
 });
 
+test('keeps a surrogate pair whole where a very long word is shaped in parts', async () => {
+  const layout = await layoutText(`${'a'.repeat(199)}𝐀a`);
+
+  expect(layout.missingCharacters).toEqual(['𝐀']);
+});
+
 test('draws uppercase by Unicode rules', async () => {
   expect(getRunTexts(await layoutText('Straße é', { uppercase: true }))).toEqual(['STRASSE É']);
 });

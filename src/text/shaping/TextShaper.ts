@@ -8,6 +8,10 @@ import { type Cluster } from './cluster';
 import { itemizeWord } from './itemizeWord';
 import { shapeItem } from './shapeItem';
 
+/** Shaping time grows faster than a word's length, so a longer word is shaped in parts. */
+const MAX_WORD_LENGTH = 200;
+const MAX_BMP_CODE_POINT = 0xffff;
+
 export interface ShapedParagraph {
   baseLevel: number;
   /** The clusters between line break opportunities, in logical order. */
@@ -70,8 +74,11 @@ function findWordEnd(
   limit: number,
 ): number {
   const isSeparator = (index: number) => text[index] === ' ' || text[index] === '\t';
-  let end = start + 1;
-  if (isSeparator(start)) return end;
-  while (end < limit && !isSeparator(end) && levels?.[end] === levels?.[start]) end += 1;
+  if (isSeparator(start)) return start + 1;
+  const maxEnd = Math.min(limit, start + MAX_WORD_LENGTH);
+  let end = start;
+  while (end < maxEnd && !isSeparator(end) && levels?.[end] === levels?.[start]) {
+    end += (text.codePointAt(end) ?? 0) > MAX_BMP_CODE_POINT ? 2 : 1;
+  }
   return end;
 }

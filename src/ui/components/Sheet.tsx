@@ -94,7 +94,10 @@ export function Sheet<Tab>({
             }}
           >
             {scrollable ? (
-              <SheetScrollView onContentHeightChange={setContentHeight}>{children}</SheetScrollView>
+              // The key scrolls each tab or panel back to its top.
+              <SheetScrollView key={title} onContentHeightChange={setContentHeight}>
+                {children}
+              </SheetScrollView>
             ) : (
               children
             )}
