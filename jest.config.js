@@ -23,16 +23,7 @@ function createPlatformProject(platform) {
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^(@shopify/react-native-skia|@gorhom/bottom-sheet)$': '$1/src' },
-    transform: {
-      '/(createTextEngine|planFiles)\\.ts$': [
-        'babel-jest',
-        {
-          presets: ['expo/internal/babel-preset'],
-          plugins: ['@babel/plugin-transform-dynamic-import'],
-        },
-      ],
-      [SCRIPT_PATTERN]: [TRANSFORMER, { platform }],
-    },
+    transform: { [SCRIPT_PATTERN]: [TRANSFORMER, { platform }] },
     setupFiles: ['react-native-gesture-handler/jestSetup', ...nodeProject.setupFiles],
     setupFilesAfterEnv: [
       '<rootDir>/test/jest/setupNativeModules.js',

@@ -3,9 +3,12 @@ const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
 const { basename, relative } = require('node:path');
 
-// These packages ship Flow, JSX or worklets, which need the Babel preset that Metro uses.
-const REACT_NATIVE_PACKAGE_PATTERN =
-  /node_modules\/(@?react-native|@?expo|jest-expo|@gorhom|@shopify\/react-native-skia\/src)/;
+const FLOW_PACKAGE_PATTERN = /node_modules\/(@?react-native|jest-expo)\//;
+const ANIMATION_PACKAGE_PATTERN =
+  /node_modules\/(@gorhom|react-native-(reanimated|worklets|gesture))/;
+const WORKLET_PATTERN = /['"]worklet['"]|(useAnimated\w+|useDerivedValue|OnUI)[(<]/;
+// The preset inlines these variables and hoists these calls.
+const PRESET_FEATURE_PATTERN = /process\.env\.EXPO_|jest\.mock\(|@flow/;
 
 const TOOLCHAIN_VERSIONS = [
   readFileSync(__filename, 'utf8'),
@@ -19,18 +22,25 @@ function isDependency(filePath) {
 }
 
 function needsBabel(source, filePath) {
-  if (!isDependency(filePath) || source.includes('process.env.EXPO_')) return true;
-  return REACT_NATIVE_PACKAGE_PATTERN.test(filePath) && !filePath.includes('/expo-router/build/');
+  return (
+    !isDependency(filePath) ||
+    FLOW_PACKAGE_PATTERN.test(filePath) ||
+    PRESET_FEATURE_PATTERN.test(source) ||
+    (ANIMATION_PACKAGE_PATTERN.test(filePath) && WORKLET_PATTERN.test(source))
+  );
 }
 
 function transformWithEsbuild(source, filePath) {
   const { code, map } = transformSync(source, {
-    loader: filePath.endsWith('.ts') ? 'ts' : 'js',
+    loader: /\.(tsx?)$/.exec(filePath)?.[1] ?? 'jsx',
+    jsx: 'automatic',
+    // As in Metro, a dependency's class field with no initializer only declares a type.
+    tsconfigRaw: { compilerOptions: { useDefineForClassFields: !isDependency(filePath) } },
     format: 'cjs',
     target: 'node20',
     supported: { 'dynamic-import': false },
     // Where `jest` is defined, Skia calls that CanvasKit lacks return a mock instead of throwing.
-    define: filePath.includes('react-native-skia') ? { jest: 'undefined' } : {},
+    define: filePath.includes('react-native-skia/lib') ? { jest: 'undefined' } : {},
     ...(!isDependency(filePath) && { sourcefile: basename(filePath), sourcemap: true }),
   });
   return { code, map: map || undefined };
@@ -42,6 +52,8 @@ function createTransformer({ platform }) {
     platform &&
     require('babel-jest').createTransformer({
       presets: [require.resolve('expo/internal/babel-preset')],
+      // Metro compiles `import()` itself, so the preset leaves it in place.
+      plugins: [require.resolve('@babel/plugin-transform-dynamic-import')],
       caller: { name: 'metro', bundler: 'metro', platform },
     });
 

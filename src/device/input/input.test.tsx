@@ -1,0 +1,133 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
+import CropPicker from 'react-native-image-crop-picker';
+
+import { createNativeError, createNativeFile } from '../../../test/support/nativeModules';
+import { filePicker } from './filePicker';
+import { imageConverter } from './imageConverter';
+import { imagePicker } from './imagePicker';
+
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('react-native-image-crop-picker', () => ({
+  openPicker: jest.fn(),
+  openCamera: jest.fn(),
+}));
+
+const BYTES = Uint8Array.of(1, 2, 3);
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('filePicker', () => {
+  test('returns the name and size of the picked file', async () => {
+    const { uri } = createNativeFile('file:///mock/cache/inbox/1', BYTES);
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Menu.design' }] });
+
+    expect(await filePicker.pickFile('design')).toMatchObject({
+      name: 'Menu.design',
+      byteCount: 3,
+    });
+  });
+
+  test('returns null when the user cancels', async () => {
+    getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await filePicker.pickFile('table')).toBeNull();
+  });
+
+  test('rejects a URI that cannot be read', async () => {
+    await expect(filePicker.openFile('file:///mock/missing.design')).rejects.toThrow('no readable');
+  });
+
+  test('moves a handed-over file out of the iOS inbox', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    const { uri } = createNativeFile('file:///mock/Documents/Inbox/Menu.design', BYTES);
+
+    const file = await filePicker.openFile(uri);
+
+    expect(new File(uri).exists).toBe(false);
+    expect(await file.readBytes()).toEqual(BYTES);
+  });
+});
+
+describe('imagePicker', () => {
+  test.each(['/mock/cache/50% #1.png', 'file:///mock/cache/50% #1.png'])(
+    'reads the unencoded path %s',
+    async (path) => {
+      createNativeFile('file:///mock/cache/50%25%20%231.png', BYTES);
+      CropPicker.openPicker.mockResolvedValue([{ path, filename: null }]);
+
+      const file = await imagePicker.pickImage('photoLibrary');
+
+      expect(await file.readBytes()).toEqual(BYTES);
+    },
+  );
+
+  test('asks for the original file, so that a logo keeps its alpha', async () => {
+    CropPicker.openPicker.mockResolvedValue([]);
+
+    await imagePicker.pickImage('photoLibrary');
+
+    expect(CropPicker.openPicker).toHaveBeenLastCalledWith({
+      mediaType: 'photo',
+      multiple: true,
+      maxFiles: 1,
+    });
+  });
+
+  test('deletes a camera capture after reading it', async () => {
+    const capture = createNativeFile('file:///mock/Pictures/image.jpg', BYTES);
+    CropPicker.openCamera.mockResolvedValue({ path: capture.uri });
+
+    const file = await imagePicker.pickImage('camera');
+
+    expect(capture.exists).toBe(false);
+    expect(await file.readBytes()).toEqual(BYTES);
+  });
+
+  test('returns null when the user cancels', async () => {
+    CropPicker.openPicker.mockRejectedValue(createNativeError('E_PICKER_CANCELLED'));
+
+    expect(await imagePicker.pickImage('photoLibrary')).toBeNull();
+  });
+
+  test.each([
+    ['camera', 'openCamera', 'E_NO_CAMERA_PERMISSION'],
+    ['photoLibrary', 'openPicker', 'E_NO_LIBRARY_PERMISSION'],
+  ])('reports a denied %s permission', async (permission, method, code) => {
+    CropPicker[method].mockRejectedValue(createNativeError(code));
+
+    await expect(imagePicker.pickImage(permission)).rejects.toMatchObject({
+      name: 'PermissionDeniedError',
+      permission,
+    });
+  });
+});
+
+describe('imageConverter', () => {
+  function mockManipulator(saveAsync) {
+    const image = { saveAsync, release: jest.fn() };
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release() {} });
+    return image;
+  }
+
+  test('returns the bytes of the saved JPEG', async () => {
+    mockManipulator(async () => createNativeFile('file:///mock/cache/result.jpg', BYTES));
+
+    expect(await imageConverter.convertToJpeg(Uint8Array.of(9))).toEqual(BYTES);
+  });
+
+  test('releases the native bitmap when saving fails', async () => {
+    const image = mockManipulator(() => Promise.reject(new Error('write failed')));
+
+    await expect(imageConverter.convertToJpeg(BYTES)).rejects.toThrow('write failed');
+
+    expect(image.release).toHaveBeenCalledTimes(1);
+  });
+});
