@@ -43,8 +43,8 @@ export const AssetPicker = observer(function AssetPicker() {
   const selectKind = (newKind: AssetKind) => panels.openPanel(ASSET_TABS[newKind].panelId);
   const selectAsset = (asset: Asset) => {
     Keyboard.dismiss();
-    panels.closePanel();
-    void insertAsset(editor, asset);
+    // Closing the sheet moves the center of the view, so the asset is inserted first.
+    void insertAsset(editor, asset).then(() => panels.closePanel());
     // A failed write keeps the list in memory, and the next update writes it again.
     void Promise.allSettled([
       preferences.updateValue({ recentAssetIds: prependRecentItem(recentAssetIds, asset.id) }),

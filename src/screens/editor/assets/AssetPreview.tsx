@@ -44,7 +44,8 @@ export const AssetPreview = memo(function AssetPreview({ asset, size }: AssetPre
 function AssetPaths({ asset }: { asset: Asset }) {
   const { geometry } = asset;
   if (geometry.type === 'icon') return <Path {...OUTLINE_PROPS} d={geometry.pathData} />;
-  if (geometry.type !== 'emoji') return <ShapePath asset={asset} />;
+  // On iOS a reused Path keeps a `strokeDasharray` that was removed, so each shape gets a new one.
+  if (geometry.type !== 'emoji') return <ShapePath key={asset.id} asset={asset} />;
   return geometry.layers.map(([pathData, color, alpha = 1, fillRule = 'nonzero'], index) => (
     <Path key={index} d={pathData} fill={color} fillOpacity={alpha} fillRule={fillRule} />
   ));

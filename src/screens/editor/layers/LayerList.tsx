@@ -1,17 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { LayerListStore } from '../../../editor/layers/LayerListStore';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { LayerDragOverlay } from './LayerDragOverlay';
 import { LayerListItem } from './LayerListItem';
+import { ROW_HEIGHT } from './layerMetrics';
 import { useLayerScroll } from './useLayerScroll';
 
-/** FlashList would otherwise scroll along with a row that is reordered. */
-const FIXED_SCROLL_POSITION = { disabled: true };
+const RENDERED_VIEWPORT_COUNT = 5;
 
+/** Dragging needs the exact offset of every row, which FlashList only estimates until it is drawn. */
 export const LayerList = observer(function LayerList() {
   const editor = useEditor();
   const [store] = useState(() => new LayerListStore(editor));
@@ -19,12 +19,17 @@ export const LayerList = observer(function LayerList() {
 
   return (
     <View testID="layer-list" onLayout={onLayout} style={styles.list}>
-      <FlashList
+      <FlatList
         {...listProps}
         data={store.rows}
         keyExtractor={(row) => row.node.id}
         renderItem={({ item: row }) => <LayerListItem row={row} store={store} />}
-        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        getItemLayout={(_rows, index) => ({
+          index,
+          length: ROW_HEIGHT,
+          offset: index * ROW_HEIGHT,
+        })}
+        windowSize={RENDERED_VIEWPORT_COUNT}
       />
       <LayerDragOverlay store={store} scroller={scroller} />
     </View>

@@ -32,6 +32,8 @@ function PreviewPath({ item, minStrokeWidth }: { item: PathItem; minStrokeWidth:
       {fill.definition}
       {stroke.definition}
       <Path
+        // On iOS a reused Path keeps a `strokeDasharray` that was removed.
+        key={item.stroke?.dashLengths ? 'dashed' : 'solid'}
         d={formatPathData(item.geometry.subpaths)}
         fillRule={item.geometry.fillRule}
         fill={fill.value}

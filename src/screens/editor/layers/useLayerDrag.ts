@@ -35,6 +35,8 @@ export function useLayerDrag(store: LayerListStore, scroller: LayerScroller) {
     store.updateDrag(getRowOffset(), Math.trunc(pointer.translationX / INDENT_WIDTH));
   });
   const startDrag = useStableCallback(() => {
+    // Stops a list that is still decelerating.
+    scroller.scrollToRow(scroller.getVisibleRange().start);
     store.startDrag(Math.floor(getRowOffset()));
     if (store.drag) haptics.playFeedback('longPress');
   });

@@ -1,6 +1,6 @@
-import { type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import {
+  type FlatList,
   type LayoutChangeEvent,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -24,11 +24,11 @@ export interface LayerScroller {
 
 /** Tracks the list's visible range, and scrolls each new selection into view. Call it in an observer. */
 export function useLayerScroll(store: LayerListStore) {
-  const listRef = useRef<FlashListRef<LayerRow>>(null);
+  const listRef = useRef<FlatList<LayerRow>>(null);
   const visibleStartRef = useRef(0);
   const scrollOffset = useSharedValue(0);
   const [visibleLength, setVisibleLength] = useState(0);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const [hasContentSize, setHasContentSize] = useState(false);
 
   const recordOffset = (offset: number) => {
     visibleStartRef.current = offset / ROW_HEIGHT;
@@ -50,7 +50,7 @@ export function useLayerScroll(store: LayerListStore) {
     const start = getRevealingStart(rowIndexes, getVisibleRange());
     if (start !== null) scrollToRow(start);
   });
-  const isMeasured = isLoaded && visibleLength > 0;
+  const isMeasured = hasContentSize && visibleLength > 0;
   useEffect(() => {
     store.expandSelectionAncestors();
     if (!isMeasured) return;
@@ -65,9 +65,12 @@ export function useLayerScroll(store: LayerListStore) {
       setVisibleLength(nativeEvent.layout.height / ROW_HEIGHT),
     listProps: {
       ref: listRef,
-      onLoad: () => setIsLoaded(true),
-      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
-        recordOffset(nativeEvent.contentOffset.y),
+      onContentSizeChange: () => setHasContentSize(true),
+      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+        // Scroll events lag behind the offsets that a drag sets, and would move them back.
+        if (!store.drag) recordOffset(nativeEvent.contentOffset.y);
+      },
+      scrollEnabled: store.drag === null,
     },
   };
 }
