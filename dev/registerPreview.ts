@@ -9,4 +9,12 @@ import { simulation } from './simulation';
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 Object.assign(window, { simulation });
 
+// When a long press ends, the browser clicks the backdrop of the menu that the press has opened.
+window.addEventListener('touchend', (event) => {
+  const touch = event.changedTouches[0];
+  const element = touch && document.elementFromPoint(touch.clientX, touch.clientY);
+  const isNewBackdrop = element !== event.target && element?.matches('[data-testid=backdrop]');
+  if (isNewBackdrop && event.cancelable) event.preventDefault();
+});
+
 registerRootComponent(createApp(browserServices));

@@ -1,6 +1,7 @@
 import { createTestEditor, type TestEditor } from '../../../test/support/createTestEditor';
 import { containsBounds } from '../../geometry/bounds';
 import { nudgeSelection } from '../actions/arrangement';
+import { getInsertionPoint } from '../actions/insertion';
 import { startAutoFraming } from './autoFraming';
 
 /** The rulers and margins take 50 pt, so a page of 1000 px fits at zoom 0.4. */
@@ -154,4 +155,18 @@ test('reveals a node that is selected while out of view', () => {
   editor.selection.selectNodes([nodeId]);
 
   expect(isNodeUncovered(editor, nodeId)).toBe(true);
+});
+
+test.each([
+  ['the whole page', { x: 34, y: 134, zoom: 0.4 }, { x: 500, y: 500 }],
+  ['a zoomed corner', { x: 34, y: 34, zoom: 2 }, { x: 100, y: 150 }],
+])('a sheet that inserts keeps the center of a view of %s', (_name, camera, expectedPoint) => {
+  const editor = createFramedEditor();
+  editor.selection.selectNodes([editor.addRect({ x: 0, y: 0, width: 50, height: 50 })]);
+  editor.viewport.setCamera(camera);
+
+  editor.panels.openPanel('shapes');
+  editor.viewport.setLayout(COVERED_LAYOUT);
+
+  expect(getInsertionPoint(editor)).toEqual(expectedPoint);
 });

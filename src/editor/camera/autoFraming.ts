@@ -1,12 +1,13 @@
 import { compareStructural, reaction } from 'mobx';
 
 import { type NodeId } from '../../document/node';
+import { getPageRect } from '../../document/pageSize';
 import { intersectsBounds, type Bounds } from '../../geometry/bounds';
 import { getUnitedPageBounds } from '../../render/nodeBounds';
 import { type Editor } from '../editor';
 import { type ViewportLayout } from '../stores/ViewportStore';
 import { type Camera } from './camera';
-import { revealBounds } from './framing';
+import { revealBounds, shrinkView } from './framing';
 
 const READABLE_TEXT_SIZE_SCREEN_PX = 14;
 
@@ -15,6 +16,8 @@ interface FramingInput {
   dimensions: number[];
   layout: ViewportLayout;
   nodeIds: readonly NodeId[];
+  /** True while the canvas is covered by a sheet that inserts a node. */
+  isInserting: boolean;
   /** Tracked only while the canvas is covered, so that growing text stays above the keyboard. */
   selectionBounds: Bounds | null;
 }
@@ -41,10 +44,17 @@ export function startAutoFraming(editor: Editor): () => void {
     } else if (previousInput?.layout.coveredHeight === 0) {
       restingCamera = viewport.camera;
     }
-    const hasNewSubject = hasChanged('layout') || hasChanged('nodeIds');
+    const hasNewSubject =
+      hasChanged('layout') || hasChanged('nodeIds') || hasChanged('isInserting');
     if (!viewport.isCovered) {
       if (hasChanged('layout')) viewport.setCamera(restingCamera ?? viewport.fitCamera);
       if (hasNewSubject) revealOffscreenSelection(editor, input.layout);
+    } else if (input.isInserting) {
+      // A new node appears at the center of the view, so the sheet must not shift that center.
+      const pageRect = getPageRect(editor.document.design);
+      viewport.setCamera(
+        restingCamera ? shrinkView(restingCamera, pageRect, input.layout) : viewport.fitCamera,
+      );
     } else if (hasNewSubject || viewport.camera === automaticCamera) {
       // Starting from the resting camera gives the space back when the cover shrinks.
       const baseCamera = hasChanged('layout')
@@ -73,6 +83,7 @@ function getFramingInput(editor: Editor): FramingInput | null {
     dimensions: [layout.width, layout.height, widthPx, heightPx],
     layout,
     nodeIds: selection.nodeIds,
+    isInserting: viewport.isCovered && editor.panels.isInserting,
     selectionBounds: viewport.isCovered ? getSelectionBounds(editor) : null,
   };
 }

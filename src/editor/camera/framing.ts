@@ -4,6 +4,7 @@ import { type RasterRegion } from '../../render/skia/rasterRegion';
 import { type ViewportLayout } from '../stores/ViewportStore';
 import {
   convertToPageBounds,
+  convertToPagePoint,
   convertToScreenBounds,
   createCamera,
   MAX_ZOOM,
@@ -60,6 +61,18 @@ export function revealBounds(
     y: isInsideVertically ? camera.y : centeredCamera.y,
     zoom,
   };
+}
+
+/** Shrinks the view that `camera` has of an uncovered canvas into the uncovered region. */
+export function shrinkView(camera: Camera, pageRect: Bounds, layout: ViewportLayout): Camera {
+  const fullLayout = { ...layout, coveredHeight: 0 };
+  const center = convertToPagePoint(getBoundsCenter(getUncoveredScreenBounds(fullLayout)), camera);
+  const scale = createFitCamera(pageRect, layout).zoom / createFitCamera(pageRect, fullLayout).zoom;
+  return createCamera(
+    center,
+    getBoundsCenter(getUncoveredScreenBounds(layout)),
+    camera.zoom * scale,
+  );
 }
 
 /** Returns the device pixels that show `pageRect`, or null when it is outside the viewport. */

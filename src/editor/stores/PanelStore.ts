@@ -34,12 +34,19 @@ export type PanelId =
   | 'designColors'
   | 'pageSize';
 
+const INSERTING_PANEL_IDS: readonly PanelId[] = ['shapes', 'icons', 'emoji', 'addText', 'addImage'];
+
 /** The panel that is open: a sheet on phones, and the content of the dock on tablets. */
 export class PanelStore {
   openPanelId: PanelId | null = null;
 
   constructor() {
     makeObservable(this, { openPanelId: observableRef, openPanel: action, closePanel: action });
+  }
+
+  /** True while the open panel adds a node instead of editing the selection or the page. */
+  get isInserting(): boolean {
+    return this.openPanelId !== null && INSERTING_PANEL_IDS.includes(this.openPanelId);
   }
 
   openPanel(panelId: PanelId): void {
