@@ -2,7 +2,13 @@ import { type ImageId } from '../document/photo';
 import { type Skia, type SkImage } from '../services/skia';
 import { type ImageSource } from './imageSource';
 import { openStoredImage, type ImageStore } from './imageStore';
-import { downscaleSize, getImageSize, renderImage, resampleImage } from './rasterImage';
+import {
+  downscaleSize,
+  getImageSize,
+  premultiplyImage,
+  renderImage,
+  resampleImage,
+} from './rasterImage';
 
 const MAX_PIXEL_COUNTS = {
   thumbnail: 250_000,
@@ -63,7 +69,7 @@ export class ImageCache implements ImageSource {
       return this.createMissingImage();
     });
     if (this.isDisposed) image.dispose();
-    else this.images.set(imageId, image);
+    else this.images.set(imageId, premultiplyImage(this.skia, image));
   }
 
   private async decodeImage(imageId: ImageId): Promise<SkImage> {

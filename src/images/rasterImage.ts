@@ -116,3 +116,35 @@ export function readImagePixels(image: SkImage): ImagePixels {
     rgbaBytes: new Uint8Array(rgbaBytes.buffer, rgbaBytes.byteOffset, rgbaBytes.byteLength),
   };
 }
+
+/**
+ * Returns `image` with premultiplied alpha, and disposes it if that takes a copy. CanvasKit produces
+ * unpremultiplied images, whose transparent edges get a dark fringe when they are scaled.
+ */
+export function premultiplyImage(skia: Skia, image: SkImage): SkImage {
+  if (image.getImageInfo().alphaType !== AlphaType.Unpremul) return image;
+  const size = getImageSize(image);
+  const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Premul };
+  const pixels = image.readPixels(0, 0, info);
+  image.dispose();
+  if (!pixels) throw new AllocationError(size);
+  return createRgbaImage(
+    skia,
+    { ...size, rgbaBytes: new Uint8Array(pixels.buffer) },
+    AlphaType.Premul,
+  );
+}
+
+/** `alphaType` says how to interpret the bytes. The caller disposes the image. */
+export function createRgbaImage(
+  skia: Skia,
+  { width, height, rgbaBytes }: ImagePixels,
+  alphaType: AlphaType,
+): SkImage {
+  const data = skia.Data.fromBytes(rgbaBytes);
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType };
+  const image = skia.Image.MakeImage(info, data, rgbaBytes.length / height);
+  data.dispose();
+  if (!image) throw new AllocationError({ width, height });
+  return image;
+}

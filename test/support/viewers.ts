@@ -7,9 +7,8 @@ import { strFromU8 } from 'fflate';
 
 import { FONT_IDS } from '../../src/document/textProps';
 import { type Size } from '../../src/geometry/bounds';
-import { AllocationError } from '../../src/images/errors';
-import { resampleImage } from '../../src/images/rasterImage';
-import { AlphaType, ColorType } from '../../src/services/skia';
+import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
+import { AlphaType } from '../../src/services/skia';
 import { FONT_FAMILIES, resolveFace } from '../../src/text/fonts/fontCatalog';
 import { readRgbaImage, type RgbaImage } from './pixels';
 import { getSkia } from './skia';
@@ -49,9 +48,7 @@ export async function renderSupersampledPdf(bytes: Uint8Array, size: Size): Prom
   const skia = getSkia();
   const doubledSize = { width: 2 * size.width, height: 2 * size.height };
   const { pixels } = await renderPdfPage(bytes, doubledSize);
-  const info = { ...doubledSize, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  const image = skia.Image.MakeImage(info, skia.Data.fromBytes(pixels), 4 * doubledSize.width);
-  if (!image) throw new AllocationError(doubledSize);
+  const image = createRgbaImage(skia, { ...doubledSize, rgbaBytes: pixels }, AlphaType.Opaque);
   const halvedImage = resampleImage(skia, image, size);
   const result = readRgbaImage(halvedImage);
   halvedImage.dispose();

@@ -5,7 +5,7 @@ import { type Size } from '../../geometry/bounds';
 import { type FontFace, type PositionedGlyph } from '../../text/textLayout';
 
 /** Setting up a compressor takes longer than it is worth for a shorter stream. */
-const MIN_COMPRESSED_BYTE_COUNT = 512;
+const MIN_COMPRESSED_BYTE_COUNT = 1024;
 
 export type PdfReference = Pick<Reference, 'id'>;
 
@@ -47,6 +47,8 @@ export class PdfFile {
       font: null,
       pdfVersion: '1.7',
       autoFirstPage: false,
+      // Compression is switched on for each stream that is long enough.
+      compress: false,
       displayTitle: true,
       info: { Title: title, Creator: 'Poster Flyer Design' },
     });
@@ -54,7 +56,7 @@ export class PdfFile {
 
   addObject(dictionary: PdfDictionary, stream?: string | Uint8Array): PdfReference {
     const reference = this.document.ref(dictionary);
-    reference.compress &&= (stream?.length ?? 0) >= MIN_COMPRESSED_BYTE_COUNT;
+    reference.compress = !dictionary.Filter && (stream?.length ?? 0) >= MIN_COMPRESSED_BYTE_COUNT;
     reference.end(stream);
     return reference;
   }
@@ -98,6 +100,7 @@ export class PdfFile {
     });
     Object.assign(page.dictionary.data, entries);
     Object.assign(page.resources.data, resources);
+    page.content.compress = content.length >= MIN_COMPRESSED_BYTE_COUNT;
     page.content.write(content);
   }
 

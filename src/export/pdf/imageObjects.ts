@@ -1,15 +1,13 @@
 import { strFromU8 } from 'fflate';
 
 import { type Bounds } from '../../geometry/bounds';
-import { AllocationError } from '../../images/errors';
-import { readImagePixels } from '../../images/rasterImage';
-import { AlphaType, ColorType, type Skia, type SkImage } from '../../services/skia';
+import { createRgbaImage, readImagePixels } from '../../images/rasterImage';
+import { AlphaType, type Skia, type SkImage } from '../../services/skia';
 import { concatenateBytes } from '../concatenateBytes';
 import { encodeImage } from '../raster/rasterize';
 import { type ContentStream } from './ContentStream';
 import { type PdfDictionary, type PdfFile, type PdfReference } from './PdfFile';
 
-const RGBA_BYTE_COUNT = 4;
 const PNG_SIGNATURE_BYTE_COUNT = 8;
 const PNG_PREDICTOR = 15;
 
@@ -51,16 +49,11 @@ function createImageDictionary(image: SkImage): PdfDictionary {
 
 /** Skia omits the alpha channel only for an image that is declared opaque. */
 function encodeRgbPng(image: SkImage, skia: Skia): Uint8Array {
-  const { rgbaBytes, ...size } = readImagePixels(image);
-  const data = skia.Data.fromBytes(rgbaBytes);
-  const info = { ...size, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  const opaqueImage = skia.Image.MakeImage(info, data, size.width * RGBA_BYTE_COUNT);
+  const opaqueImage = createRgbaImage(skia, readImagePixels(image), AlphaType.Opaque);
   try {
-    if (!opaqueImage) throw new AllocationError(size);
     return encodeImage(opaqueImage, 'png');
   } finally {
-    opaqueImage?.dispose();
-    data.dispose();
+    opaqueImage.dispose();
   }
 }
 

@@ -2,7 +2,12 @@ import { BLACK, createSolidPaint, WHITE, type Shadow } from '../../document/pain
 import { createBounds, type Bounds } from '../../geometry/bounds';
 import { createRectSubpaths } from '../../geometry/primitives';
 import { clampNumber } from '../../geometry/scalar';
-import { downscaleSize, getImageSize, resampleImage } from '../../images/rasterImage';
+import {
+  downscaleSize,
+  getImageSize,
+  premultiplyImage,
+  resampleImage,
+} from '../../images/rasterImage';
 import { createGroupItem } from '../../render/displayItems';
 import { type GroupItem, type ImageItem } from '../../render/displayList';
 import { drawItems } from '../../render/skia/drawItems';
@@ -90,7 +95,8 @@ function drawTransparentImage(
 
   // Transparent pixels are black, which a viewer would blend into the edges as a dark fringe. A
   // coarse copy beneath the image gives them the color of their neighbors.
-  const edgeColors = resampleImage(skia, image, downscaleSize(size, EDGE_COLOR_SCALE));
+  const coarseSize = downscaleSize(size, EDGE_COLOR_SCALE);
+  const edgeColors = premultiplyImage(skia, resampleImage(skia, image, coarseSize));
   try {
     const alphaImage = addFilteredImage([image], ALPHA_TO_GRAY_MATRIX);
     const colorImage = addFilteredImage([edgeColors, image], VISIBLE_TO_OPAQUE_MATRIX);

@@ -28,6 +28,7 @@ declare module 'pdfkit' {
       font: null;
       pdfVersion: '1.7';
       autoFirstPage: false;
+      compress: boolean;
       displayTitle: boolean;
       info: Record<string, string>;
     });

@@ -9,12 +9,11 @@ import {
 import { createScale } from '../../geometry/matrix';
 import { roundNumber } from '../../geometry/scalar';
 import { type ImageSource } from '../../images/imageSource';
-import { downscaleSize } from '../../images/rasterImage';
+import { downscaleSize, premultiplyImage, renderImage } from '../../images/rasterImage';
 import { type ImageItem } from '../../render/displayList';
 import { drawItems, type DrawResources } from '../../render/skia/drawItems';
 import { convertToSkiaMatrix } from '../../render/skia/skiaPath';
 import { AlphaType, type SkCanvas, type SkImage } from '../../services/skia';
-import { rasterizeDrawing } from '../raster/rasterize';
 import { type VectorResources } from './vectorResources';
 import { clipBounds } from './visibleBounds';
 
@@ -63,7 +62,13 @@ export function rasterizeImageRegion<Result>(
     fitCanvasToRegion(canvas, region);
     drawItems(canvas, [{ ...item, sourceRect: FULL_CROP_RECT, bounds }], resources);
   };
-  return rasterizeDrawing(resources.skia, region.sizePx, drawContent, readImage);
+  const { skia } = resources;
+  const image = premultiplyImage(skia, renderImage(skia, region.sizePx, drawContent));
+  try {
+    return readImage(image);
+  } finally {
+    image.dispose();
+  }
 }
 
 export function fitCanvasToRegion(canvas: SkCanvas, { bounds, sizePx }: RasterRegion): void {
