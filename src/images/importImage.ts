@@ -5,11 +5,12 @@ import { FULL_CROP_RECT, type Photo } from '../document/photo';
 import { type Size } from '../geometry/bounds';
 import { StorageFullError } from '../services/errors';
 import { type ExternalFile, type Services } from '../services/services';
-import { AlphaType, ImageFormat, type SkImage } from '../services/skia';
+import { AlphaType, ColorType, ImageFormat, type SkImage } from '../services/skia';
 import { convertToSrgb } from './colorConversion';
 import { UnreadableImageError } from './errors';
 import { type ImageStore } from './imageStore';
 import { downscaleSize, getImageSize, openEncodedImage } from './rasterImage';
+import { isTruncated } from './truncation';
 
 const MAX_STORED_SIDE_PX = 6000;
 const JPEG_QUALITY = 92;
@@ -51,6 +52,8 @@ export async function decodeImageFile(
   const bytes = await runReadStep(file, () => file.readBytes());
   const header = await runReadStep(file, () => imageDimensionsFromData(bytes));
   assertMegapixels(header);
+  if (isTruncated(bytes, header.type))
+    throw new UnreadableImageError(`file ${file.name} is truncated`);
 
   const { skia, imageConverter } = services;
   const encodedImage = await runReadStep(
@@ -68,14 +71,18 @@ export async function decodeImageFile(
       fullSize,
       MAX_STORED_SIDE_PX / Math.max(fullSize.width, fullSize.height),
     );
-    const isOpaque = encodedImage.getImageInfo().alphaType === AlphaType.Opaque;
+    const { alphaType, colorType } = encodedImage.getImageInfo();
     const isArtwork =
       ['png', 'gif'].includes(header.type) &&
       size.width * size.height <= MAX_OPAQUE_PNG_PIXEL_COUNT;
-    rasterImage = await runReadStep(file, () => encodedImage.makeNonTextureImage());
+    // A color photo outgrows Skia's decode cache, and would be decoded again for each tile.
+    if (colorType !== ColorType.Gray_8) {
+      rasterImage = await runReadStep(file, () => encodedImage.makeNonTextureImage());
+    }
     return {
-      image: convertToSrgb(skia, rasterImage, size),
-      storageFormat: isOpaque && !isArtwork ? ImageFormat.JPEG : ImageFormat.PNG,
+      image: convertToSrgb(skia, rasterImage ?? encodedImage, size),
+      storageFormat:
+        alphaType === AlphaType.Opaque && !isArtwork ? ImageFormat.JPEG : ImageFormat.PNG,
     };
   } finally {
     rasterImage?.dispose();

@@ -11,6 +11,12 @@ export interface Bitmap {
   pixels: Int32Array;
 }
 
+export function isPadding({ width, height }: Bitmap, index: number): boolean {
+  const column = index % width;
+  const row = (index - column) / width;
+  return Math.min(column, row, width - 1 - column, height - 1 - row) < PADDING_PX;
+}
+
 export function createBitmap(image: ImagePixels): Bitmap {
   const width = image.width + 2 * PADDING_PX;
   const height = image.height + 2 * PADDING_PX;

@@ -37,6 +37,7 @@ export function ComparisonView({ image, artwork, imageRect }: ComparisonViewProp
     'trace divider',
     () => (point) => moveDivider((point.x - x) / width),
   );
+  const shapeCount = artwork.layers.length;
   const originalWidth = originalRatio * width;
 
   return (
@@ -61,13 +62,15 @@ export function ComparisonView({ image, artwork, imageRect }: ComparisonViewProp
           </View>
         </View>
         <View style={styles.captions}>
-          {['Original', 'Traced'].map((caption) => (
-            <View key={caption} style={styles.caption}>
-              <Text variant="footnote" weight="semibold">
-                {caption}
-              </Text>
-            </View>
-          ))}
+          {['Original', `Traced · ${shapeCount} ${shapeCount === 1 ? 'shape' : 'shapes'}`].map(
+            (caption) => (
+              <View key={caption} style={styles.caption}>
+                <Text variant="footnote" weight="semibold">
+                  {caption}
+                </Text>
+              </View>
+            ),
+          )}
         </View>
       </View>
     </GestureDetector>

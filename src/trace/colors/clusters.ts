@@ -1,12 +1,11 @@
 import { processInChunks, type Task } from '../task';
-import { type ColorBin } from './histogram';
+import { MIN_COLOR_SAMPLE_COUNT, type ColorBin } from './histogram';
 import { findNearestColor, getSquaredDistance, type Rgb } from './rgb';
 
 const REFINEMENT_COUNT = 5;
 const BINS_PER_CHUNK = 1000;
 /** Closer colors look the same, and the border between them would only trace noise. */
 const MIN_COLOR_DISTANCE = 12;
-const MIN_CLUSTER_SAMPLE_COUNT = 3;
 /** The least that one more color must take off the mean squared error of the image. */
 const MIN_ERROR_REDUCTION = 1.5;
 
@@ -58,7 +57,7 @@ function splitCluster(cluster: Cluster, minErrorReduction: number): [Cluster, Cl
   const channel = cluster.widestChannel;
   const lower = createCluster(cluster.bins.filter((bin) => bin[channel] <= cluster[channel]));
   const upper = createCluster(cluster.bins.filter((bin) => bin[channel] > cluster[channel]));
-  if (Math.min(lower.sampleCount, upper.sampleCount) < MIN_CLUSTER_SAMPLE_COUNT) return null;
+  if (Math.min(lower.sampleCount, upper.sampleCount) < MIN_COLOR_SAMPLE_COUNT) return null;
   if (cluster.squaredError - lower.squaredError - upper.squaredError < minErrorReduction)
     return null;
   return getSquaredDistance(lower, upper) < MIN_COLOR_DISTANCE ** 2 ? null : [lower, upper];

@@ -1,7 +1,7 @@
 import { clampNumber } from '../../geometry/scalar';
 import { type Bitmap } from '../bitmap';
 import { processInChunks, type Task } from '../task';
-import { getBrightness, type Rgb } from './rgb';
+import { getBrightness, unpackPixel, type Rgb } from './rgb';
 
 const PIXELS_PER_SAMPLE = 64;
 const MIN_SAMPLE_COUNT = 2000;
@@ -12,6 +12,11 @@ const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 /** Keeps the top five bits of each color channel. */
 const BIN_MASK = 0xf8f8f8;
 const MIN_EDGE_BRIGHTNESS_STEP = 90;
+const MAX_ARTWORK_BIN_COUNT = 150;
+const SCAN_SPACING_PX = 4;
+
+/** A color with fewer samples is a stray pixel. */
+export const MIN_COLOR_SAMPLE_COUNT = 3;
 
 /** The mean of `sampleCount` similar pixels. */
 export interface ColorBin extends Rgb {
@@ -34,7 +39,37 @@ export function* sampleHistogram({ pixels, width }: Bitmap): Task<ColorBin[]> {
       addSample(bins, pixel);
     }
   });
+  if (bins.size <= MAX_ARTWORK_BIN_COUNT) yield* addMissedColors(bins, pixels, width);
   return [...bins.values()];
+}
+
+/** Finds the small solid marks, such as a colored dot in a logo, that fell between the samples. */
+function* addMissedColors(
+  bins: Map<number, ColorBin>,
+  pixels: Int32Array,
+  width: number,
+): Task<void> {
+  for (let rowStart = 0; rowStart < pixels.length; rowStart += SCAN_SPACING_PX * width) {
+    let previousKey;
+    for (let index = rowStart; index < rowStart + width; index += SCAN_SPACING_PX) {
+      const pixel = pixels[index] ?? 0;
+      const key = pixel & BIN_MASK;
+      if (key === previousKey || pixel >= 0) continue;
+      if ((bins.get(key)?.sampleCount ?? 0) >= MIN_COLOR_SAMPLE_COUNT) {
+        previousKey = key;
+      } else if (isSolid(pixels, index, width)) {
+        bins.set(key, { ...unpackPixel(pixel), sampleCount: MIN_COLOR_SAMPLE_COUNT });
+      }
+    }
+    yield;
+  }
+}
+
+function isSolid(pixels: Int32Array, index: number, width: number): boolean {
+  const key = (pixels[index] ?? 0) & BIN_MASK;
+  return [-1, 1, -width, width].every(
+    (offset) => ((pixels[index + offset] ?? 0) & BIN_MASK) === key,
+  );
 }
 
 /** Tells whether the pixel is strictly between two very different neighbors, `step` away. */

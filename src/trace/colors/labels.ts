@@ -3,7 +3,7 @@ import { processInChunks, type Task } from '../task';
 import { BLANK_LABEL, type Palette } from './palette';
 import { findNearestColor, unpackPixel } from './rgb';
 
-const PIXELS_PER_CHUNK = 32_768;
+const PIXELS_PER_CHUNK = 8192;
 
 /** Returns the index of the nearest palette color for each pixel. */
 export function* labelPixels({ pixels }: Bitmap, palette: Palette): Task<Uint8Array> {

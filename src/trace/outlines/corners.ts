@@ -8,9 +8,12 @@ const POINTS_PER_CHUNK = 1024;
 const ARM_START = 2;
 const ARM_END = 5;
 const MIN_POINT_COUNT = 10;
-const MIN_CORNER_COSINE = Math.cos(convertToRadians(22));
+/** The cosines of the least turn that can be a corner. */
+const CORNER_COSINE = Math.cos(convertToRadians(22));
+const ALIASED_CORNER_COSINE = Math.cos(convertToRadians(40));
 /** A turn this tight is a corner even where the outline keeps turning after it. */
 const CERTAIN_CORNER_RADIANS = convertToRadians(62);
+const CERTAIN_ALIASED_CORNER_RADIANS = convertToRadians(70);
 /** The share of the turn between the arms that is at the corner itself. On a circle it is 0.29. */
 const MIN_TURN_CONCENTRATION = 0.58;
 const MAX_CORNER_SHIFT_PX = 2.5;
@@ -29,7 +32,7 @@ export function* detectCorners(points: EdgePoint[]): Task<EdgePoint[]> {
     const point = getPoint(points, index);
     const vertex = findVertex(points, index, gapBefore, gapAfter);
     const { x, y } = vertex ?? point;
-    result[index] = { x, y, tolerancePx: point.tolerancePx, kind: 'corner' };
+    result[index] = { x, y, tolerancePx: point.tolerancePx, kind: 'corner', isAliased: false };
     if (vertex) result[(index + 1) % length] = result[(index + length - 1) % length] = null;
     if (order % 128 === 127) yield;
   }
@@ -49,7 +52,8 @@ function* findCornerIndexes(points: readonly EdgePoint[]): Task<number[]> {
     if (!point || after?.kind !== 'sharp') continue;
     const cosine = getTurnCosine(before, point, point, after);
     cosines[index] = cosine;
-    if (cosine < MIN_CORNER_COSINE) candidates.push(index);
+    const maxCosine = before.isAliased && after.isAliased ? ALIASED_CORNER_COSINE : CORNER_COSINE;
+    if (cosine < maxCosine) candidates.push(index);
   }
   const cornerIndexes: number[] = [];
   for (let order = 0; order < candidates.length; order++) {
@@ -72,15 +76,19 @@ function isTightestTurn(cosines: readonly number[], index: number): boolean {
 }
 
 function isCorner(points: readonly EdgePoint[], index: number, turnCosine: number): boolean {
+  for (let offset = -1; offset <= 1; offset++) {
+    if (getPoint(points, index + offset).kind === 'corner') return false;
+  }
   const turn = Math.acos(Math.max(-1, turnCosine));
-  if (turn >= CERTAIN_CORNER_RADIANS) return true;
+  const { isAliased } = getPoint(points, index);
+  if (turn >= (isAliased ? CERTAIN_ALIASED_CORNER_RADIANS : CERTAIN_CORNER_RADIANS)) return true;
   const armCosine = getTurnCosine(
     getPoint(points, index - ARM_END),
     getPoint(points, index - ARM_START),
     getPoint(points, index + ARM_START),
     getPoint(points, index + ARM_END),
   );
-  return armCosine < MIN_CORNER_COSINE && turn >= MIN_TURN_CONCENTRATION * Math.acos(armCosine);
+  return armCosine < CORNER_COSINE && turn >= MIN_TURN_CONCENTRATION * Math.acos(armCosine);
 }
 
 /** Intersects the corner's arms, each cut short of the next corner. Returns null if they miss it. */

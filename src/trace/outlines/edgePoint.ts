@@ -6,6 +6,8 @@ export interface EdgePoint extends Point {
   tolerancePx: number;
   /** A hidden point lies beneath a later layer. The tangent may break only at a corner. */
   kind: 'sharp' | 'blurred' | 'hidden' | 'corner';
+  /** True on an edge without antialiasing, whose pixel steps are neither corners nor lines. */
+  isAliased: boolean;
 }
 
 /** Returns the point at `index`, which wraps around the closed outline. */

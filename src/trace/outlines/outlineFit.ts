@@ -8,13 +8,16 @@ import { findStraightEdges, isStraight } from './straightEdges';
 const FITS_PER_CHUNK = 16;
 /** Points on a sharp edge are one pixel apart, so their tangent is measured over several. */
 const SHARP_TANGENT_REACH = 3;
+const ALIASED_TANGENT_REACH = 8;
 
 /** Fits lines and cubics to a closed outline. */
 export function* fitOutline(outline: readonly EdgePoint[]): Task<Subpath> {
   const firstCornerIndex = Math.max(0, outline.findIndex(isCorner));
   const points = outline.slice(firstCornerIndex).concat(outline.slice(0, firstCornerIndex));
   const firstPoint = getPoint(points, 0);
-  const seamTangent = isCorner(firstPoint) ? null : getTangent(points, 0, 1);
+  const seamTangent = isCorner(firstPoint)
+    ? null
+    : getTangent(points, 0, Math.ceil(points.length / 8));
   const pathPoints = [createPathPoint(firstPoint)];
   let startIndex = 0;
   for (let endIndex = 1; endIndex <= points.length; endIndex++) {
@@ -90,9 +93,10 @@ function* appendCurves(
 
 /** Returns null for a hidden point, where a corner is invisible and saves segments. */
 function getTangent(points: readonly EdgePoint[], index: number, maxReach: number): Point | null {
-  const { kind } = getPoint(points, index);
+  const { kind, isAliased } = getPoint(points, index);
   if (kind === 'hidden') return null;
-  const reach = kind === 'sharp' ? Math.min(SHARP_TANGENT_REACH, maxReach) : 1;
+  const sharpReach = isAliased ? ALIASED_TANGENT_REACH : SHARP_TANGENT_REACH;
+  const reach = kind === 'sharp' ? Math.min(sharpReach, maxReach) : 1;
   return getDirection(getPoint(points, index - reach), getPoint(points, index + reach));
 }
 

@@ -8,7 +8,7 @@ import { type LayerStack } from '../regions/layers';
 import { type Task } from '../task';
 import { type Shape } from './contours';
 import { detectCorners } from './corners';
-import { EdgeSampler } from './edgeSampling';
+import { EdgeSampler } from './EdgeSampler';
 import { markJunctions } from './junctions';
 import { fitOutline } from './outlineFit';
 

@@ -7,6 +7,7 @@ const PROBE_REACH = 5;
 const PROBE_STEP = 2;
 const MAX_FLAT_DEVIATION_PX = 0.16;
 const MIN_EDGE_POINT_COUNT = 9;
+const MIN_ALIASED_EDGE_POINT_COUNT = 24;
 /** A flat range that bulges like a smaller circle is part of a curve. */
 const MIN_STRAIGHT_RADIUS_PX = 1500;
 /** A line is accepted less readily than a curve, because a flattened arc is easy to see. */
@@ -89,7 +90,12 @@ function isStraightEdge(
   endIndex: number,
 ): boolean {
   const pointCount = endIndex - startIndex;
-  if (pointCount < MIN_EDGE_POINT_COUNT || !isStraight(points, startIndex, endIndex)) return false;
+  const { isAliased } = getPoint(points, endIndex + PROBE_REACH + PROBE_STEP);
+  if (
+    pointCount < (isAliased ? MIN_ALIASED_EDGE_POINT_COUNT : MIN_EDGE_POINT_COUNT) ||
+    !isStraight(points, startIndex, endIndex)
+  )
+    return false;
   const start = getPoint(points, startIndex);
   const direction = getDirection(start, getPoint(points, endIndex));
   const bulgeArea = points

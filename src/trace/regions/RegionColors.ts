@@ -4,6 +4,8 @@ import { type Regions } from './regions';
 
 /** Making a pixel transparent or opaque costs more than any change of its color. */
 const OPACITY_CHANGE_COST = 4 * 255 ** 2;
+const TIE_BREAKER_MULTIPLIER = 157;
+const TIE_BREAKER_MASK = 255;
 
 /** The area and the summed source color of each region, which merges accumulate. */
 export class RegionColors {
@@ -67,9 +69,13 @@ export class RegionColors {
     const own = colors[ownLabel];
     const other = colors[label];
     if (!own || !other || own === other) return 0;
-    if (!isWhiteBlank && Math.min(label, ownLabel) === BLANK_LABEL)
-      return area * OPACITY_CHANGE_COST;
+    // The regions of a regular pattern would otherwise all pass a cost limit together.
+    const tieBreaker = (region * TIE_BREAKER_MULTIPLIER) & TIE_BREAKER_MASK;
+    if (!isWhiteBlank && Math.min(label, ownLabel) === BLANK_LABEL) {
+      return tieBreaker + area * OPACITY_CHANGE_COST;
+    }
     return (
+      tieBreaker +
       (own.r - other.r) * (2 * (this.redSums[region] ?? 0) - area * (own.r + other.r)) +
       (own.g - other.g) * (2 * (this.greenSums[region] ?? 0) - area * (own.g + other.g)) +
       (own.b - other.b) * (2 * (this.blueSums[region] ?? 0) - area * (own.b + other.b))

@@ -1,20 +1,14 @@
 import { PADDING_PX, type Bitmap } from '../bitmap';
 import { type PaletteColor } from '../colors/palette';
-import { type Layer, type LayerStack } from '../regions/layers';
-import { type Task } from '../task';
 import { getNeighborOffsets, type Contour } from './contours';
 import { type EdgePoint } from './edgePoint';
 
-const POINTS_PER_CHUNK = 1024;
-/** The number of pixel sides from one sample to the next. */
-const BLURRED_STEP = 4;
-const HIDDEN_STEP = 6;
-const MIN_POINT_COUNT = 6;
 /** An edge is sharp when the color step across it is this many times the noise of its colors. */
 const SHARP_STEP_RATIO = 2;
 const MIN_COLOR_NOISE = 8;
+const MAX_COLOR_NOISE = 45;
 const MIN_TOLERANCE_FACTOR = 0.8;
-const ALIASED_TOLERANCE_FACTOR = 1.3;
+const ALIASED_TOLERANCE_FACTOR = 1.5;
 const MAX_TOLERANCE_FACTOR = 3;
 const MAX_OVERLAP_PX = 4;
 const MIN_OVERLAP_PX = 0.6;
@@ -23,61 +17,36 @@ const NORMALS_Y = [0, -1, 0, 1];
 /** From a pixel's column or row in the bitmap to its center in the source image. */
 const CENTER_OFFSET = 0.5 - PADDING_PX;
 
-/** Turns contours on the pixel grid into points on the edges of the source image. */
-export class EdgeSampler {
+/** Turns the pixel sides of a contour into points with subpixel precision. */
+export class EdgeLocator {
   private readonly neighborOffsets: number[];
 
   constructor(
     private readonly bitmap: Bitmap,
-    private readonly stack: LayerStack,
+    private readonly pixelLayers: Uint8Array,
     private readonly tolerancePx: number,
   ) {
     this.neighborOffsets = getNeighborOffsets(bitmap.width);
   }
 
-  *sampleContour(contour: Contour, layer: Layer): Task<EdgePoint[]> {
-    const { neighborOffsets } = this;
-    const { pixelLayers, layers } = this.stack;
-    const { length } = contour;
-    const layerIndex = layer.index;
-    const points: EdgePoint[] = [];
-    const maxStep = Math.ceil(length / MIN_POINT_COUNT);
-    let nextVisiblePosition = 0;
-    let nextHiddenPosition = 0;
-    for (let position = 0; position < length; position++) {
-      const entry = contour[position] ?? 0;
-      const side = entry & 3;
-      const outerIndex = pixelLayers[(entry >> 2) + (neighborOffsets[side] ?? 0)] ?? 0;
-      if (outerIndex > layerIndex || pixelLayers[entry >> 2] !== layerIndex) {
-        if (position < nextHiddenPosition) continue;
-        points.push(
-          this.locateHiddenPoint(contour, position, layerIndex, outerIndex > layerIndex ? 1 : -1),
-        );
-        nextHiddenPosition = position + Math.min(maxStep, HIDDEN_STEP);
-      } else {
-        if (position < nextVisiblePosition) continue;
-        if (position === nextVisiblePosition && position > 0) {
-          // The single step of a staircase runs across the edge, where the color barely changes.
-          const previousSide = (contour[position - 1] ?? 0) & 3;
-          if (previousSide !== side && previousSide === ((contour[position + 1] ?? 0) & 3))
-            continue;
-        }
-        const point = this.locateVisiblePoint(
-          entry,
-          layer.color,
-          (layers[outerIndex] ?? layer).color,
-        );
-        points.push(point);
-        nextVisiblePosition =
-          position + (point.kind === 'sharp' ? 1 : Math.min(maxStep, BLURRED_STEP));
-      }
-      if (points.length % POINTS_PER_CHUNK === 0) yield;
-    }
-    return points;
+  /** Returns the start (`step` -1) or the end (1) of a pixel side. */
+  locatePixelCorner(entry: number, step: number): EdgePoint {
+    const { width } = this.bitmap;
+    const side = entry & 3;
+    const otherSide = (side + step) & 3;
+    const column = (entry >> 2) % width;
+    const row = ((entry >> 2) - column) / width;
+    return {
+      x: column + CENTER_OFFSET + ((NORMALS_X[side] ?? 0) + (NORMALS_X[otherSide] ?? 0)) / 2,
+      y: row + CENTER_OFFSET + ((NORMALS_Y[side] ?? 0) + (NORMALS_Y[otherSide] ?? 0)) / 2,
+      tolerancePx: this.tolerancePx,
+      kind: 'corner',
+      isAliased: false,
+    };
   }
 
   /** Finds where the color is halfway between the two layers, from one pixel center to the next. */
-  private locateVisiblePoint(entry: number, inner: PaletteColor, outer: PaletteColor): EdgePoint {
+  locateVisiblePoint(entry: number, inner: PaletteColor, outer: PaletteColor): EdgePoint {
     const { pixels, width } = this.bitmap;
     const side = entry & 3;
     const index = entry >> 2;
@@ -100,14 +69,15 @@ export class EdgeSampler {
       const middleValue = r * outer.r + g * outer.g + b * outer.b + squaredLength / 2;
       const step = innerValue > outerValue ? innerValue - outerValue : 1;
       offset = (innerValue - middleValue) / step;
-      const noise = inner.spread + outer.spread + MIN_COLOR_NOISE;
+      const noise = Math.min(MAX_COLOR_NOISE, inner.spread + outer.spread + MIN_COLOR_NOISE);
       toleranceFactor = (SHARP_STEP_RATIO * noise * Math.sqrt(squaredLength)) / step;
     }
     // The colors do not cross here when an earlier stage has relabeled one of the pixels.
     if (!(offset > -0.25 && offset < 1.25)) offset = 0.5;
     const column = index % width;
     // Without antialiasing every offset is one half, and a close fit would follow the pixel steps.
-    const minFactor = offset === 0.5 ? ALIASED_TOLERANCE_FACTOR : MIN_TOLERANCE_FACTOR;
+    const isAliased = offset === 0.5;
+    const minFactor = isAliased ? ALIASED_TOLERANCE_FACTOR : MIN_TOLERANCE_FACTOR;
     return {
       x: column + CENTER_OFFSET + offset * (NORMALS_X[side] ?? 0),
       y: (index - column) / width + CENTER_OFFSET + offset * (NORMALS_Y[side] ?? 0),
@@ -115,6 +85,7 @@ export class EdgeSampler {
         this.tolerancePx *
         (toleranceFactor < minFactor ? minFactor : Math.min(toleranceFactor, MAX_TOLERANCE_FACTOR)),
       kind: toleranceFactor <= 1 ? 'sharp' : 'blurred',
+      isAliased,
     };
   }
 
@@ -122,14 +93,14 @@ export class EdgeSampler {
    * Moves the point to the middle of the later layers that lie outside (`direction` 1) or inside
    * (-1) the contour. Two outlines along one edge would show a hairline or a fringe.
    */
-  private locateHiddenPoint(
+  locateHiddenPoint(
     contour: Contour,
     position: number,
     layerIndex: number,
     direction: 1 | -1,
   ): EdgePoint {
     const { width } = this.bitmap;
-    const { pixelLayers } = this.stack;
+    const { pixelLayers } = this;
     const { length } = contour;
     const entry = contour[position] ?? 0;
     const side = entry & 3;
@@ -146,7 +117,8 @@ export class EdgeSampler {
     const indexStep = (stepY * width + stepX) | 0;
     const innerIndex = entry >> 2;
     let index = direction === 1 ? innerIndex + normalY * width + normalX : innerIndex;
-    const maxDepth = Math.min(2 * MAX_OVERLAP_PX, length / MIN_POINT_COUNT);
+    // An overlap beyond the radius of a small outline would turn it inside out.
+    const maxDepth = Math.min(2 * MAX_OVERLAP_PX, length / (2 * Math.PI));
     let depth = 0;
     for (; depth < maxDepth && (pixelLayers[index] ?? 0) > layerIndex; index += indexStep) depth++;
     const column = innerIndex % width;
@@ -155,6 +127,7 @@ export class EdgeSampler {
       y: (innerIndex - column) / width + CENTER_OFFSET + (normalY + stepY * depth) / 2,
       tolerancePx: Math.max(this.tolerancePx, depth / 2 - MIN_OVERLAP_PX),
       kind: 'hidden',
+      isAliased: false,
     };
   }
 }
