@@ -36,6 +36,8 @@ export const EditorLayout = observer(function EditorLayout({
   const [sheetHeight, setSheetHeight] = useState(0);
   const [bottomBarsHeight, setBottomBarsHeight] = useState(0);
   const coveredHeight = Math.max(0, (isTablet ? keyboardHeight : sheetHeight) - bottomBarsHeight);
+  // A tool's action bar can hold a number field, which must stay above the keyboard.
+  const hasActionBar = !isTablet && sheetHeight === 0 && tools.activeToolId !== 'select';
 
   const isInMode = tools.activeToolId !== 'select' || selection.isMultiSelecting;
   useBackHandler(isInMode && panels.openPanelId === null, () => {
@@ -70,7 +72,7 @@ export const EditorLayout = observer(function EditorLayout({
         <View
           aria-hidden={sheetHeight > 0}
           onLayout={(event) => setBottomBarsHeight(event.nativeEvent.layout.height)}
-          style={{ paddingBottom: insets.bottom }}
+          style={{ paddingBottom: Math.max(insets.bottom, hasActionBar ? keyboardHeight : 0) }}
         >
           {!isTablet && <ContextBar />}
           <ToolBar />

@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { roundNumber } from '../../../geometry/scalar';
+import { createAdjustableProps } from '../../adjustableProps';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import {
   ELEVATION,
@@ -24,7 +25,6 @@ const THUMB_SIZE = 24;
 const DRAG_THRESHOLD = 4;
 /** A finger that first moves this far vertically scrolls the enclosing view instead. */
 const SCROLL_THRESHOLD = 10;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   label: string;
@@ -73,29 +73,33 @@ export function Slider(props: SliderProps) {
     return Gesture.Race(pan, tap);
   }, [label, disabled, moveThumb, endChange]);
 
-  const position = `${convertValueToFraction(activeValue ?? value, range) * 100}%` as const;
+  function stepValue(direction: 1 | -1) {
+    if (disabled) return;
+    updateValue(adjustValue(value, direction, range));
+    endChange();
+  }
+
+  const valueText = `${roundNumber(value, countDecimals(step))}${unit}`;
+  const percent = convertValueToFraction(activeValue ?? value, range) * 100;
+  // A range that includes negative values fills outward from zero.
+  const originPercent = min < 0 ? convertValueToFraction(0, range) * 100 : 0;
+  const fillStyle = {
+    left: `${Math.min(percent, originPercent)}%`,
+    width: `${Math.abs(percent - originPercent)}%`,
+  } as const;
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label={label}
+        {...createAdjustableProps(label, valueText, stepValue)}
         aria-disabled={disabled}
-        aria-valuetext={`${roundNumber(value, countDecimals(step))}${unit}`}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (disabled) return;
-          updateValue(adjustValue(value, nativeEvent.actionName === 'increment' ? 1 : -1, range));
-          endChange();
-        }}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.slider, disabled && styles.disabled, style]}
       >
         <View style={styles.track}>
-          <View style={[styles.fill, { width: position }]} />
+          <View style={[styles.fill, fillStyle]} />
         </View>
         <View style={styles.thumbRange}>
-          <View style={[styles.thumb, { left: position }]} />
+          <View style={[styles.thumb, { left: `${percent}%` }]} />
         </View>
       </View>
     </GestureDetector>
