@@ -31,7 +31,7 @@ const versionSchema = z.object({ version: z.int().positive() });
 const designEntrySchema = z.object({ design: z.looseObject({}), nodes: z.unknown() });
 const checksumsSchema = z.record(z.string(), z.string());
 
-export interface DesignFileContent {
+interface DesignFileContent {
   state: DesignState;
   /** The bytes of every image that `state` refers to. */
   images: Map<ImageId, Uint8Array>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { type KeyValueStore } from '../../services/services';
 import { PersistedRecord } from './PersistedRecord';
 
-export const THEME_IDS = ['light', 'sand', 'mint', 'dark', 'ocean', 'plum'] as const;
+const THEME_IDS = ['light', 'sand', 'mint', 'dark', 'ocean', 'plum'] as const;
 export const AUTO_SAVE_SECONDS_OPTIONS = [10, 30, 60] as const;
 export const UNDO_LIMIT_OPTIONS = [50, 100, 200, 500] as const;
 
