@@ -48,6 +48,24 @@ test('fits the page again when the device rotates', () => {
   expect(editor.viewport.zoom).toBe(0.3);
 });
 
+test('keeps a pinched camera when an action bar shortens the canvas', () => {
+  const editor = createFramedEditor();
+  editor.pinchFingers({ center: { x: 500, y: 500 }, scale: 2 });
+  const expectedCamera = editor.viewport.camera;
+
+  editor.viewport.setLayout({ ...LAYOUT, height: 350 });
+
+  expect(editor.viewport.camera).toEqual(expectedCamera);
+});
+
+test('keeps a fitted page fitted when an action bar shortens the canvas', () => {
+  const editor = createFramedEditor();
+
+  editor.viewport.setLayout({ ...LAYOUT, height: 350 });
+
+  expect(editor.viewport.zoom).toBe(0.3);
+});
+
 test('fits the page above a sheet when nothing is selected', () => {
   const editor = createFramedEditor();
 
@@ -56,7 +74,7 @@ test('fits the page above a sheet when nothing is selected', () => {
   expect(editor.viewport.camera).toEqual({ x: 134, y: 34, zoom: 0.2 });
 });
 
-test('pans a covered selection into view at the same zoom', () => {
+test('pans a covered selection into view, no further than the page edge', () => {
   const editor = createFramedEditor();
   const nodeId = editor.addRect({ y: 900 });
   editor.selection.selectNodes([nodeId]);
@@ -64,7 +82,7 @@ test('pans a covered selection into view at the same zoom', () => {
   editor.viewport.setLayout(COVERED_LAYOUT);
 
   expect(isNodeUncovered(editor, nodeId)).toBe(true);
-  expect(editor.viewport.camera).toMatchObject({ x: 34, zoom: 0.4 });
+  expect(editor.viewport.camera).toEqual({ x: 34, y: -166, zoom: 0.4 });
 });
 
 test('leaves the camera alone when the selection is already above the sheet', () => {

@@ -2,18 +2,17 @@ import { compareStructural, reaction } from 'mobx';
 
 import { type NodeId } from '../../document/node';
 import { getPageRect } from '../../document/pageSize';
-import { intersectsBounds, type Bounds } from '../../geometry/bounds';
+import { intersectsBounds, uniteBounds, type Bounds } from '../../geometry/bounds';
 import { getUnitedPageBounds } from '../../render/nodeBounds';
 import { type Editor } from '../editor';
 import { type ViewportLayout } from '../stores/ViewportStore';
 import { type Camera } from './camera';
-import { revealBounds, shrinkView } from './framing';
+import { constrainCamera, createFitCamera, revealBounds, shrinkView } from './framing';
 
 const READABLE_TEXT_SIZE_SCREEN_PX = 14;
 
 interface FramingInput {
-  /** The sizes of the canvas and of the page. */
-  dimensions: number[];
+  pageRect: Bounds;
   layout: ViewportLayout;
   nodeIds: readonly NodeId[];
   /** True while the canvas is covered by a sheet that inserts a node. */
@@ -30,38 +29,28 @@ interface FramingInput {
 export function startAutoFraming(editor: Editor): () => void {
   const { viewport } = editor;
   let previousInput: FramingInput | null = null;
-  /** The camera from before the canvas was covered, unless the dimensions have changed since. */
-  let restingCamera: Camera | null = null;
-  /** The last camera chosen here. Any other camera is the user's own choice. */
-  let automaticCamera: Camera | null = null;
+  /** The camera for the canvas when nothing covers it. */
+  let restingCamera = viewport.camera;
+  /** The last camera chosen for a covered canvas. Any other camera is the user's own choice. */
+  let coveredCamera: Camera | null = null;
 
   const updateCamera = (input: FramingInput) => {
     const hasChanged = (key: keyof FramingInput) =>
       !compareStructural(input[key], previousInput?.[key]);
-    if (hasChanged('dimensions')) {
-      restingCamera = null;
-      viewport.setCamera(viewport.fitCamera);
-    } else if (previousInput?.layout.coveredHeight === 0) {
-      restingCamera = viewport.camera;
-    }
-    const hasNewSubject =
-      hasChanged('layout') || hasChanged('nodeIds') || hasChanged('isInserting');
+    const hasNewLayout = hasChanged('layout') || hasChanged('pageRect');
+    const hasNewSubject = hasNewLayout || hasChanged('nodeIds') || hasChanged('isInserting');
+    if (previousInput?.layout.coveredHeight === 0) restingCamera = viewport.camera;
+    if (needsRefit(restingCamera, previousInput, input)) restingCamera = createRestingFit(input);
+
     if (!viewport.isCovered) {
-      if (hasChanged('layout')) viewport.setCamera(restingCamera ?? viewport.fitCamera);
+      if (hasNewLayout) viewport.setCamera(restingCamera);
       if (hasNewSubject) revealOffscreenSelection(editor, input.layout);
-    } else if (input.isInserting) {
-      // A new node appears at the center of the view, so the sheet must not shift that center.
-      const pageRect = getPageRect(editor.document.design);
-      viewport.setCamera(
-        restingCamera ? shrinkView(restingCamera, pageRect, input.layout) : viewport.fitCamera,
-      );
-    } else if (hasNewSubject || viewport.camera === automaticCamera) {
-      // Starting from the resting camera gives the space back when the cover shrinks.
-      const baseCamera = hasChanged('layout')
-        ? (restingCamera ?? viewport.camera)
-        : viewport.camera;
-      automaticCamera = createCoveredCamera(editor, input, baseCamera);
-      viewport.setCamera(automaticCamera);
+    } else if (hasNewSubject || viewport.camera === coveredCamera) {
+      // A new node appears at the center of the view, so a sheet that inserts must not shift it.
+      coveredCamera = input.isInserting
+        ? shrinkView(restingCamera, input.pageRect, input.layout)
+        : createCoveredCamera(editor, input, hasNewLayout ? restingCamera : viewport.camera);
+      viewport.setCamera(coveredCamera);
     }
     previousInput = input;
   };
@@ -78,9 +67,8 @@ function getFramingInput(editor: Editor): FramingInput | null {
   const { viewport, pointer, selection } = editor;
   const { layout } = viewport;
   if (!layout || viewport.isNavigating || pointer.isDragging) return null;
-  const { widthPx, heightPx } = editor.document.design;
   return {
-    dimensions: [layout.width, layout.height, widthPx, heightPx],
+    pageRect: getPageRect(editor.document.design),
     layout,
     nodeIds: selection.nodeIds,
     isInserting: viewport.isCovered && editor.panels.isInserting,
@@ -88,15 +76,31 @@ function getFramingInput(editor: Editor): FramingInput | null {
   };
 }
 
+function createRestingFit({ pageRect, layout }: FramingInput): Camera {
+  return createFitCamera(pageRect, { ...layout, coveredHeight: 0 });
+}
+
+/** A tool's action bar changes only the height of the canvas, which must not undo a pinch or pan. */
+function needsRefit(camera: Camera, previousInput: FramingInput | null, input: FramingInput) {
+  return (
+    previousInput?.layout.width !== input.layout.width ||
+    !compareStructural(previousInput.pageRect, input.pageRect) ||
+    compareStructural(camera, createRestingFit(previousInput))
+  );
+}
+
 function createCoveredCamera(
   { viewport, selection }: Editor,
-  { layout, selectionBounds }: FramingInput,
+  { pageRect, layout, selectionBounds }: FramingInput,
   baseCamera: Camera,
 ): Camera {
   if (!selectionBounds) return viewport.fitCamera;
   const node = selection.singleNode;
   const readableZoom = node?.type === 'text' ? READABLE_TEXT_SIZE_SCREEN_PX / node.size : 0;
-  return revealBounds(baseCamera, selectionBounds, Math.max(baseCamera.zoom, readableZoom), layout);
+  const zoom = Math.max(baseCamera.zoom, readableZoom);
+  const camera = revealBounds(baseCamera, selectionBounds, zoom, layout);
+  if (compareStructural(camera, baseCamera)) return camera;
+  return constrainCamera(camera, uniteBounds([pageRect, selectionBounds]), layout);
 }
 
 /** Brings a node that was inserted or selected in a panel into view. */

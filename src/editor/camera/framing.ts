@@ -1,5 +1,6 @@
 import { expandBounds, getBoundsCenter, type Bounds } from '../../geometry/bounds';
 import { scalePoint } from '../../geometry/point';
+import { clampNumber } from '../../geometry/scalar';
 import { type RasterRegion } from '../../render/skia/rasterRegion';
 import { type ViewportLayout } from '../stores/ViewportStore';
 import {
@@ -60,6 +61,23 @@ export function revealBounds(
     x: isInsideHorizontally ? camera.x : centeredCamera.x,
     y: isInsideVertically ? camera.y : centeredCamera.y,
     zoom,
+  };
+}
+
+/** Pans so that as much of `pageBounds` as possible lies in the uncovered region. */
+export function constrainCamera(
+  camera: Camera,
+  pageBounds: Bounds,
+  layout: ViewportLayout,
+): Camera {
+  const region = getFitRegion(layout);
+  const bounds = convertToScreenBounds(pageBounds, camera);
+  const getCorrection = (offset: number, freeLength: number) =>
+    clampNumber(offset, Math.min(0, freeLength), Math.max(0, freeLength)) - offset;
+  return {
+    x: camera.x + getCorrection(bounds.x - region.x, region.width - bounds.width),
+    y: camera.y + getCorrection(bounds.y - region.y, region.height - bounds.height),
+    zoom: camera.zoom,
   };
 }
 

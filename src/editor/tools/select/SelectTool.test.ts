@@ -205,6 +205,14 @@ describe('the overlay', () => {
     expect(editor.getOverlayItems('handle')).toEqual([]);
   });
 
+  test('keeps the rotate and move handles clear of the zoom pill', () => {
+    const editor = createTestEditor();
+
+    editor.selection.selectNodes([editor.addRect({ x: 1090, y: 1030 })]);
+
+    expect(editor.getOverlayItems('button')[0].point).toEqual({ x: 1060, y: 1130 });
+  });
+
   test('puts the rotate and move handles above a node at the bottom of the viewport', () => {
     const editor = createTestEditor();
 

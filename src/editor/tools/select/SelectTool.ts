@@ -52,8 +52,8 @@ export class SelectTool implements Tool {
     const target = frames.transformTarget;
     const items: OverlayItem[] = [];
     if ((!target || nodeIds.length > 1) && nodeIds.length <= MAX_OUTLINED_NODE_COUNT) {
-      const frames = nodeIds.map((id) => getNodesFrame(liveDesign, [id], resources.textEngine));
-      items.push(createFramesOutline(frames, 'member'));
+      const nodeFrames = nodeIds.map((id) => getNodesFrame(liveDesign, [id], resources.textEngine));
+      items.push(createFramesOutline(nodeFrames, 'member'));
     }
     if (target) {
       items.push(createFramesOutline([target.frame]), ...getTransformHandles(target, viewport));

@@ -24,6 +24,8 @@ const MIN_HANDLE_SPAN_SCREEN_PX = 24;
 /** A shorter side has no room for a side handle between two corner handles. */
 const MIN_FULL_SIDE_SCREEN_PX = 44;
 const BUTTON_OFFSET_SCREEN_PX = { x: 22, y: 36 };
+/** The bottom right corner of the viewport, where the zoom pill takes the touches. */
+const ZOOM_PILL_SIZE_SCREEN_PX = { width: 96, height: 44 };
 
 export type TransformHandle = ButtonItem | (HandleItem & { location: FrameLocation });
 
@@ -109,10 +111,12 @@ function createButtons(frame: Frame, zoom: number, visibleBounds: Bounds): Butto
   const offsetY = BUTTON_OFFSET_SCREEN_PX.y + getHandlePadding(bounds.height, zoom);
   const marginX = (offsetX + TOUCH_RADIUS_SCREEN_PX) / zoom;
   const marginY = (offsetY + TOUCH_RADIUS_SCREEN_PX) / zoom;
-  const maxX = visibleBounds.x + visibleBounds.width - marginX;
   const maxY = visibleBounds.y + visibleBounds.height - marginY;
   const bottom = bounds.y + bounds.height;
   const isAbove = bottom > maxY && bounds.y - marginY > visibleBounds.y;
+  const isBesidePill = !isAbove && bottom > maxY - ZOOM_PILL_SIZE_SCREEN_PX.height / zoom;
+  const rightMargin = marginX + (isBesidePill ? ZOOM_PILL_SIZE_SCREEN_PX.width / zoom : 0);
+  const maxX = visibleBounds.x + visibleBounds.width - rightMargin;
   const point = {
     x: clampNumber(frame.center.x, visibleBounds.x + marginX, maxX),
     y: isAbove ? bounds.y : Math.min(bottom, maxY),
