@@ -17,4 +17,12 @@ window.addEventListener('touchend', (event) => {
   if (isNewBackdrop && event.cancelable) event.preventDefault();
 });
 
+// A browser follows a tap with mouse events, which would take the focus from a field that a tap on
+// the canvas has just opened.
+window.addEventListener('touchend', (event) => {
+  const { target } = event;
+  const isOnCanvas = target instanceof Element && target.closest('[data-testid=editor-canvas]');
+  if (isOnCanvas && event.cancelable) event.preventDefault();
+});
+
 registerRootComponent(createApp(browserServices));
