@@ -24,7 +24,7 @@ export const goldenHour: Template = {
   createNodes: () => [
     createGroup(
       { name: 'Sun glow', locked: true },
-      [480, 400, 325].map((radius) =>
+      [466, 394, 322].map((radius) =>
         createCircle({ name: 'Ring', ...SUN_CENTER, radius, fill: GOLD, opacity: 0.09 }),
       ),
     ),

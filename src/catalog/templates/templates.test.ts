@@ -1,0 +1,123 @@
+import { createSequentialIds } from '../../../test/fakes/createFakeServices';
+import { createTestEditor } from '../../../test/support/createTestEditor';
+import { getPageRect, getPixelsPerUnit } from '../../document/pageSize';
+import { getPageMatrix } from '../../document/tree';
+import { parseDesign } from '../../document/validation';
+import { findPrintWarnings } from '../../export/preflight';
+import { containsBounds, expandBounds, transformBounds } from '../../geometry/bounds';
+import { transformPoint } from '../../geometry/matrix';
+import { getGlyphMatrix } from '../../text/glyphOutlines';
+import { createDesignFromTemplate } from './template';
+import { TEMPLATES } from './templates';
+
+const BLEED_MM = 3;
+const SAFE_MARGIN_MM = 4;
+/** Artwork that ends this close to the trim edge is meant to touch it. */
+const TRIM_TOLERANCE_MM = 0.5;
+/** Italic and script glyphs extend past their advance by up to this much. */
+const GLYPH_OVERHANG_EM = 0.3;
+const PHONE_PAGE_WIDTH_SCREEN_PX = 340;
+
+test('every template has its own id', () => {
+  const ids = TEMPLATES.map(({ id }) => id);
+
+  expect(ids).toEqual([...new Set(ids)]);
+});
+
+describe.each(TEMPLATES)('template $id', (template) => {
+  const context = { generateId: createSequentialIds(), now: new Date(0) };
+  const design = createDesignFromTemplate(template, context);
+  const nodes = Object.values(design.nodes);
+  const texts = nodes.filter(({ type }) => type === 'text');
+  const pixelsPerMm = getPixelsPerUnit({ unit: 'mm', dpi: design.dpi });
+  let editor;
+  let textEngine;
+
+  beforeAll(async () => {
+    editor = createTestEditor({ design, zoom: PHONE_PAGE_WIDTH_SCREEN_PX / design.widthPx });
+    textEngine = editor.resources.textEngine;
+    await textEngine.loadTexts(texts);
+  });
+
+  function overflowsBox(text) {
+    const { bounds, inkBounds, drawnSize } = textEngine.layoutText(text);
+    const box = text.curveAngle === 0 ? { ...bounds, x: 0, width: text.width } : bounds;
+    return !containsBounds(expandBounds(box, GLYPH_OVERHANG_EM * drawnSize), inkBounds);
+  }
+
+  function crossesSafeMargin(text) {
+    const safeArea = expandBounds(getPageRect(design), -SAFE_MARGIN_MM * pixelsPerMm);
+    const { inkBounds } = textEngine.layoutText(text);
+    return !containsBounds(safeArea, transformBounds(inkBounds, getPageMatrix(design, text.id)));
+  }
+
+  /** Taps the middle character of `text` with nothing selected, and returns the selected id. */
+  function tapText(text) {
+    const { runs, drawnSize } = textEngine.layoutText(text);
+    const clusters = runs.flatMap((run) => run.clusters);
+    const glyphMatrix = getGlyphMatrix(clusters[Math.floor(clusters.length / 2)], drawnSize);
+    const localPoint = transformPoint({ x: 0.2, y: -0.3 }, glyphMatrix);
+    editor.selection.clearSelection();
+    editor.tapPointer(transformPoint(localPoint, getPageMatrix(design, text.id)));
+    return editor.selection.singleNode?.id;
+  }
+
+  function endsInsideBleed(node) {
+    const { x, y, width, height } = editor.getNodeBounds(node.id);
+    return [-x, -y, x + width - design.widthPx, y + height - design.heightPx]
+      .map((overhangPx) => overhangPx / pixelsPerMm)
+      .some((overhangMm) => overhangMm > -TRIM_TOLERANCE_MM && overhangMm < BLEED_MM);
+  }
+
+  test('is a valid design', () => {
+    expect(() => parseDesign(design)).not.toThrow();
+  });
+
+  test('has a glyph for every character', () => {
+    expect(texts.flatMap((text) => textEngine.layoutText(text).missingCharacters)).toEqual([]);
+  });
+
+  test('keeps every text inside its box', () => {
+    expect(getContents(texts.filter(overflowsBox))).toEqual([]);
+  });
+
+  test('keeps every text inside the safe margin', () => {
+    expect(getContents(texts.filter(crossesSafeMargin))).toEqual([]);
+  });
+
+  test('has no preflight warning', async () => {
+    expect(await findPrintWarnings(design, [design.pages[0].id], textEngine)).toEqual([]);
+  });
+
+  test('selects each text on the first tap', () => {
+    expect(getContents(texts.filter((text) => tapText(text) !== text.id))).toEqual([]);
+  });
+
+  test('keeps a shrinking text inside its box at twice the length', () => {
+    const doubledTexts = texts
+      .filter(({ sizing }) => sizing === 'shrink')
+      .map((text) => ({ ...text, content: text.content.replace(/.+/g, '$& $&') }));
+
+    expect(getContents(doubledTexts.filter(overflowsBox))).toEqual([]);
+  });
+
+  test('uses at most three font families', () => {
+    expect(new Set(texts.map(({ fontId }) => fontId)).size).toBeLessThanOrEqual(3);
+  });
+
+  test('names every layer that is not text', () => {
+    expect(nodes.filter(({ type, name }) => type !== 'text' && name === '')).toEqual([]);
+  });
+
+  if (design.unit !== 'px') {
+    test('extends artwork at the trim edge to the bleed', () => {
+      const artworkNodes = nodes.filter(({ type }) => type !== 'text' && type !== 'group');
+
+      expect(artworkNodes.filter(endsInsideBleed).map(({ name }) => name)).toEqual([]);
+    });
+  }
+});
+
+function getContents(texts) {
+  return texts.map(({ content }) => content);
+}
