@@ -64,7 +64,7 @@ function createSection(title: string, top: number, items: typeof DRINKS): NodeDa
         ...column,
         y: getRowTop(index) + 43,
         size: 24,
-        fontId: 'bitter',
+        fontId: 'playfair-display',
         italic: true,
         fill: COFFEE,
       }),
