@@ -8,10 +8,10 @@ import {
   zoomPhoto,
 } from '../../../editor/image/cropGeometry';
 import { resetCrop, updateCrop } from '../../../editor/image/imageCommands';
-import { Button } from '../../../ui/components/Button';
 import { SliderField } from '../../../ui/components/inputs/SliderField';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { SPACING } from '../../../ui/theme/tokens';
+import { ToolButtons } from '../bars/ToolButtons';
 import { useLiveEdit } from '../useLiveEdit';
 
 export const CropActionBar = observer(function CropActionBar() {
@@ -24,7 +24,7 @@ export const CropActionBar = observer(function CropActionBar() {
   if (!node) return null;
 
   return (
-    <View>
+    <View style={styles.bar}>
       <SliderField
         label="Zoom"
         value={getPhotoZoom(getCrop(node)) * 100}
@@ -34,28 +34,15 @@ export const CropActionBar = observer(function CropActionBar() {
         unit="%"
         {...zoomEdit}
       />
-      <View style={styles.buttons}>
-        <Button
-          label="Reset"
-          variant="secondary"
-          size="compact"
-          onPress={() =>
-            document.runTransaction('Reset crop', (draft) => resetCrop(draft, node.id))
-          }
-          style={styles.button}
-        />
-        <Button
-          label="Done"
-          size="compact"
-          onPress={() => tools.activateTool('select')}
-          style={styles.button}
-        />
-      </View>
+      <ToolButtons
+        action={{
+          label: 'Reset',
+          onPress: () =>
+            document.runTransaction('Reset crop', (draft) => resetCrop(draft, node.id)),
+        }}
+      />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.xs },
-  button: { flex: 1 },
-});
+const styles = StyleSheet.create({ bar: { gap: SPACING.xs } });
