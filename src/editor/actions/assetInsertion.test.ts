@@ -40,3 +40,12 @@ test('strokes an icon in white over dark artwork on a white page', async () => {
 
   expect(editor.getNode(nodeId).stroke.paint.color).toBe('#FFFFFF');
 });
+
+test('strokes an icon in a dark color on a white page with a dark detail at its center', async () => {
+  const editor = createTestEditor();
+  editor.addRect({ x: 480, y: 480, width: 40, height: 40, fill: createSolidPaint('#000000') });
+
+  const nodeId = await insertAsset(editor, getAsset('icon:phone'));
+
+  expect(editor.getNode(nodeId).stroke.paint.color).toBe('#1B1B2F');
+});

@@ -1,6 +1,6 @@
 import { getContrastRatio, interpolateColors } from '../../document/color';
 import { WHITE, type Color } from '../../document/paint';
-import { getInsertionPoint } from '../actions/insertion';
+import { type Point } from '../../geometry/point';
 import { type Editor } from '../editor';
 import { readArtworkColor } from '../scene/artwork';
 
@@ -10,15 +10,19 @@ export const STROKE_COLORS: readonly Color[] = ['#1B1B2F', WHITE];
 /** The WCAG minimum for graphics is 3. */
 const MIN_CONTRAST_RATIO = 4;
 
-/** Returns the first candidate that contrasts with the artwork at `pagePoint`. */
+/** Returns the first of the candidates that contrast with the artwork at the most `pagePoints`. */
 export function chooseVisibleColor(
   editor: Editor,
   candidates: readonly Color[],
-  pagePoint = getInsertionPoint(editor),
+  pagePoints: readonly Point[],
 ): Color {
-  const sample = readArtworkColor(editor, pagePoint);
-  const backdrop = sample ? interpolateColors(WHITE, sample.color, sample.alpha) : WHITE;
-  return (
-    candidates.find((color) => getContrastRatio(color, backdrop) >= MIN_CONTRAST_RATIO) ?? WHITE
+  const backdrops = pagePoints.map((pagePoint) => {
+    const sample = readArtworkColor(editor, pagePoint);
+    return sample ? interpolateColors(WHITE, sample.color, sample.alpha) : WHITE;
+  });
+  const countContrasts = (color: Color) =>
+    backdrops.filter((backdrop) => getContrastRatio(color, backdrop) >= MIN_CONTRAST_RATIO).length;
+  return candidates.reduce((best, color) =>
+    countContrasts(color) > countContrasts(best) ? color : best,
   );
 }

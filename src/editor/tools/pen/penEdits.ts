@@ -18,7 +18,7 @@ const STROKE_WIDTH_RATIO = 0.008;
 export function insertPath(editor: Editor, subpath: Subpath): OpenEnd | null {
   const { widthPx, heightPx } = editor.document.design;
   const stroke: Stroke = {
-    paint: createSolidPaint(chooseVisibleColor(editor, FILL_COLORS, subpath.points[0])),
+    paint: createSolidPaint(chooseVisibleColor(editor, FILL_COLORS, subpath.points.slice(0, 1))),
     width: Math.min(widthPx, heightPx) * STROKE_WIDTH_RATIO,
     lineCap: 'round',
     lineJoin: 'round',
