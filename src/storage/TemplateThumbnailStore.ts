@@ -34,7 +34,8 @@ export class TemplateThumbnailStore {
   /** Rejects without rendering when `signal` aborts before the template's turn. */
   async loadUri(template: Template, signal?: AbortSignal): Promise<string> {
     const { fileSystem } = this.dependencies.services;
-    const path = this.paths.get(template) ?? (await this.computePath(template));
+    const path =
+      this.paths.get(template) ?? (await this.runInTurn(signal, () => this.computePath(template)));
     this.paths.set(template, path);
     if (!(await fileSystem.hasFile(path))) {
       await this.runInTurn(signal, () => this.writeThumbnail(template, path));

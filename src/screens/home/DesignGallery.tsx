@@ -9,7 +9,7 @@ import { Button } from '../../ui/components/Button';
 import { CardGrid } from '../../ui/components/CardGrid';
 import { EmptyState } from '../../ui/components/EmptyState';
 import { SearchField } from '../../ui/components/inputs/SearchField';
-import { ELEVATION, RADIUS, SPACING } from '../../ui/theme/tokens';
+import { ELEVATION, RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme/tokens';
 import { useLayout } from '../../ui/theme/useLayout';
 import { DesignCard } from './DesignCard';
 import { QuickStartChips } from './QuickStartChips';
@@ -70,7 +70,7 @@ export function DesignGallery({ summaries }: { summaries: readonly DesignSummary
 
 const styles = StyleSheet.create({
   gallery: { flex: 1 },
-  search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
+  search: { maxWidth: READABLE_WIDTH, marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
   spacer: { height: SPACING.xs },
   newButton: {
     ...ELEVATION.high,

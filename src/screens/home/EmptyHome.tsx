@@ -7,23 +7,19 @@ import { EmptyState } from '../../ui/components/EmptyState';
 import { useLayout } from '../../ui/theme/useLayout';
 import { TemplateFan } from './TemplateFan';
 
-/** Below this window height, as on a phone in landscape, the pictures sit beside the text. */
-const MIN_STACKED_HEIGHT = 520;
-
 export function EmptyHome({ onOpenFile }: { onOpenFile: () => void }) {
-  const { width, height, insets } = useLayout();
-  const isSideBySide = height < MIN_STACKED_HEIGHT && width > height;
-  const fanHeight = isSideBySide
+  const { width, height, isShort, insets } = useLayout();
+  const fanHeight = isShort
     ? Math.min(height / 2, width / 4)
     : Math.min(height * 0.28, width * 0.6);
   const fan = <TemplateFan height={fanHeight} />;
 
   return (
     <View style={[styles.row, { paddingBottom: insets.bottom }]}>
-      {isSideBySide && <View style={styles.column}>{fan}</View>}
+      {isShort && <View style={styles.column}>{fan}</View>}
       <View style={styles.column}>
         <EmptyState
-          illustration={!isSideBySide && fan}
+          illustration={!isShort && fan}
           title="No designs yet"
           message="Start from a template or a blank page. Everything stays on this device."
         >

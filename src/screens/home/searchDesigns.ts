@@ -2,10 +2,10 @@ import { splitWords } from '../../catalog/searchWords';
 import { type DesignSummary } from '../../storage/designSummary';
 
 /** Returns the designs whose name contains every word of `query`, ignoring case and accents. */
-export function searchDesigns(
-  summaries: readonly DesignSummary[],
+export function searchDesigns<Summary extends Pick<DesignSummary, 'name'>>(
+  summaries: readonly Summary[],
   query: string,
-): readonly DesignSummary[] {
+): readonly Summary[] {
   const queryWords = splitWords(query);
   if (queryWords.length === 0) return summaries;
   return summaries.filter(({ name }) => {

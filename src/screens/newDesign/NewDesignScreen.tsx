@@ -9,6 +9,7 @@ import { Screen } from '../../ui/components/Screen';
 import { ScreenHeader } from '../../ui/components/ScreenHeader';
 import { PageSizeChooser } from '../../ui/pageSize/PageSizeChooser';
 import { SPACING } from '../../ui/theme/tokens';
+import { useLayout } from '../../ui/theme/useLayout';
 import { useReadableColumn } from '../../ui/theme/useReadableColumn';
 import { TemplateGallery } from './TemplateGallery';
 import { useDesignCreation } from './useDesignCreation';
@@ -29,13 +30,19 @@ export function NewDesignScreen() {
   const [tab, setTab] = useState<'templates' | 'blank'>('templates');
   const creation = useDesignCreation();
   const columnStyle = useReadableColumn();
+  const { isShort } = useLayout();
+  const tabs = (
+    <SegmentedControl label="Start from" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+  );
 
   return (
     <Screen>
-      <ScreenHeader title="New design" navigation="close" />
-      <View style={[columnStyle, styles.tabs]}>
-        <SegmentedControl label="Start from" options={TAB_OPTIONS} value={tab} onChange={setTab} />
-      </View>
+      <ScreenHeader
+        title="New design"
+        navigation="close"
+        trailing={isShort && <View style={styles.tabsInHeader}>{tabs}</View>}
+      />
+      {!isShort && <View style={[columnStyle, styles.tabs]}>{tabs}</View>}
       {tab === 'templates' ? (
         <TemplateGallery initialCategory={category} initialQuery={query} creation={creation} />
       ) : (
@@ -51,4 +58,7 @@ export function NewDesignScreen() {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingTop: 0, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  tabs: { paddingTop: 0, paddingBottom: SPACING.md },
+  tabsInHeader: { flex: 1, maxWidth: 240, marginHorizontal: SPACING.md },
+});

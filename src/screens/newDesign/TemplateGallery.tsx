@@ -39,7 +39,8 @@ export function TemplateGallery({
   initialQuery = '',
   creation,
 }: TemplateGalleryProps) {
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
+  const isWide = isTablet || isShort;
   const [category, setCategory] = useState(initialCategory);
   const [query, setQuery] = useState(initialQuery);
   const items = useMemo(() => listGalleryItems(category, query), [category, query]);
@@ -61,14 +62,14 @@ export function TemplateGallery({
 
   return (
     <>
-      <View style={isTablet && styles.filterRow}>
+      <View style={isWide && styles.filterRow}>
         <SearchField
           label="Search templates"
           value={query}
           onChangeText={searchAllCategories}
-          containerStyle={isTablet ? styles.searchInRow : styles.search}
+          containerStyle={isWide ? styles.searchInRow : styles.search}
         />
-        <View style={isTablet && styles.chipsInRow}>
+        <View style={isWide && styles.chipsInRow}>
           <ChoiceChips options={CATEGORY_OPTIONS} value={category} onChange={showCategory} />
         </View>
       </View>

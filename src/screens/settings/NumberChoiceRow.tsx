@@ -1,7 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SegmentedControl } from '../../ui/components/inputs/SegmentedControl';
-import { ListRow } from '../../ui/components/ListRow';
+import { Text } from '../../ui/components/Text';
+import { SPACING } from '../../ui/theme/tokens';
+
+const CONTROL_WIDTH = 208;
 
 interface NumberChoiceRowProps<Value> {
   label: string;
@@ -12,19 +15,34 @@ interface NumberChoiceRowProps<Value> {
   disabled?: boolean;
 }
 
+/** The control grows with the system text size, and then wraps below its label. */
 export function NumberChoiceRow<Value extends number>({
   values,
   suffix = '',
   ...controlProps
 }: NumberChoiceRowProps<Value>) {
+  const { fontScale } = useWindowDimensions();
   const options = values.map((value) => ({ value, label: `${value}${suffix}` }));
   return (
-    <ListRow
-      label={controlProps.label}
-      disabled={controlProps.disabled}
-      trailing={<SegmentedControl {...controlProps} options={options} style={styles.control} />}
-    />
+    <View style={styles.row}>
+      <Text color={controlProps.disabled ? 'textMuted' : 'text'}>{controlProps.label}</Text>
+      <SegmentedControl
+        {...controlProps}
+        options={options}
+        style={[styles.control, { width: CONTROL_WIDTH * fontScale }]}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ control: { width: 208 } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingVertical: 2,
+  },
+  control: { minWidth: CONTROL_WIDTH, maxWidth: '100%' },
+});

@@ -7,6 +7,8 @@ import { useLayout } from '../theme/useLayout';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_COLUMN_WIDTH = 196;
+/** Keeps a whole card in view in a short window. */
+const MIN_SHORT_COLUMN_WIDTH = 140;
 const CARD_GAP = SPACING.md;
 const GRID_PADDING = SPACING.lg - CARD_GAP / 2;
 
@@ -34,9 +36,10 @@ export function CardGrid<Item extends { id: string }>({
   emptyState,
   bottomClearance = 0,
 }: CardGridProps<Item>) {
-  const { width, insets } = useLayout();
+  const { width, isShort, insets } = useLayout();
   const gridWidth = width - insets.left - insets.right - 2 * GRID_PADDING;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH));
+  const minColumnWidth = isShort ? MIN_SHORT_COLUMN_WIDTH : MIN_COLUMN_WIDTH;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / minColumnWidth));
   const cardWidth = gridWidth / columnCount - CARD_GAP;
 
   const listRef = useRef<FlashListRef<Item>>(null);

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { createContext, type ReactNode, useContext } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -23,7 +23,7 @@ export const SheetHeaderContext = createContext<SheetHeaderContent | null>(null)
 export function SheetHeader() {
   const styles = useStyles();
   const { insets } = useLayout();
-  const content = useContext(SheetHeaderContext);
+  const content = use(SheetHeaderContext);
   if (!content) throw new Error('SheetHeader must be rendered by Sheet');
 
   return (

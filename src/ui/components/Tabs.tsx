@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
-    padding: TAB_PADDING,
+    paddingHorizontal: TAB_PADDING,
   },
   underline: {
     position: 'absolute',

@@ -1,11 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import { type OverlayStore } from './OverlayStore';
 
 export const OverlayContext = createContext<OverlayStore | null>(null);
 
 export function useOverlayStore(): OverlayStore {
-  const store = useContext(OverlayContext);
+  const store = use(OverlayContext);
   if (!store) throw new Error('useOverlayStore must be called below UiProvider');
   return store;
 }

@@ -99,7 +99,13 @@ export function Slider(props: SliderProps) {
           <View style={[styles.fill, fillStyle]} />
         </View>
         <View style={styles.thumbRange}>
-          <View style={[styles.thumb, { left: `${percent}%` }]} />
+          <View
+            style={[
+              styles.thumb,
+              activeValue !== null && styles.activeThumb,
+              { left: `${percent}%` },
+            ]}
+          />
         </View>
       </View>
     </GestureDetector>
@@ -138,6 +144,7 @@ const useStyles = createThemedStyles((colors) => ({
   track: { borderRadius: RADIUS.pill, backgroundColor: colors.border },
   fill: { height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
   thumbRange: { position: 'absolute', left: 0, right: THUMB_SIZE },
+  activeThumb: { transform: [{ scale: 1.2 }] },
   thumb: {
     ...ELEVATION.low,
     width: THUMB_SIZE,
