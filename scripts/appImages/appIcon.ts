@@ -2,12 +2,13 @@
 // Every image is drawn in a 1024 × 1024 view box, and the mark around the origin.
 
 const PAGE = 'x="-235" y="-310" width="470" height="620" rx="52"';
-const HORIZON = 'M-235 240C-190 150-120 88 0 88S190 150 235 240';
+const HORIZON = 'M-235 80C-150 0-50 10 0 110S150 220 235 140';
 const HILL = `${HORIZON}V258A52 52 0 0 1 183 310H-183A52 52 0 0 1-235 258Z`;
-const SUN = 'cx="0" cy="-118" r="112"';
-const HANDLE_LINE = 'M-160 88H160';
-const HANDLE_ENDS = '<circle cx="-160" cy="88" r="25"/><circle cx="160" cy="88" r="25"/>';
-const PATH_POINT = 'x="-35" y="53" width="70" height="70" rx="14"';
+const SUN = 'cx="78" cy="-128" r="96"';
+const SPARKLE = 'M-128-250q9 45 54 54q-45 9-54 54q-9-45-54-54q45-9 54-54Z';
+const HANDLE_LINE = 'M-66 -22L66 242';
+const HANDLE_ENDS = '<circle cx="-66" cy="-22" r="25"/><circle cx="66" cy="242" r="25"/>';
+const PATH_POINT = 'x="-35" y="75" width="70" height="70" rx="14" transform="rotate(-27 0 110)"';
 
 const BACKGROUND = `
   <linearGradient id="background" x2="1" y2="1">
@@ -25,7 +26,7 @@ const COLOR_MARK = `
   <rect ${PAGE} transform="translate(-66 22) rotate(-10) scale(0.9)" fill="#E4DDFF"/>
   <g transform="translate(46 0) rotate(6)">
     <rect ${PAGE} fill="url(#sky)" filter="url(#shadow)"/>
-    <circle ${SUN} fill="#FFE99A"/>
+    <g fill="#FFE99A"><circle ${SUN}/><path d="${SPARKLE}"/></g>
     <path d="${HILL}" fill="#24104F" stroke="#24104F" stroke-width="2"/>
     <path d="${HANDLE_LINE}" stroke="#FFFFFF" stroke-width="14"/>
     <g fill="#FFFFFF">${HANDLE_ENDS}</g>
@@ -36,7 +37,7 @@ const COLOR_MARK = `
 const MONOCHROME_MARK = `
   <mask id="details">
     <rect ${PAGE} fill="#FFFFFF"/>
-    <circle ${SUN}/>
+    <circle ${SUN}/><path d="${SPARKLE}"/>
     <g stroke="#000000" stroke-width="18">
       <path d="${HANDLE_LINE}${HORIZON}" fill="none" stroke-linecap="square"/>
       ${HANDLE_ENDS}<rect ${PATH_POINT}/>

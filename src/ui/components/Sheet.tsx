@@ -44,7 +44,6 @@ export function Sheet<Tab>({
   scrollable = true,
   children,
 }: SheetProps<Tab>) {
-  const styles = useStyles();
   const { height: windowHeight, insets } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   const [contentHeight, setContentHeight] = useState(Infinity);
