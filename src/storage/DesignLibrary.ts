@@ -55,9 +55,9 @@ export class DesignLibrary {
     return this.dependencies.repository.loadState(designId);
   }
 
-  /** Renders a missing thumbnail. Resolves to null when that fails. */
-  loadThumbnailUri(summary: DesignSummary): Promise<string | null> {
-    return this.dependencies.thumbnails.loadUri(summary).catch(() => null);
+  /** Renders a missing thumbnail. Resolves to null when that fails or `signal` aborts. */
+  loadThumbnailUri(summary: DesignSummary, signal?: AbortSignal): Promise<string | null> {
+    return this.dependencies.thumbnails.loadUri(summary, signal).catch(() => null);
   }
 
   async createDesign(design: Design, mergeList: MergeList | null = null): Promise<void> {

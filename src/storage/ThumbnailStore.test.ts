@@ -67,3 +67,13 @@ test('resolves to null when the disk is full', async () => {
 
   expect(await loadFirstUri(app)).toBeNull();
 });
+
+test('does not render for a request that is aborted before its turn', async () => {
+  const { library } = (await openTestSession()).app;
+  const controller = new AbortController();
+
+  const request = library.loadThumbnailUri(library.summaries[0], controller.signal);
+  controller.abort();
+
+  expect(await request).toBeNull();
+});

@@ -25,10 +25,12 @@ export class ThumbnailStore {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  async loadUri({ id, thumbnailPath }: DesignSummary): Promise<string> {
+  /** Rejects without rendering when `signal` aborts before the design's turn. */
+  async loadUri({ id, thumbnailPath }: DesignSummary, signal?: AbortSignal): Promise<string> {
     const { fileSystem } = this.dependencies.services;
     if (!(await fileSystem.hasFile(thumbnailPath))) {
       await this.renderQueue.runTask(async () => {
+        if (signal?.aborted) throw new Error('signal is aborted');
         // An earlier request may have written it while this one waited.
         if (await fileSystem.hasFile(thumbnailPath)) return;
         await fileSystem.writeFile(thumbnailPath, await this.renderThumbnail(id));

@@ -24,11 +24,11 @@ export function DesignThumbnail({ summary, longestSide }: DesignThumbnailProps) 
   const [uri, setUri] = useState<string | null>();
 
   useEffect(() => {
-    let isCurrent = true;
-    void library.loadThumbnailUri(summary).then((loadedUri) => isCurrent && setUri(loadedUri));
-    return () => {
-      isCurrent = false;
-    };
+    const controller = new AbortController();
+    void library.loadThumbnailUri(summary, controller.signal).then((loadedUri) => {
+      if (!controller.signal.aborted) setUri(loadedUri);
+    });
+    return () => controller.abort();
   }, [library, summary]);
 
   if (uri === null) return <Icon icon={ImageOff} size={28} color="textMuted" />;

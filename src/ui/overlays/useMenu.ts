@@ -5,7 +5,7 @@ import { type MenuAnchor } from './menuPosition';
 import { useOverlayStore } from './OverlayContext';
 import { type OverlayStore } from './OverlayStore';
 
-export function useMenu(): Pick<OverlayStore, 'showMenu' | 'closeMenu'> {
+export function useMenu(): Pick<OverlayStore, 'showMenu'> {
   return useOverlayStore();
 }
 

@@ -18,7 +18,7 @@ const DECIMAL_COUNTS: Record<Unit, number> = { px: 0, mm: 2, in: 3 };
 export type SizeFieldName = 'width' | 'height' | 'dpi';
 
 /** The custom size form as typed. */
-export interface CustomSizeFields extends Record<SizeFieldName, string> {
+interface CustomSizeFields extends Record<SizeFieldName, string> {
   unit: Unit;
 }
 

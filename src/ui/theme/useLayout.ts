@@ -4,7 +4,7 @@ import { type EdgeInsets, useSafeAreaInsets } from 'react-native-safe-area-conte
 const MIN_TABLET_WIDTH = 768;
 const MAX_SHORT_HEIGHT = 480;
 
-export interface Layout {
+interface Layout {
   width: number;
   height: number;
   /** True from the window width at which panels dock at the side. */
