@@ -1,7 +1,8 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Dimensions, Platform } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../src/ui/components/Button';
 import { NumberField } from '../../src/ui/components/inputs/NumberField';
@@ -201,7 +202,9 @@ describe('overlays', () => {
 });
 
 describe('Sheet', () => {
-  function renderSheet() {
+  function renderSheet({ keyboardHeight = 0 } = {}) {
+    const keyboardState = { isVisible: keyboardHeight > 0, height: keyboardHeight };
+    useKeyboardState.mockImplementation((selector) => selector(keyboardState));
     const callbacks = { onClose: jest.fn(), onCoveredHeightChange: jest.fn() };
     render(
       <Sheet title="Font" {...callbacks}>
@@ -218,6 +221,13 @@ describe('Sheet', () => {
     pressButton('Done');
 
     expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('covers the keyboard and half of the window above it', () => {
+    const { onCoveredHeightChange } = renderSheet({ keyboardHeight: 334 });
+
+    expect(Dimensions.get('window').height).toBe(1334);
+    expect(onCoveredHeightChange).toHaveBeenLastCalledWith(834);
   });
 
   test('reports that it covers nothing once it unmounts', () => {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { ELEVATION, FIXED_COLORS, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
+import { ELEVATION, FIXED_COLORS, MOTION_DURATION_MS, RADIUS } from '../../theme/tokens';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
 
@@ -10,35 +10,16 @@ const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 3;
 
-interface SwitchProps {
+interface SwitchRowProps {
   label: string;
+  description?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
 }
 
-export function Switch({ value, onChange, ...touchableProps }: SwitchProps) {
-  return (
-    <Touchable
-      {...touchableProps}
-      role="switch"
-      checked={value}
-      hitSlop={SPACING.sm}
-      onPress={() => onChange(!value)}
-    >
-      <SwitchTrack isOn={value} />
-    </Touchable>
-  );
-}
-
 /** A labelled row that toggles wherever it is pressed. */
-export function SwitchRow({
-  label,
-  description,
-  value,
-  onChange,
-  disabled,
-}: SwitchProps & { description?: string }) {
+export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
   return (
     <Touchable
       role="switch"
