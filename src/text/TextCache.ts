@@ -17,7 +17,9 @@ export class TextCache<Value> {
     return oldValue;
   }
 
+  /** A key determines its value, so setting it again changes nothing. */
   set(key: string, value: Value): void {
+    if (this.newEntries.has(key)) return;
     if (this.newKeyLength + key.length > this.generationLength) {
       this.oldEntries = this.newEntries;
       this.newEntries = new Map();

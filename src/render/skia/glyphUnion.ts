@@ -5,12 +5,17 @@ import { getSubpathsBounds } from '../../geometry/pathBounds';
 import { parsePathData } from '../../geometry/pathData';
 import { PathOp, type Skia, type SkPath } from '../../services/skia';
 import { getGlyphMatrix } from '../../text/glyphOutlines';
+import { TextCache } from '../../text/TextCache';
 import { type GlyphRun } from '../../text/textLayout';
 
 /** Skia's path operations have absolute tolerances, so they always run at this font size. */
 const UNION_SIZE_PX = 1000;
+/** The keys of about 1,000 glyphs. */
+const UNION_CACHE_LENGTH = 40_000;
 
 interface GlyphShape {
+  /** Identifies the face and the glyph. */
+  id: string;
   outline: Subpath[];
   matrix: Matrix;
   /** Slightly enlarged, so that those of abutting glyphs overlap. */
@@ -18,7 +23,7 @@ interface GlyphShape {
 }
 
 const boundsByOutline = new WeakMap<Subpath[], Bounds>();
-const unionsByOutline = new WeakMap<Subpath[], Subpath[]>();
+const unionCache = new TextCache<Subpath[]>(UNION_CACHE_LENGTH);
 
 /** Returns the area that the glyphs cover, as subpaths that never cross, for the even-odd rule. */
 export function uniteGlyphRuns(skia: Skia, runs: readonly GlyphRun[]): Subpath[] {
@@ -36,7 +41,7 @@ function listGlyphShapes({ face, size, glyphs }: GlyphRun): GlyphShape[] {
     boundsByOutline.set(outline, outlineBounds);
     const matrix = getGlyphMatrix(glyph, size);
     const bounds = expandBounds(transformBounds(outlineBounds, matrix), size / UNION_SIZE_PX);
-    return { outline, matrix, bounds };
+    return { id: `${face.id} ${glyph.glyphId}`, outline, matrix, bounds };
   });
 }
 
@@ -63,19 +68,24 @@ function uniteShapes(skia: Skia, shapes: readonly GlyphShape[]): Subpath[] {
   if (!firstShape) return [];
   const emScale = createScale(1 / UNION_SIZE_PX, 1 / UNION_SIZE_PX);
   const unionToLocal = multiplyMatrices(firstShape.matrix, emScale);
-  const isSingleGlyph = shapes.length === 1;
-  const union =
-    (isSingleGlyph ? unionsByOutline.get(firstShape.outline) : undefined) ??
-    computeUnion(skia, shapes, invertMatrix(unionToLocal));
-  if (isSingleGlyph) unionsByOutline.set(firstShape.outline, union);
+  const localToUnion = invertMatrix(unionToLocal);
+  const relativeShapes = shapes.map((shape) => ({
+    ...shape,
+    matrix: multiplyMatrices(localToUnion, shape.matrix),
+  }));
+  const key = relativeShapes.map(getShapeKey).join();
+  const union = unionCache.get(key) ?? computeUnion(skia, relativeShapes);
+  unionCache.set(key, union);
   return transformSubpaths(union, unionToLocal);
 }
 
+function getShapeKey({ id, matrix: { a, b, e, f } }: GlyphShape): string {
+  return `${id} ${[a, b, e, f].map(Math.round).join()}`;
+}
+
 /** Returns the outlines as they are when Skia cannot unite them. */
-function computeUnion(skia: Skia, shapes: readonly GlyphShape[], localToUnion: Matrix): Subpath[] {
-  const subpaths = shapes.flatMap(({ outline, matrix }) =>
-    transformSubpaths(outline, multiplyMatrices(localToUnion, matrix)),
-  );
+function computeUnion(skia: Skia, shapes: readonly GlyphShape[]): Subpath[] {
+  const subpaths = shapes.flatMap(({ outline, matrix }) => transformSubpaths(outline, matrix));
   const path = createQuadraticPath(skia, subpaths);
   const emptyPath = createQuadraticPath(skia, []);
   const unionPath = skia.Path.MakeFromOp(path, emptyPath, PathOp.Union);
