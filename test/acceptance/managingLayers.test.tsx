@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestEditor } from '../support/createTestEditor';
+import { pressControl } from '../support/pressControl';
 import { flushUpdates, renderEditor } from '../support/renderApp';
 
 /** The rows are Sun, Group (with Near hill and Far hill inside) and the locked Sky. */
@@ -18,11 +19,6 @@ async function openLayers(design = createLandscape()) {
   const view = await renderEditor(design);
   await pressControl('Layers');
   return view;
-}
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await flushUpdates();
 }
 
 /** `fromY` and `toY` are in points from the top of the list, whose rows are 48 points high. */
@@ -89,8 +85,8 @@ test('taps select several layers in multi-select', async () => {
   const { editor } = await openLayers();
 
   await pressControl('Select several layers');
-  await pressControl('Sun layer');
-  await pressControl('Sky layer');
+  await pressControl('Sun layer', 'checkbox');
+  await pressControl('Sky layer', 'checkbox');
 
   expect(editor.selection.nodes.map(({ name }) => name)).toEqual(['Sun', 'Sky']);
 });

@@ -1,17 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createTestEditor } from '../support/createTestEditor';
+import { pressControl } from '../support/pressControl';
 import { flushUpdates, renderEditor } from '../support/renderApp';
 
 async function openPicker(toolLabel) {
   const view = await renderEditor(createTestEditor().document.design);
   await pressControl(toolLabel);
   return view;
-}
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await flushUpdates();
 }
 
 async function typeQuery(query) {
