@@ -2,6 +2,8 @@ import { createText } from '../../src/catalog/templates/nodeBuilder';
 import { createStroke } from '../../src/catalog/templates/paintBuilder';
 import { NO_PAINT } from '../../src/document/paint';
 import { FONT_IDS } from '../../src/document/textProps';
+import { convertLeafToPaths } from '../../src/editor/path/pathConversion';
+import { getPointsBounds } from '../../src/geometry/bounds';
 import { createDesignWithNodes, exportResources, OUTPUTS, renderOutput } from '../support/outputs';
 import { computeMeanError } from '../support/pixels';
 import { createParityChecker } from './parityChecker';
@@ -26,6 +28,13 @@ function findDarkPixels({ pixels }, threshold) {
   return offsets;
 }
 
+function getInkBounds(image) {
+  const indexes = findDarkPixels(image, 200).map((offset) => Math.floor(offset / 4));
+  return getPointsBounds(
+    indexes.map((index) => ({ x: index % image.width, y: Math.floor(index / image.width) })),
+  );
+}
+
 describe.each(OUTPUTS)('%s', (output) => {
   test('a first line that fits by 0.5 px keeps its last word', async () => {
     const firstLine = createText({ ...TEXT, content: 'Fresh bread' });
@@ -38,6 +47,40 @@ describe.each(OUTPUTS)('%s', (output) => {
 
     const expected = await renderOutput(createDesignWithNodes([broken]), output);
     expect(computeMeanError(actual, expected)).toBe(0);
+  });
+
+  test('"4O8" converted to a path has the pixels of the live text', async () => {
+    const text = createText({ ...TEXT, content: '4O8', size: 80, weight: 700 });
+    const expected = await renderOutput(createDesignWithNodes([text]), output);
+    const path = convertLeafToPaths(text, exportResources);
+
+    const actual = await renderOutput(createDesignWithNodes([path]), output);
+
+    expect(computeMeanError(actual, expected)).toBeLessThan(0.002);
+  });
+
+  test('a 45-character name shrinks onto one line of its box', async () => {
+    const content = 'Maria Fernanda de los Santos Oliveira Andrade';
+    const design = createDesignWithNodes([createText({ ...TEXT, sizing: 'shrink', content })]);
+
+    const image = await renderOutput(design, output);
+
+    const inkBounds = getInkBounds(image);
+    expect(inkBounds.width).toBeCloseTo(180, -1);
+    expect(inkBounds.height).toBeLessThan(10);
+  });
+
+  test('"Li" keeps its size in a shrink-to-fit box', async () => {
+    const text = createText({ ...TEXT, content: 'Li' });
+
+    const actual = await renderOutput(
+      createDesignWithNodes([{ ...text, sizing: 'shrink' }]),
+      output,
+    );
+
+    expect(
+      computeMeanError(actual, await renderOutput(createDesignWithNodes([text]), output)),
+    ).toBe(0);
   });
 
   test.each([
