@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { createTestEditor, type TestEditor } from '../../../../test/support/createTestEditor';
 import { createPath } from '../../../catalog/templates/nodeBuilder';
 import { createStroke } from '../../../catalog/templates/paintBuilder';
@@ -5,6 +7,7 @@ import { IMAGE_DEFAULTS } from '../../../document/nodeData';
 import { createPageSize } from '../../../document/pageSize';
 import { FULL_CROP_RECT } from '../../../document/photo';
 import { IDENTITY_TRANSFORM } from '../../../document/transform';
+import { addPoints } from '../../../geometry/point';
 import { flipSelection, ungroupSelection } from '../../actions/arrangement';
 import { getFrameCorners, getNodesFrame, getSelectionFrame } from '../../frame/frame';
 import { setFrameRotation } from '../../frame/frameCommands';
@@ -253,4 +256,34 @@ describe('a group with a child rotated 30°', () => {
     expect(getChildFrame()).toEqual(matchClosely({ width: 170, height: 170, rotation: 30 }));
     expect(getFrameCorners(getChildFrame())).toEqual(expectedCorners.map(matchClosely));
   });
+});
+
+test('no drag of any handle makes an invalid edit, however a node is rotated and flipped', () => {
+  const coordinate = fc.integer({ min: -150, max: 1150 });
+  const drag = fc.record({
+    handleIndex: fc.nat(),
+    to: fc.record({ x: coordinate, y: coordinate }),
+  });
+  const transform = fc.record({
+    x: fc.constant(500),
+    y: fc.constant(500),
+    rotation: fc.nat(359),
+    scaleX: fc.constantFrom(1, -1),
+    scaleY: fc.constantFrom(1, -1),
+  });
+  const photo = { imageId: 'a'.repeat(64), widthPx: 400, heightPx: 300, cropRect: FULL_CROP_RECT };
+
+  const property = fc.property(transform, fc.array(drag), (nodeTransform, drags) => {
+    const editor = createTestEditor();
+    const image = { ...IMAGE_DEFAULTS, width: 200, height: 100, photo, transform: nodeTransform };
+    editor.selection.selectNodes([editor.addNode(image)]);
+    for (const { handleIndex, to } of drags) {
+      const handles = editor.getOverlayItems('handle');
+      const { point, screenOffset } = handles[handleIndex % handles.length];
+      editor.dragPointer({ from: addPoints(point, screenOffset), to });
+    }
+    expect(editor.rejectedEdits).toEqual([]);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 50 });
 });
