@@ -1,14 +1,85 @@
+import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import {
+  copyPathData,
+  drawCircle,
+  drawEllipse,
+  repeatPathData,
+  transformPathData,
+} from '../artwork/pathShapes';
 import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { createLinearGradient } from '../paintBuilder';
 import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const NIGHT = '#1B0B36';
+const PLUM = '#7A1F6B';
 const CREAM = '#FFF3DF';
 const GOLD = '#FFD166';
 
 const SUN_CENTER = { centerX: 500, centerY: 935 };
+const WHEEL = { x: 500, y: 890 };
+const TENT = 'M-62 30L-54 -22Q-16 -36 -1 -72V-98L24 -90L2 -82V-72Q16 -36 54 -22L62 30Z';
+const BIRD = 'M-24 -6Q-10 -14 0 0Q10 -16 26 -10Q10 -9 0 7Q-10 -7 -24 -6Z';
+
+function createFairground(): NodeData[] {
+  const spokes = repeatPathData(12, (index) =>
+    transformPathData('M0 0V-122', { ...WHEEL, rotation: index * 30 }),
+  );
+  const cabins = repeatPathData(12, (index) =>
+    transformPathData(drawCircle(0, -134, 12), { ...WHEEL, rotation: index * 30 }),
+  );
+  const tents = copyPathData(TENT, [
+    { x: 150, y: 922 },
+    { x: 860, y: 926 },
+  ]);
+  return [
+    createStrokedPath(
+      'Wheel',
+      PLUM,
+      4,
+      spokes + drawCircle(WHEEL.x, WHEEL.y, 120) + drawCircle(WHEEL.x, WHEEL.y, 86),
+    ),
+    createStrokedPath('Wheel legs', PLUM, 9, transformPathData('M-62 180L0 0L62 180', WHEEL)),
+    createFilledPath('Wheel cabins', PLUM, cabins + drawCircle(WHEEL.x, WHEEL.y, 15)),
+    createFilledPath('Tents', PLUM, tents),
+    createFilledPath(
+      'Birds',
+      PLUM,
+      copyPathData(BIRD, [
+        { x: 712, y: 752 },
+        { x: 766, y: 724, scale: 0.7, rotation: 12 },
+      ]),
+    ),
+  ];
+}
+
+function createCrowd(): NodeData[] {
+  const poses = [
+    'M-17 -22L-34 -48L-38 -84M17 -22L34 -48L40 -84',
+    '',
+    'M17 -22L28 -54L20 -92',
+    'M-17 -22L-30 -52L-46 -82',
+    '',
+  ];
+  const figure = `${drawEllipse(0, -50, 13, 15)}M-40 50L-25 -14Q-24 -30 -6 -32V-40H6V-32Q24 -30 25 -14L40 50Z`;
+  const people = Array.from({ length: 19 }, (_, index) => ({
+    x: 5 + index * 55,
+    y: 1160 + ((index * 7) % 4) * 5,
+    rotation: ((index * 5) % 7) * 2 - 6,
+  }));
+  const arms = poses.map((pose, poseIndex) =>
+    copyPathData(
+      pose,
+      people.filter((_, index) => index % poses.length === poseIndex),
+    ),
+  );
+  return [
+    createFilledPath('Crowd', NIGHT, copyPathData(figure, people)),
+    createStrokedPath('Raised arms', NIGHT, 11, arms.join('')),
+  ];
+}
 
 export const goldenHour: Template = {
   id: 'golden-hour',
@@ -34,18 +105,19 @@ export const goldenHour: Template = {
       radius: 250,
       fill: createLinearGradient(90, ['#FFE88A', '#FF8F45']),
     }),
-    createGroup({ name: 'Hills', locked: true }, [
+    createGroup({ name: 'Festival grounds', locked: true }, [
+      ...createFairground(),
       createPath({
         name: 'Back hill',
         pathData:
           'M-12 990C60 935 150 915 240 938C360 968 440 1050 545 1040C690 1026 810 920 1012 898V1426H-12Z',
-        fill: '#7A1F6B',
+        fill: PLUM,
       }),
       createPath({
         name: 'Middle hill',
         pathData:
-          'M-12 1082C70 1108 170 1110 280 1082C390 1054 470 1030 580 1050C730 1078 850 1135 1012 1080V1426H-12Z',
-        fill: '#47145C',
+          'M-12 1030C90 1010 180 1030 280 1056C400 1088 520 1100 640 1076C760 1050 860 1000 1012 1020V1426H-12Z',
+        fill: '#561866',
       }),
       createPath({
         name: 'Front hill',
@@ -53,6 +125,7 @@ export const goldenHour: Template = {
           'M-12 1168C110 1130 230 1146 360 1168C490 1190 590 1194 710 1166C830 1138 920 1134 1012 1162V1426H-12Z',
         fill: NIGHT,
       }),
+      ...createCrowd(),
     ]),
     createGroup({ name: 'Sparkles' }, [
       createSparkle(116, 667, 24, CREAM),

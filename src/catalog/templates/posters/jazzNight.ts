@@ -1,10 +1,19 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import {
+  copyPathData,
+  drawCircle,
+  drawEllipse,
+  drawRect,
+  mirrorPathData,
+  repeatPathData,
+} from '../artwork/pathShapes';
 import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
 const NAVY = '#14213D';
-const RED = '#D93B20';
+const RED = '#C42F17';
 const TEAL = '#2A7F84';
 const YELLOW = '#F2B134';
 const CREAM = '#F3EAD8';
@@ -27,6 +36,30 @@ function createPianoKeys(): NodeData {
   ]);
 }
 
+function createDoubleBass(): NodeData {
+  return createGroup({ name: 'Double bass' }, [
+    createFilledPath('Teal quarter', TEAL, 'M80 360H360V640A280 280 0 0 1 80 360Z'),
+    createStrokedPath(
+      'Sound holes',
+      NAVY,
+      9,
+      mirrorPathData('M216 404C192 384 196 430 200 452C204 476 208 520 182 502', 254),
+    ),
+    createFilledPath(
+      'Sound hole eyes',
+      NAVY,
+      mirrorPathData(drawCircle(215, 409, 9) + drawCircle(182, 496, 10), 254),
+    ),
+    createFilledPath('Tailpiece', NAVY, 'M226 530H282L266 600H242Z'),
+    createFilledPath('Bridge', YELLOW, drawRect(218, 464, 72, 12)),
+    createFilledPath(
+      'Strings',
+      CREAM,
+      repeatPathData(4, (index) => drawRect(234.5 + index * 12, 360, 3, 184)),
+    ),
+  ]);
+}
+
 export const jazzNight: Template = {
   id: 'jazz-night',
   name: 'Jazz night',
@@ -39,8 +72,26 @@ export const jazzNight: Template = {
       createRect({ name: 'Sleeve', x: 80, y: 80, width: 280, height: 280, fill: NAVY }),
       createCircle({ name: 'Disc', centerX: 220, centerY: 220, radius: 110, fill: CREAM }),
       createCircle({ name: 'Label', centerX: 220, centerY: 220, radius: 37, fill: RED }),
+      createStrokedPath(
+        'Grooves',
+        NAVY,
+        2,
+        repeatPathData(5, (index) => drawCircle(220, 220, 52 + index * 11)),
+      ),
+      createFilledPath('Spindle hole', CREAM, drawCircle(220, 220, 6)),
     ]),
-    createPath({ name: 'Red quarter', pathData: 'M360 80A280 280 0 0 1 640 360H360Z', fill: RED }),
+    createGroup({ name: 'Notes' }, [
+      createFilledPath('Red quarter', RED, 'M360 80A280 280 0 0 1 640 360H360Z'),
+      createFilledPath('Stems', CREAM, 'M440 190L540 168V286H531V198L449 216V306H440Z'),
+      createFilledPath(
+        'Heads',
+        CREAM,
+        copyPathData(drawEllipse(0, 0, 27, 20), [
+          { x: 423, y: 308, rotation: -22 },
+          { x: 514, y: 288, rotation: -22 },
+        ]),
+      ),
+    ]),
     createGroup({ name: 'Drums' }, [
       createRect({ name: 'Tile', x: 640, y: 80, width: 280, height: 280, fill: YELLOW }),
       createPath({ name: 'Upper drum', pathData: 'M640 80H920A140 140 0 0 1 640 80Z', fill: NAVY }),
@@ -49,18 +100,23 @@ export const jazzNight: Template = {
         pathData: 'M640 220H920A140 140 0 0 1 640 220Z',
         fill: NAVY,
       }),
+      createStrokedPath(
+        'Tension cords',
+        CREAM,
+        3,
+        copyPathData(`M660 0H900${'l-20 44l-20 -44'.repeat(6)}M680 44H880`, [
+          { y: 104 },
+          { y: 244 },
+        ]),
+      ),
     ]),
-    createPath({
-      name: 'Teal quarter',
-      pathData: 'M80 360H360V640A280 280 0 0 1 80 360Z',
-      fill: TEAL,
-    }),
+    createDoubleBass(),
     createPianoKeys(),
     createText({
       content: 'jazz',
       x: 104,
       y: 668,
-      width: 816,
+      width: 536,
       size: 270,
       weight: 800,
       letterSpacing: -0.04,
@@ -77,6 +133,16 @@ export const jazzNight: Template = {
       italic: true,
       lineHeight: 1,
       fill: RED,
+    }),
+    createText({
+      content: 'Live, with the\nNina Okoro\nQuartet',
+      x: 662,
+      y: 764,
+      width: 258,
+      size: 36,
+      weight: 700,
+      lineHeight: 1.25,
+      fill: NAVY,
     }),
     createRect({ name: 'Rule', x: 80, y: 1194, width: 840, height: 5, fill: NAVY }),
     ...DETAILS.flatMap(({ x, label, value, note }) => [
