@@ -1,4 +1,5 @@
-import { intersectsBounds, uniteBounds, type Bounds } from '../../geometry/bounds';
+import { expandBounds, intersectsBounds, uniteBounds, type Bounds } from '../../geometry/bounds';
+import { createRectSubpaths } from '../../geometry/primitives';
 import {
   isIsolatedGroup,
   type DisplayItem,
@@ -116,8 +117,20 @@ function drawPath(stream: ContentStream, { geometry, fill, stroke, bounds }: Pat
       applyPaintAlpha(stream, stroke.paint, bounds);
       applyPaintColor(stream, stroke.paint, 'stroke');
       applyLineStyle(stream, stroke);
+      if (stroke.paint.kind !== 'solid') addHiddenFrame(stream, bounds, stroke.width);
       stream.addPath(geometry.subpaths);
       stream.addOperator('S');
     });
   }
+}
+
+/**
+ * Poppler cuts a rotated gradient stroke off at the bounds of its path. A rectangle that lies
+ * outside the clip widens those bounds and paints nothing.
+ */
+function addHiddenFrame(stream: ContentStream, bounds: Bounds, strokeWidth: number): void {
+  const clipSubpaths = createRectSubpaths(expandBounds(bounds, strokeWidth));
+  stream.clipToPath({ subpaths: clipSubpaths, fillRule: 'nonzero' });
+  const frameMargin = 2 * strokeWidth + Math.max(bounds.width, bounds.height);
+  stream.addPath(createRectSubpaths(expandBounds(bounds, frameMargin)));
 }
