@@ -22,7 +22,10 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^(@shopify/react-native-skia|@gorhom/bottom-sheet)$': '$1/src' },
+    moduleNameMapper: {
+      '^(@shopify/react-native-skia|@gorhom/bottom-sheet)$': '$1/src',
+      '^reanimated-color-picker$': 'reanimated-color-picker/lib/src',
+    },
     transform: { [SCRIPT_PATTERN]: [TRANSFORMER, { platform }] },
     setupFiles: ['react-native-gesture-handler/jestSetup', ...nodeProject.setupFiles],
     setupFilesAfterEnv: [
