@@ -1,14 +1,13 @@
 import { type Bitmap } from '../bitmap';
-import { BLANK_LABEL, type Palette } from '../colors/palette';
+import { type Palette } from '../colors/palette';
 import { type DetailLimits } from '../settings';
 import { processInChunks, type Task } from '../task';
+import { findMergeTargets, NO_TARGET } from './mergeTargets';
 import { RegionColors } from './RegionColors';
 import { findRegions, type Regions } from './regions';
 import { RUNS_PER_CHUNK, type Runs } from './runs';
 import { findRoot } from './unionFind';
 
-const PADDING_REGION = 0;
-const NO_TARGET = -1;
 const NO_LABEL = -1;
 const MAX_COST_SAMPLE_COUNT = 1000;
 /** Aiming a little below the path limit avoids many rounds that each merge a few regions. */
@@ -28,7 +27,9 @@ export function* mergeSpeckles(
   { minRegionArea, minMergeCost, maxPathCount }: DetailLimits,
 ): Task<Regions> {
   let regions = yield* findRegions(runs, width);
+  let previousCount;
   do {
+    previousCount = regions.count;
     const colors = new RegionColors(regions, palette);
     yield* processInChunks(runs.count, RUNS_PER_CHUNK, (startRun, endRun) =>
       colors.addRuns(pixels, startRun, endRun),
@@ -38,59 +39,8 @@ export function* mergeSpeckles(
     const parents = yield* mergeRegions(regions, colors, targets, minRegionArea, maxCost);
     yield* relabelRuns(regions, yield* chooseLabels(colors, parents));
     regions = yield* findRegions(runs, width);
-  } while (regions.count > maxPathCount);
+  } while (regions.count > maxPathCount && regions.count < previousCount);
   return regions;
-}
-
-/**
- * Finds, for each region, the larger left or right neighbor whose color costs the least. The cost
- * is infinite where there is none.
- */
-function* findMergeTargets(
-  regions: Regions,
-  colors: RegionColors,
-  pixels: Int32Array,
-): Task<{ targets: Int32Array; costs: Float64Array }> {
-  const targets = new Int32Array(regions.count).fill(NO_TARGET);
-  const costs = new Float64Array(regions.count).fill(Infinity);
-  yield* processInChunks(regions.runs.count - 1, RUNS_PER_CHUNK, (startRun, endRun) => {
-    const { runRegions, upperRuns, labels } = regions;
-    const { starts } = regions.runs;
-    const { areas } = colors;
-    for (let run = startRun; run < endRun; run++) {
-      let source = runRegions[run] ?? 0;
-      let target = runRegions[run + 1] ?? 0;
-      let sourceRun = run;
-      let targetPixelIndex = starts[run + 1] ?? 0;
-      if (
-        source === PADDING_REGION ||
-        (target !== PADDING_REGION && (areas[source] ?? 0) >= (areas[target] ?? 0))
-      ) {
-        target = source;
-        source = runRegions[++sourceRun] ?? 0;
-        targetPixelIndex--;
-      }
-      if ((pixels[targetPixelIndex] ?? 0) >= 0) {
-        // Merging into transparency would cut a notch, so look upward instead.
-        target = runRegions[upperRuns[sourceRun] ?? 0] ?? 0;
-        if (
-          target === source ||
-          (labels[target] === BLANK_LABEL && !isAloneInRow(regions.runs, sourceRun))
-        )
-          continue;
-      }
-      if (targets[source] === target) continue;
-      const cost = colors.getRecolorCost(source, labels[target] ?? 0);
-      if (cost >= (costs[source] ?? 0)) continue;
-      costs[source] = cost;
-      targets[source] = target;
-    }
-  });
-  return { targets, costs };
-}
-
-function isAloneInRow({ labels }: Runs, run: number): boolean {
-  return labels[run - 1] === BLANK_LABEL && labels[run + 1] === BLANK_LABEL;
 }
 
 /** Returns the merge cost that the regions which are to survive this round exceed. */
