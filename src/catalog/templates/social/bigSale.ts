@@ -1,0 +1,147 @@
+import { type GroupData, type NodeData } from '../../../document/nodeData';
+import { WHITE } from '../../../document/paint';
+import { SIZE_PRESETS } from '../../sizePresets';
+import { createBranch } from '../artwork/foliage';
+import { applyPlacement } from '../artwork/nodePlacement';
+import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import { copyPathData, mirrorPathData, transformPathData } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createGroup, createPath, createRect, createStar, createText } from '../nodeBuilder';
+import { createStroke } from '../paintBuilder';
+import { createSparkle } from '../sparkle';
+import { type Template } from '../template';
+
+const BLUE = '#1F3BE0';
+const LIGHT_BLUE = '#3050F5';
+const NAVY = '#0B1560';
+const LIME = '#DFFF4F';
+const PINK = '#FF70B5';
+
+export const bigSale: Template = {
+  id: 'big-sale',
+  name: 'Big sale',
+  category: 'social',
+  tags: ['sale', 'discount', 'offer', 'shop', 'summer', 'square', 'post'],
+  sizePreset: SIZE_PRESETS.squarePost,
+  background: BLUE,
+  createNodes: () => [
+    createBackdrop(),
+    createGroup({ name: 'Sparkles' }, [
+      createSparkle(906, 176, 30, LIME),
+      createSparkle(300, 214, 22, PINK),
+      createSparkle(92, 766, 30, WHITE),
+      createSparkle(566, 752, 22, LIME),
+    ]),
+    applyPlacement(createSunglasses(), { x: 756, y: 262, rotation: 9, scale: 0.92 }),
+    createText({
+      content: 'This weekend only',
+      x: 140,
+      y: 84,
+      width: 720,
+      size: 32,
+      weight: 700,
+      uppercase: true,
+      letterSpacing: 0.3,
+      align: 'center',
+      fill: WHITE,
+    }),
+    ...createHeadline().map((node) => applyPlacement(node, { x: 494, y: 520, rotation: -7 })),
+    ...createDiscountBadge().map((node) => applyPlacement(node, { x: 780, y: 790, rotation: 10 })),
+    createRect({
+      name: 'Button',
+      x: 160,
+      y: 806,
+      width: 380,
+      height: 98,
+      cornerRadius: 49,
+      fill: WHITE,
+      shadow: createHardShadow(9),
+    }),
+    createText({
+      content: 'Shop in store',
+      x: 194,
+      y: 833,
+      width: 312,
+      size: 36,
+      weight: 800,
+      align: 'center',
+      fill: NAVY,
+    }),
+  ],
+};
+
+function createHardShadow(offset: number): NodeData['shadow'] {
+  return { color: NAVY, alpha: 1, offsetX: offset, offsetY: offset, blur: 0 };
+}
+
+function createBackdrop(): GroupData {
+  const rays = transformPathData(drawRadialCopies('M0 0L-74 -750H74Z', 16), { x: 500, y: 500 });
+  const frond = { leafShape: 'blade', leafCount: 17, leafLength: 150, color: NAVY } as const;
+  return createGroup({ name: 'Backdrop', locked: true }, [
+    createFilledPath('Rays', LIGHT_BLUE, rays),
+    createBranch({ ...frond, stem: [-90, -70, 60, -10, 110, 150] }),
+    createBranch({ ...frond, stem: [1100, 1090, 1000, 980, 972, 790] }),
+    createBranch({ ...frond, stem: [1060, 1060, 900, 960, 700, 990] }),
+  ]);
+}
+
+function createHeadline(): NodeData[] {
+  return [
+    createText({
+      content: 'Sale',
+      x: -430,
+      y: -140,
+      width: 860,
+      size: 304,
+      weight: 900,
+      uppercase: true,
+      lineHeight: 0.92,
+      letterSpacing: 0.015,
+      align: 'center',
+      fill: LIME,
+      stroke: createStroke(NAVY, 7),
+      shadow: createHardShadow(14),
+    }),
+    createText({
+      content: 'Summer',
+      x: -390,
+      y: -296,
+      width: 500,
+      size: 128,
+      fontId: 'pacifico',
+      fill: WHITE,
+      shadow: createHardShadow(6),
+    }),
+  ];
+}
+
+function createDiscountBadge(): NodeData[] {
+  const label = { x: -112, width: 224, align: 'center', fill: NAVY } as const;
+  return [
+    createStar({
+      name: 'Discount badge',
+      centerX: 0,
+      centerY: 0,
+      radius: 156,
+      pointCount: 20,
+      innerRadiusRatio: 0.87,
+      fill: PINK,
+      shadow: createHardShadow(9),
+    }),
+    createText({ ...label, content: '50%', y: -66, size: 94, lineHeight: 1, weight: 900 }),
+    createText({ ...label, content: 'OFF', y: 30, size: 40, weight: 800, letterSpacing: 0.16 }),
+  ];
+}
+
+function createSunglasses(): GroupData {
+  const frame =
+    'M0 -30C40 -56 112 -56 168 -62C178 -48 166 -30 158 -18C158 36 126 62 86 62C46 62 22 36 16 4Q0 -10 -16 4' +
+    'C-22 36 -46 62 -86 62C-126 62 -158 36 -158 -18C-166 -30 -178 -48 -168 -62C-112 -56 -40 -56 0 -30Z';
+  const lens = 'M36 -12C46 -34 122 -40 136 -24C144 14 122 42 86 42C54 42 34 18 36 -12Z';
+  const glint = 'M62 10L90 -16M86 18L106 0';
+  return createGroup({ name: 'Sunglasses' }, [
+    createPath({ name: 'Frame', pathData: frame, fill: PINK, shadow: createHardShadow(9) }),
+    createFilledPath('Lenses', NAVY, mirrorPathData(lens)),
+    createStrokedPath('Glints', WHITE, 8, copyPathData(glint, [{ x: 0 }, { x: -172 }])),
+  ]);
+}
