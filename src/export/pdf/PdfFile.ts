@@ -16,7 +16,7 @@ export interface PdfDictionary {
   [key: string]: PdfValue | undefined;
 }
 
-export interface PdfPage {
+interface PdfPage {
   /** In multiples of `userUnit` points. */
   size: Size;
   userUnit: number;

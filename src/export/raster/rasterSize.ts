@@ -14,7 +14,7 @@ export const MAX_RASTER_SIDE_PX: Record<RasterFormat, number> = {
 
 const MAX_PIXEL_COUNT = MAX_RASTER_MEGAPIXELS * 1e6;
 
-export type RasterLimit = 'side' | 'megapixels';
+type RasterLimit = 'side' | 'megapixels';
 
 export function getScaledSize({ widthPx, heightPx }: PixelSize, scale: number): Size {
   return {

@@ -10,7 +10,7 @@ import { loadDisplayList } from '../designSequence';
 import { addDensity } from './density';
 import { encodeImage, rasterizeDrawing, type RasterFormat } from './rasterize';
 
-export interface PageImageOptions {
+interface PageImageOptions {
   format: RasterFormat;
   sizePx: Size;
   /** Omits the page background and the white beneath it. JPG has no alpha and ignores it. */
