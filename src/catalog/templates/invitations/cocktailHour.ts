@@ -34,7 +34,7 @@ const DETAILS = [
   { label: 'Where', value: 'The Palm Room\n60 Harbor Street' },
   { label: 'Reply', value: 'By 10 November\n555-0168' },
 ];
-const DETAIL_SPACING = 305;
+const DETAIL_SPACING = 290;
 
 export const cocktailHour: Template = {
   id: 'cocktail-hour',
@@ -78,7 +78,7 @@ export const cocktailHour: Template = {
     }),
     createStrokedPath('Rule', CHARCOAL, 2.5, `M${TEXT_X} 1180H910`),
     ...DETAILS.flatMap(({ label, value }, index) => {
-      const column = { x: TEXT_X + index * DETAIL_SPACING, width: 250 };
+      const column = { x: TEXT_X + index * DETAIL_SPACING, width: 240 };
       return [
         createText({ ...CAPTION, ...column, content: label, y: 1208, size: 24, fill: BRICK }),
         createText({

@@ -44,10 +44,10 @@ const CANOPY_BRANCHES: Branch[] = [
   { ...DARK_LEAVES, stem: [-40, -40, 140, 20, 290, 36], leafCount: 10, leafLength: 96 },
   { ...DARK_LEAVES, stem: [-40, 20, 60, 200, 46, 420], leafCount: 11, leafLength: 100 },
   { ...EUCALYPTUS, stem: [-40, -40, 90, 50, 150, 150], leafCount: 8, leafLength: 66 },
-  { ...GOLD_LEAVES, stem: [-40, 70, 60, 140, 92, 250], leafCount: 9, leafLength: 54 },
+  { ...GOLD_LEAVES, stem: [-26, 70, 74, 140, 106, 250], leafCount: 9, leafLength: 54 },
 ];
 const BOUQUET_BRANCHES: Branch[] = [
-  { ...DARK_LEAVES, stem: [110, 1300, 30, 1100, 56, 880], leafCount: 11, leafLength: 126 },
+  { ...DARK_LEAVES, stem: [96, 1300, 16, 1100, 42, 880], leafCount: 11, leafLength: 126 },
   { ...DARK_LEAVES, stem: [110, 1330, 280, 1400, 420, 1366], leafCount: 9, leafLength: 104 },
   { ...LIGHT_LEAVES, stem: [130, 1260, 84, 1020, 122, 790], leafCount: 12, leafLength: 96 },
   { ...EUCALYPTUS, stem: [170, 1300, 300, 1330, 420, 1282], leafCount: 8, leafLength: 62 },

@@ -120,7 +120,7 @@ function createDoodles(): GroupData {
   return createGroup({ name: 'Doodles' }, [
     createPath({
       name: 'Flight path',
-      pathData: 'M690 600C720 630 776 622 776 592C776 566 740 570 746 594C756 626 808 596 832 558',
+      pathData: 'M676 570C700 626 776 622 828 560',
       stroke: createStroke(INK, 5, { lineCap: 'round', dashPattern: [1.5, 2.6] }),
     }),
     createOutlinedPath('Plane fold', TEAL, 'M846 504L846 544L944 452Z'),

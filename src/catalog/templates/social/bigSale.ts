@@ -27,7 +27,7 @@ export const bigSale: Template = {
   createNodes: () => [
     createBackdrop(),
     createGroup({ name: 'Sparkles' }, [
-      createSparkle(906, 176, 30, LIME),
+      createSparkle(936, 930, 28, LIME),
       createSparkle(300, 214, 22, PINK),
       createSparkle(92, 766, 30, WHITE),
       createSparkle(566, 752, 22, LIME),
@@ -35,9 +35,9 @@ export const bigSale: Template = {
     applyPlacement(createSunglasses(), { x: 756, y: 262, rotation: 9, scale: 0.92 }),
     createText({
       content: 'This weekend only',
-      x: 140,
+      x: 180,
       y: 84,
-      width: 720,
+      width: 640,
       size: 32,
       weight: 700,
       uppercase: true,
@@ -49,7 +49,7 @@ export const bigSale: Template = {
     ...createDiscountBadge().map((node) => applyPlacement(node, { x: 780, y: 790, rotation: 10 })),
     createRect({
       name: 'Button',
-      x: 160,
+      x: 176,
       y: 806,
       width: 380,
       height: 98,
@@ -59,7 +59,7 @@ export const bigSale: Template = {
     }),
     createText({
       content: 'Shop in store',
-      x: 194,
+      x: 210,
       y: 833,
       width: 312,
       size: 36,
@@ -80,8 +80,18 @@ function createBackdrop(): GroupData {
   return createGroup({ name: 'Backdrop', locked: true }, [
     createFilledPath('Rays', LIGHT_BLUE, rays),
     createBranch({ ...frond, stem: [-90, -70, 60, -10, 110, 150] }),
-    createBranch({ ...frond, stem: [1100, 1090, 1000, 980, 972, 790] }),
-    createBranch({ ...frond, stem: [1060, 1060, 900, 960, 700, 990] }),
+    createBranch({
+      ...frond,
+      stem: [1110, -60, 990, -30, 936, 50],
+      leafCount: 13,
+      leafLength: 120,
+    }),
+    createBranch({
+      ...frond,
+      stem: [-100, 1090, 10, 1030, 56, 916],
+      leafCount: 15,
+      leafLength: 124,
+    }),
   ]);
 }
 

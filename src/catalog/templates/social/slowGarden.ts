@@ -90,7 +90,7 @@ function createBackdrop(): GroupData {
     createFilledPath(
       'Blush shape',
       BLUSH,
-      'M1010 150C930 120 800 170 720 270C640 370 616 480 630 600C640 700 610 790 640 900H1010Z',
+      'M1010 170C900 130 790 170 716 270C620 400 596 620 660 900H1010Z',
     ),
     createFilledPath('Sun', OCHRE, drawCircle(752, 196, 100)),
     createFilledPath('Table', SAND, 'M-10 850C200 810 380 860 580 842S880 800 1010 818V1010H-10Z'),

@@ -100,10 +100,10 @@ export const stillwater: Template = {
       ...CAPTION,
       content: 'A weekend of yoga and quiet',
       x: 100,
-      y: 172,
+      y: 164,
       width: 800,
       size: 37,
-      curveAngle: 108,
+      curveAngle: 106,
     }),
     createText({
       ...CENTERED_TEXT,
