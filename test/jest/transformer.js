@@ -5,7 +5,7 @@ const { basename, relative } = require('node:path');
 
 const FLOW_PACKAGE_PATTERN = /node_modules\/(@?react-native|jest-expo)\//;
 const ANIMATION_PACKAGE_PATTERN =
-  /node_modules\/(@gorhom|react-native-(reanimated|worklets|gesture))/;
+  /node_modules\/(@gorhom|reanimated-|react-native-(reanimated|worklets|gesture))/;
 const WORKLET_PATTERN = /['"]worklet['"]|(useAnimated\w+|useDerivedValue|OnUI)[(<]/;
 // The preset inlines these variables and hoists these calls.
 const PRESET_FEATURE_PATTERN = /process\.env\.EXPO_|jest\.mock\(|@flow/;
