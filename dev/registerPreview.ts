@@ -5,7 +5,7 @@ import { createApp } from '../src/createApp';
 import { browserServices } from './services/browserServices';
 import { simulation } from './simulation';
 
-// BottomSheetTextInput calls this method on blur, and react-native-web has only its older name.
+// A sheet finds the focused field with this method, and react-native-web has only its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 Object.assign(window, { simulation });
 
