@@ -4,7 +4,7 @@ import { createRect, createText, type TextOptions } from '../nodeBuilder';
 
 /** Returns a line to write on at `y`, and its caption below it. */
 export function createSignatureField(
-  caption: Omit<TextOptions, 'size'> & { fill: Color },
+  caption: Omit<TextOptions, 'size'> & { fill: Color; size?: number },
 ): NodeData[] {
   const { x, y, width, fill } = caption;
   return [

@@ -1,12 +1,20 @@
 import { type NodeData } from '../../../document/nodeData';
+import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
+import { applyPlacement } from '../artwork/nodePlacement';
+import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import { copyPathData, drawCircle, mirrorPathData, transformPathData } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createGroup, createPath, createRect, createText } from '../nodeBuilder';
+import { createRadialGradient } from '../paintBuilder';
 import { type Template } from '../template';
 
 const TERRACOTTA = '#C8442A';
 const CREAM = '#FFF6E9';
 const LATTE = '#EAD6B8';
 const COFFEE = '#6B3E22';
+const CREMA = '#B9783F';
+const FIG = '#8A4468';
 const ESPRESSO = '#33201A';
 
 const ROW_HEIGHT = 100;
@@ -63,8 +71,7 @@ function createSection(title: string, top: number, items: typeof DRINKS): NodeDa
         content: description,
         ...column,
         y: getRowTop(index) + 43,
-        size: 24,
-        fontId: 'playfair-display',
+        size: 23,
         italic: true,
         fill: COFFEE,
       }),
@@ -73,27 +80,51 @@ function createSection(title: string, top: number, items: typeof DRINKS): NodeDa
 }
 
 function createCoffeeCup(): NodeData {
-  const center = { centerX: 790, centerY: 206 };
+  const shade = createSolidPaint(ESPRESSO, 0.18);
+  const cup = `${drawCircle(0, 0, 90)}M80 -17H126a17 17 0 0 1 0 34H80Z`;
+  const turnedCup = transformPathData(cup, { rotation: 35 });
+  const latteArt =
+    'M0 -12C-34 -32 -16 -58 0 -41Z' +
+    'M-1 20C-24 18 -42 0 -35 -22C-28 -8 -14 -6 -2 -3Z' +
+    'M0 52C-34 50 -58 22 -50 -6C-42 18 -22 25 -2 27Z';
   return createGroup({ name: 'Coffee cup' }, [
-    createCircle({ name: 'Saucer', ...center, radius: 122, fill: CREAM }),
-    createRect({
-      name: 'Handle',
-      x: 842,
-      y: 250,
-      width: 78,
-      height: 38,
-      cornerRadius: 19,
-      rotation: 35,
-      fill: LATTE,
-    }),
-    createCircle({ name: 'Cup', ...center, radius: 90, fill: LATTE }),
-    createCircle({ name: 'Coffee', ...center, radius: 72, fill: COFFEE }),
-    createPath({
-      name: 'Latte art',
-      pathData:
-        'M790 246C765 226 752 211 752 195C752 172 780 166 790 188C800 166 828 172 828 195C828 211 815 226 790 246Z',
-      fill: CREAM,
-    }),
+    createFilledPath('Saucer shadow', shade, drawCircle(6, 9, 122)),
+    createFilledPath('Saucer', LATTE, drawCircle(0, 0, 122)),
+    createStrokedPath('Saucer rim', CREAM, 3, drawCircle(0, 0, 113)),
+    createFilledPath('Cup shadow', shade, transformPathData(turnedCup, { x: 5, y: 8 })),
+    createFilledPath('Cup', CREAM, turnedCup),
+    createFilledPath(
+      'Coffee',
+      createRadialGradient([{ color: CREMA, offset: 0.6 }, COFFEE]),
+      drawCircle(0, 0, 76),
+    ),
+    createFilledPath('Latte art', CREAM, mirrorPathData(latteArt)),
+  ]);
+}
+
+function createFigs(): NodeData {
+  const fig = 'M-5 -48H6C6 -24 36 -16 36 12C36 46 -36 46 -36 12C-36 -16 -6 -24 -5 -48Z';
+  const flesh = 'M0 -18C8 -10 25 -4 25 12C25 33 -25 33 -25 12C-25 -4 -8 -10 0 -18Z';
+  const wholeFigPlacement = { x: -52, y: 4, scale: 0.88, rotation: -24 };
+  return createGroup({ name: 'Figs' }, [
+    createFilledPath('Skins', FIG, copyPathData(fig, [wholeFigPlacement, {}])),
+    createStrokedPath(
+      'Ribs',
+      createSolidPaint(CREAM, 0.4),
+      1.5,
+      transformPathData(
+        'M-6 -20C-26 0 -28 14 -18 28M0 -18Q-6 8 -2 31M6 -18Q18 4 14 28',
+        wholeFigPlacement,
+      ),
+    ),
+    createStrokedPath('Pith', CREAM, 11, flesh),
+    createFilledPath('Flesh', TERRACOTTA, flesh),
+    createStrokedPath(
+      'Seeds',
+      LATTE,
+      2,
+      transformPathData(drawRadialCopies('M0 -9V-13', 9), { y: 9 }),
+    ),
   ]);
 }
 
@@ -120,13 +151,14 @@ export const littleFig: Template = {
       fill: ESPRESSO,
       locked: true,
     }),
-    createCoffeeCup(),
+    applyPlacement(createCoffeeCup(), { x: 796, y: 196 }),
+    applyPlacement(createFigs(), { x: 884, y: 1288, scale: 1.15, rotation: 8 }),
     createText({
       content: 'Little Fig',
       x: 76,
-      y: 96,
+      y: 74,
       width: 560,
-      size: 112,
+      size: 126,
       fontId: 'pacifico',
       lineHeight: 1.4,
       fill: CREAM,
@@ -147,13 +179,12 @@ export const littleFig: Template = {
     createText({
       content: 'Open daily 7–4 · 22 Market Lane',
       x: 80,
-      y: 1340,
-      width: 840,
+      y: 1343,
+      width: 680,
       size: 23,
       weight: 500,
       uppercase: true,
       letterSpacing: 0.2,
-      align: 'center',
       fill: CREAM,
     }),
   ],

@@ -1,6 +1,5 @@
 import { type NodeData } from '../../../document/nodeData';
-import { transformNodeData } from '../../../document/nodeTransform';
-import { createTranslation } from '../../../geometry/matrix';
+import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
@@ -22,7 +21,7 @@ const CREAM = '#FFFAEE';
 const BROWN = '#3A2218';
 
 /** The tiger's origin is the middle of its chin line, on the top edge of the name card. */
-const TIGER_MATRIX = createTranslation({ x: 752, y: 280 });
+const TIGER_PLACEMENT = { x: 752, y: 280 };
 
 const FROND_PLACEMENTS = [
   { x: 660, y: 310, rotation: -27, scale: 1.15 },
@@ -96,7 +95,7 @@ export const helloTiger: Template = {
       locked: true,
     },
     createGroup({ name: 'Tiger with card' }, [
-      transformNodeData(createTigerHead(), TIGER_MATRIX),
+      applyPlacement(createTigerHead(), TIGER_PLACEMENT),
       createRect({
         name: 'Name card',
         x: 44,
@@ -106,7 +105,7 @@ export const helloTiger: Template = {
         cornerRadius: 40,
         fill: CREAM,
       }),
-      transformNodeData(createTigerPaws(), TIGER_MATRIX),
+      applyPlacement(createTigerPaws(), TIGER_PLACEMENT),
     ]),
     createText({
       content: 'Hello!',
