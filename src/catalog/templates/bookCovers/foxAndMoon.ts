@@ -25,8 +25,8 @@ const ORANGE = '#E5672E';
 const RUSSET = '#B9441F';
 const SAGE = '#5E9C86';
 
-const MOON = { x: 500, y: 850 };
-const FOX = { x: 500, y: 700 };
+const MOON = { x: 500, y: 842 };
+const FOX = { x: 500, y: 714 };
 const LEAF = 'M0 0C-14 -14 -12 -36 0 -52C12 -36 14 -14 0 0Z';
 const TULIP = 'M0 0C-24 0 -28 -26 -24 -44L-10 -30L0 -50L10 -30L24 -44C28 -26 24 0 0 0Z';
 
@@ -209,6 +209,11 @@ function createFlowers(): NodeData {
       mirrorPathData(transformPathData(TULIP, { x: 200, y: 804, scale: 1.4 }), 500),
     ),
     createFilledPath('Rosettes', CREAM, mirrorPathData(copyPathData(drawRosette(), rosettes), 500)),
+    createFilledPath(
+      'Rosette centers',
+      GOLD,
+      mirrorPathData(copyPathData(drawCircle(0, 0, 8), rosettes), 500),
+    ),
   ]);
 }
 

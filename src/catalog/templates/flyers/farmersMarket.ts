@@ -6,7 +6,7 @@ import { copyPathData, drawCircle, transformPathData, type Placement } from '../
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
-const PAPER = '#FFF7E0';
+const PAPER = '#EFF6D8';
 const INK = '#27402A';
 const GREEN = '#8DBF4E';
 const TOMATO = '#EE5238';
@@ -196,9 +196,9 @@ export const farmersMarket: Template = {
       ...HANDWRITING,
       content: 'Just-picked fruit and veg, warm bread, local honey and live fiddle music',
       x: 215,
-      y: 908,
+      y: 904,
       width: 570,
-      size: 32,
+      size: 34,
       fontId: 'baloo-2',
       weight: 400,
       lineHeight: 1.3,

@@ -217,7 +217,7 @@ export const lostCat: Template = {
     }),
     createText({
       ...BANNER,
-      content: 'Call or text Priya, day or night',
+      content: 'Call or text Dana, day or night',
       y: 1104,
       size: 30,
       weight: 500,

@@ -5,6 +5,7 @@ import {
   copyPathData,
   drawCircle,
   drawEllipse,
+  mirrorPathData,
   repeatPathData,
   transformPathData,
 } from '../artwork/pathShapes';
@@ -20,7 +21,12 @@ const GOLD = '#FFD166';
 
 const SUN_CENTER = { centerX: 500, centerY: 935 };
 const WHEEL = { x: 500, y: 890 };
+const TENT_PLACEMENTS = [
+  { x: 140, y: 922 },
+  { x: 860, y: 922 },
+];
 const TENT = 'M-62 30L-54 -22Q-16 -36 -1 -72V-98L24 -90L2 -82V-72Q16 -36 54 -22L62 30Z';
+const RAISED_ARM = 'M17 -22L29 -52L26 -88';
 const BIRD = 'M-24 -6Q-10 -14 0 0Q10 -16 26 -10Q10 -9 0 7Q-10 -7 -24 -6Z';
 
 function createFairground(): NodeData[] {
@@ -30,10 +36,6 @@ function createFairground(): NodeData[] {
   const cabins = repeatPathData(12, (index) =>
     transformPathData(drawCircle(0, -134, 12), { ...WHEEL, rotation: index * 30 }),
   );
-  const tents = copyPathData(TENT, [
-    { x: 150, y: 922 },
-    { x: 860, y: 926 },
-  ]);
   return [
     createStrokedPath(
       'Wheel',
@@ -43,7 +45,7 @@ function createFairground(): NodeData[] {
     ),
     createStrokedPath('Wheel legs', PLUM, 9, transformPathData('M-62 180L0 0L62 180', WHEEL)),
     createFilledPath('Wheel cabins', PLUM, cabins + drawCircle(WHEEL.x, WHEEL.y, 15)),
-    createFilledPath('Tents', PLUM, tents),
+    createFilledPath('Tents', PLUM, copyPathData(TENT, TENT_PLACEMENTS)),
     createFilledPath(
       'Birds',
       PLUM,
@@ -55,13 +57,26 @@ function createFairground(): NodeData[] {
   ];
 }
 
+function createLights(): NodeData[] {
+  const entrance = 'M0 -8Q-6 20 -24 34H24Q6 20 0 -8Z';
+  const valance = repeatPathData(6, (index) => `M${-54 + index * 18} -22a9 8 0 0 0 18 0Z`);
+  const bulbs = repeatPathData(20, (index) =>
+    drawCircle(25 + index * 50, 1062 - 0.8 * (index - 9.5) ** 2, 5),
+  );
+  return [
+    createFilledPath('Tent lights', GOLD, copyPathData(entrance + valance, TENT_PLACEMENTS)),
+    createStrokedPath('Cable', NIGHT, 2, 'M-50 959Q500 1153 1050 959'),
+    createFilledPath('Bulbs', GOLD, bulbs),
+  ];
+}
+
 function createCrowd(): NodeData[] {
   const poses = [
-    'M-17 -22L-34 -48L-38 -84M17 -22L34 -48L40 -84',
+    mirrorPathData(RAISED_ARM),
     '',
-    'M17 -22L28 -54L20 -92',
-    'M-17 -22L-30 -52L-46 -82',
+    RAISED_ARM,
     '',
+    transformPathData(RAISED_ARM, { isMirrored: true }),
   ];
   const figure = `${drawEllipse(0, -50, 13, 15)}M-40 50L-25 -14Q-24 -30 -6 -32V-40H6V-32Q24 -30 25 -14L40 50Z`;
   const people = Array.from({ length: 19 }, (_, index) => ({
@@ -125,6 +140,7 @@ export const goldenHour: Template = {
           'M-12 1168C110 1130 230 1146 360 1168C490 1190 590 1194 710 1166C830 1138 920 1134 1012 1162V1426H-12Z',
         fill: NIGHT,
       }),
+      ...createLights(),
       ...createCrowd(),
     ]),
     createGroup({ name: 'Sparkles' }, [
