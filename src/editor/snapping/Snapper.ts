@@ -22,7 +22,7 @@ type SnapLine = Extract<OverlayItem, { position: number }>;
 export class Snapper {
   /** The markers of the last result, for the overlay. */
   snapLines: SnapLine[] = [];
-  private readonly targets: SnapTargets;
+  private readonly targets: ReturnType<typeof collectSnapTargets>;
 
   constructor(
     private readonly editor: Editor,
@@ -45,8 +45,10 @@ export class Snapper {
   /** Snaps a point that can move only along the unit vector `direction`. */
   snapPointAlong(point: Point, direction: Point, event: SnapEvent): Point {
     const axes = AXES.filter((axis) => Math.abs(direction[axis]) > ALIGNMENT_TOLERANCE_PX);
-    const distances = axes.map((axis) => this.getTargetOffset(point, axis) / direction[axis]);
-    const snappedPoint = addPoints(point, scalePoint(direction, selectOffset(distances, event)));
+    const distance = this.selectOffset(event, (targets) =>
+      axes.map((axis) => getTargetOffset(targets, point, axis) / direction[axis]),
+    );
+    const snappedPoint = addPoints(point, scalePoint(direction, distance));
     this.updateSnapLines([snappedPoint], axes, event);
     return snappedPoint;
   }
@@ -54,9 +56,8 @@ export class Snapper {
   /** Returns the offset that puts one of `points` on a target, on each axis. */
   private snapPointsTogether(points: readonly Point[], event: SnapEvent): Point {
     const getAxisOffset = (axis: Axis) =>
-      selectOffset(
-        points.map((point) => this.getTargetOffset(point, axis)),
-        event,
+      this.selectOffset(event, (targets) =>
+        points.map((point) => getTargetOffset(targets, point, axis)),
       );
     const offset = { x: getAxisOffset('x'), y: getAxisOffset('y') };
     const snappedPoints = points.map((point) => addPoints(point, offset));
@@ -64,15 +65,26 @@ export class Snapper {
     return offset;
   }
 
-  private getTargetOffset(point: Point, axis: Axis): number {
-    return findNearestTarget(this.targets[axis], point[axis]) - point[axis];
+  /**
+   * Returns the shortest offset within the snap threshold, or 0. The page and its guides come first,
+   * so that a decoration slightly off center cannot hide the page center.
+   */
+  private selectOffset(event: SnapEvent, getOffsets: (targets: SnapTargets) => number[]): number {
+    if (event.isSnappingDisabled) return 0;
+    for (const targets of [this.targets.pageTargets, this.targets.allTargets]) {
+      const [offset = Infinity] = getOffsets(targets).sort(
+        (first, second) => Math.abs(first) - Math.abs(second),
+      );
+      if (Math.abs(offset) * event.zoom <= SNAP_THRESHOLD_SCREEN_PX) return offset;
+    }
+    return 0;
   }
 
   private updateSnapLines(points: readonly Point[], axes: readonly Axis[], event: SnapEvent): void {
     const snapLines: SnapLine[] = [];
     for (const axis of event.isSnappingDisabled ? [] : axes) {
       for (const point of points) {
-        const position = findNearestTarget(this.targets[axis], point[axis]);
+        const position = findNearestTarget(this.targets.allTargets[axis], point[axis]);
         const line: SnapLine = { kind: 'snapLine', axis: axis === 'x' ? 'v' : 'h', position };
         const isAligned = Math.abs(position - point[axis]) < ALIGNMENT_TOLERANCE_PX;
         if (isAligned && !includesLine(snapLines, line)) snapLines.push(line);
@@ -85,14 +97,8 @@ export class Snapper {
   }
 }
 
-/** Returns the shortest of `offsets` if it is within the snap threshold, and otherwise 0. */
-function selectOffset(offsets: readonly number[], event: SnapEvent): number {
-  if (event.isSnappingDisabled) return 0;
-  const shortestOffset = offsets.reduce(
-    (shortest, offset) => (Math.abs(offset) < Math.abs(shortest) ? offset : shortest),
-    Infinity,
-  );
-  return Math.abs(shortestOffset) * event.zoom <= SNAP_THRESHOLD_SCREEN_PX ? shortestOffset : 0;
+function getTargetOffset(targets: SnapTargets, point: Point, axis: Axis): number {
+  return findNearestTarget(targets[axis], point[axis]) - point[axis];
 }
 
 function includesLine(lines: readonly SnapLine[], { axis, position }: SnapLine): boolean {

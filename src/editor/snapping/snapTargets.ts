@@ -17,27 +17,38 @@ export interface SnapTargetOptions {
   extraPoints?: readonly Point[];
 }
 
-/** Collects the guides, and the edges and centers of the page and of its visible nodes. */
+/**
+ * `pageTargets` has the guides and the page's edges and center. `allTargets` adds the edges and
+ * centers of the visible nodes.
+ */
 export function collectSnapTargets(
   editor: Editor,
   { excludedIds = [], extraPoints = [] }: SnapTargetOptions,
-): SnapTargets {
+): { pageTargets: SnapTargets; allTargets: SnapTargets } {
   const { design } = editor.document;
   const excludedIdSet = new Set(excludedIds);
-  const xTargets = extraPoints.map(({ x }) => x);
-  const yTargets = extraPoints.map(({ y }) => y);
+  const xTargets: number[] = [];
+  const yTargets: number[] = [];
   const addBounds = ({ x, y, width, height }: Bounds) => {
     xTargets.push(x, x + width / 2, x + width);
     yTargets.push(y, y + height / 2, y + height);
   };
+  const sortTargets = () => ({
+    x: new Float64Array(xTargets).sort(),
+    y: new Float64Array(yTargets).sort(),
+  });
+
   addBounds(getPageRect(design));
   for (const { id, axis, position } of getPage(design, editor.selection.pageId).guides) {
     if (!excludedIdSet.has(id)) (axis === 'v' ? xTargets : yTargets).push(position);
   }
+  const pageTargets = sortTargets();
+
+  for (const { x, y } of extraPoints) addBounds({ x, y, width: 0, height: 0 });
   for (const id of getTopLevelNodeIds(editor)) {
     if (!excludedIdSet.has(id)) addBounds(getPageBounds(design, id, editor.resources.textEngine));
   }
-  return { x: new Float64Array(xTargets).sort(), y: new Float64Array(yTargets).sort() };
+  return { pageTargets, allTargets: sortTargets() };
 }
 
 /** Returns the entry of `sortedTargets` that is nearest to `position`, by binary search. */
