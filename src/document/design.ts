@@ -84,6 +84,10 @@ export function getPage(design: Design, pageId: PageId): Page {
   return page;
 }
 
+export function getPageIndex(design: Design, pageId: PageId): number {
+  return design.pages.indexOf(getPage(design, pageId));
+}
+
 export function getFirstPage(design: Design): Page {
   const [page] = design.pages;
   if (!page) throw new RangeError(`design ${design.id} has no pages`);

@@ -8,6 +8,7 @@ export type PanelId =
   | 'emoji'
   | 'addText'
   | 'addImage'
+  | 'addQr'
   // Any selection
   | 'fill'
   | 'stroke'
@@ -29,19 +30,37 @@ export type PanelId =
   | 'imageAdjustments'
   | 'imageCorners'
   | 'imageBorder'
+  // QR code
+  | 'qrContent'
+  | 'qrColors'
   // Page
   | 'background'
   | 'designColors'
   | 'pageSize';
 
-const INSERTING_PANEL_IDS: readonly PanelId[] = ['shapes', 'icons', 'emoji', 'addText', 'addImage'];
+const INSERTING_PANEL_IDS: readonly PanelId[] = [
+  'shapes',
+  'icons',
+  'emoji',
+  'addText',
+  'addImage',
+  'addQr',
+];
 
 /** The panel that is open: a sheet on phones, and the content of the dock on tablets. */
 export class PanelStore {
   openPanelId: PanelId | null = null;
+  /** The strip stays beneath the canvas while panels open and close. */
+  isPageStripOpen = false;
 
   constructor() {
-    makeObservable(this, { openPanelId: observableRef, openPanel: action, closePanel: action });
+    makeObservable(this, {
+      openPanelId: observableRef,
+      isPageStripOpen: observableRef,
+      openPanel: action,
+      closePanel: action,
+      togglePageStrip: action,
+    });
   }
 
   /** True while the open panel adds a node instead of editing the selection or the page. */
@@ -60,5 +79,9 @@ export class PanelStore {
 
   closePanel(): void {
     this.openPanelId = null;
+  }
+
+  togglePageStrip(): void {
+    this.isPageStripOpen = !this.isPageStripOpen;
   }
 }

@@ -13,6 +13,7 @@ import { QuickActions } from './bars/QuickActions';
 import { ToolBar } from './bars/ToolBar';
 import { TopBar } from './bars/TopBar';
 import { EditorCanvas } from './canvas/EditorCanvas';
+import { PageStrip } from './pages/PageStrip';
 import { PanelDock } from './panels/PanelDock';
 import { PanelSheet } from './panels/PanelSheet';
 import { useDockState } from './panels/useDockState';
@@ -74,6 +75,7 @@ export const EditorLayout = observer(function EditorLayout({
           onLayout={(event) => setBottomBarsHeight(event.nativeEvent.layout.height)}
           style={{ paddingBottom: Math.max(insets.bottom, hasActionBar ? keyboardHeight : 0) }}
         >
+          {panels.isPageStripOpen && <PageStrip />}
           {!isTablet && <ContextBar />}
           <ToolBar />
         </View>

@@ -8,6 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
+import { applyHistoryStep } from '../../../editor/pages/historyActions';
 import { type EditorSession } from '../../../editor/session/EditorSession';
 import { IconButton } from '../../../ui/components/IconButton';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
@@ -38,13 +39,17 @@ export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBa
         label="Undo"
         icon={Undo2}
         disabled={!document.canUndo && !hasPendingEdit}
-        onPress={() => (hasPendingEdit ? tools.activeTool.undoPendingEdit?.() : document.undo())}
+        onPress={() =>
+          hasPendingEdit
+            ? tools.activeTool.undoPendingEdit?.()
+            : applyHistoryStep(session.editor, 'undo')
+        }
       />
       <IconButton
         label="Redo"
         icon={Redo2}
         disabled={!document.canRedo}
-        onPress={() => document.redo()}
+        onPress={() => applyHistoryStep(session.editor, 'redo')}
       />
       <IconButton label="Layers" icon={Layers} onPress={onLayersPress} />
       <IconButton label="Settings" icon={Settings} onPress={() => openScreen('/settings')} />

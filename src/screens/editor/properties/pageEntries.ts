@@ -1,6 +1,7 @@
+import Files from 'lucide-react-native/icons/files';
 import Palette from 'lucide-react-native/icons/palette';
 
-import { getPage } from '../../../document/design';
+import { getPage, getPageIndex } from '../../../document/design';
 import { type Editor } from '../../../editor/editor';
 import { getSelectionActions } from '../selectionActions';
 import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
@@ -11,6 +12,16 @@ export function getPageEntries(editor: Editor): PropertyEntry[] {
   return [
     createPaintEntry(editor, 'background', 'Background', background.paint),
     createPanelEntry(editor, 'designColors', 'Colors', Palette),
+    createPagesEntry(editor),
     ...[paste, selectAll].filter(({ disabled }) => !disabled),
   ];
+}
+
+function createPagesEntry({ document: { design }, selection, panels }: Editor): PropertyEntry {
+  const pageNumber = getPageIndex(design, selection.pageId) + 1;
+  return {
+    label: design.pages.length === 1 ? 'Pages' : `Pages ${pageNumber}/${design.pages.length}`,
+    icon: Files,
+    onPress: () => panels.togglePageStrip(),
+  };
 }
