@@ -15,7 +15,7 @@ import {
 } from '../src/catalog/templates/nodeBuilder';
 import { createLinearGradient, createStroke } from '../src/catalog/templates/paintBuilder';
 import { createPage } from '../src/document/design';
-import { type NodeData } from '../src/document/nodeData';
+import { QR_DEFAULTS, type NodeData } from '../src/document/nodeData';
 import { DESIGN_FILE_VERSION } from '../src/storage/designFile/format';
 import { loadSkia } from '../test/support/skia';
 import { MERGE_LIST, openTestSession, type TestSession } from '../test/support/testSession';
@@ -25,6 +25,7 @@ const OUTPUT_DIRECTORY = join(__dirname, '../test/fixtures/storage');
 function createVectorNodes(): NodeData[] {
   const box = { name: '', x: 10, y: 10, width: 30, height: 20, fill: '#FF0000' };
   const star = { centerX: 70, centerY: 30, radius: 15, pointCount: 5, innerRadiusRatio: 0.5 };
+  const network = { value: 'Café', password: 'espresso', isHidden: false };
   const assetStyle = { size: 20, color: '#000000' };
   return [
     createGroup({ name: 'Shapes' }, [
@@ -37,6 +38,7 @@ function createVectorNodes(): NodeData[] {
     createText({ x: 10, y: 70, width: 80, size: 12, fill: '#000000', content: 'Café 🍕' }),
     createAssetNode(getAsset('icon:map-pin'), assetStyle),
     createAssetNode(getAsset('emoji:1f355'), assetStyle),
+    { ...QR_DEFAULTS, width: 30, height: 30, content: { kind: 'wifi', ...network } },
   ];
 }
 

@@ -11,6 +11,7 @@ import {
   unitIntervalSchema,
 } from './paint';
 import { adjustmentsSchema, photoSchema } from './photo';
+import { qrContentSchema } from './qrContent';
 import { textPropsSchema } from './textProps';
 import { transformSchema } from './transform';
 
@@ -86,6 +87,13 @@ export const nodeSchema = z.discriminatedUnion('type', [
     /** Replacement colors, keyed by the artwork's original color. */
     colorOverrides: z.record(colorSchema, colorSchema),
   }),
+  // The box is square and includes the quiet zone. The fill and the stroke are not painted.
+  boxNodeSchema.extend({
+    type: z.literal('qr'),
+    content: qrContentSchema,
+    moduleColor: colorSchema,
+    backgroundColor: colorSchema,
+  }),
   nodeBaseSchema.extend({
     type: z.literal('group'),
     /** Back to front. */
@@ -101,6 +109,7 @@ export type GroupNode = NodeOfType<'group'>;
 export type TextNode = NodeOfType<'text'>;
 export type PathNode = NodeOfType<'path'>;
 export type ImageNode = NodeOfType<'image'>;
+export type QrNode = NodeOfType<'qr'>;
 export type LeafNode = Exclude<DesignNode, GroupNode>;
 export type BoxNode = Exclude<LeafNode, TextNode>;
 export type NodeRecord = Record<NodeId, DesignNode>;

@@ -16,6 +16,9 @@ export function mapNodeColors(source: DesignNode, mapColor: MapColor): DesignNod
   const node = { ...source };
   if (node.type === 'emoji') {
     node.colorOverrides = mapEmojiColors(node, mapColor);
+  } else if (node.type === 'qr') {
+    node.moduleColor = mapColor(node.moduleColor);
+    node.backgroundColor = mapColor(node.backgroundColor);
   } else if (node.type !== 'group') {
     node.fill = mapPaintColors(node.fill, mapColor);
     if (isStrokeVisible(node.stroke)) {

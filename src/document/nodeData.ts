@@ -7,7 +7,7 @@ import {
   type NodeOfType,
   type NodeRecord,
 } from './node';
-import { NO_PAINT, NO_STROKE } from './paint';
+import { BLACK, NO_PAINT, NO_STROKE, WHITE } from './paint';
 import { NO_ADJUSTMENTS } from './photo';
 import { IDENTITY_TRANSFORM } from './transform';
 import { getNode } from './tree';
@@ -64,6 +64,13 @@ export const IMAGE_DEFAULTS = {
   placeholder: null,
   adjustments: NO_ADJUSTMENTS,
 } as const satisfies Partial<LeafData<'image'>>;
+
+export const QR_DEFAULTS = {
+  ...LEAF_DEFAULTS,
+  type: 'qr',
+  moduleColor: BLACK,
+  backgroundColor: WHITE,
+} as const satisfies Partial<LeafData<'qr'>>;
 
 /** Adds `data` and its descendants to `nodes` under new ids. The caller attaches the returned id. */
 export function instantiateNode(

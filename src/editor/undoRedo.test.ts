@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import { createTestEditor } from '../../test/support/createTestEditor';
+import { getPage } from '../document/design';
+import { QR_DEFAULTS } from '../document/nodeData';
 import { createSolidPaint } from '../document/paint';
+import { getSubtreeNodes } from '../document/tree';
 import { parseDesign } from '../document/validation';
 import { createRotation, createScale } from '../geometry/matrix';
 import {
@@ -19,6 +22,12 @@ import {
 import { copySelection, duplicateSelection, pasteClipboard } from './actions/clipboard';
 import { replaceDesignColors, setFill, updateBackground, updateStroke } from './commands/style';
 import { transformNodes } from './commands/transform';
+import {
+  addPage,
+  deleteCurrentPage,
+  duplicateCurrentPage,
+  moveCurrentPage,
+} from './pages/pageActions';
 
 const RED = createSolidPaint('#FF0000');
 
@@ -27,6 +36,17 @@ const runCommand = ({ document, selection }, command, value) =>
 
 const EDITS = {
   add: (editor) => editor.addRect({ x: 40, rotation: 15 }),
+  addQrCode: (editor) =>
+    editor.addNode({
+      ...QR_DEFAULTS,
+      width: 90,
+      height: 90,
+      content: { kind: 'text', value: 'A' },
+    }),
+  addPage,
+  duplicatePage: duplicateCurrentPage,
+  movePage: (editor) => moveCurrentPage(editor, 0),
+  deletePage: deleteCurrentPage,
   delete: deleteSelection,
   duplicate: duplicateSelection,
   copy: copySelection,
@@ -68,7 +88,9 @@ function runSteps(steps) {
   const startingDesign = editor.document.design;
   for (const x of [0, 150, 400, 700]) editor.addRect({ x, y: x / 2 });
   for (const { editName, nodeIndexes } of steps) {
-    const nodeIds = Object.keys(editor.document.design.nodes);
+    const { design } = editor.document;
+    const { rootLayerIds } = getPage(design, editor.selection.pageId);
+    const nodeIds = getSubtreeNodes(design, rootLayerIds).map(({ id }) => id);
     editor.selection.selectNodes(nodeIndexes.map((index) => nodeIds[index % nodeIds.length]));
     EDITS[editName](editor);
   }

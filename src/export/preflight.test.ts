@@ -1,6 +1,7 @@
 import { createImage } from '../../test/export/fixtures';
 import { createDesignWithPages, exportResources } from '../../test/support/outputs';
 import { createText } from '../catalog/templates/nodeBuilder';
+import { QR_DEFAULTS } from '../document/nodeData';
 import { FULL_CROP_RECT } from '../document/photo';
 import { findPrintWarnings } from './preflight';
 
@@ -58,4 +59,17 @@ test.each([
   ['empty text', createText({ ...TEXT, x: 0, content: '' })],
 ])('%s has no warning', async (_label, node) => {
   expect(await findWarnings([node])).toEqual([]);
+});
+
+test.each([
+  [{}, []],
+  [{ moduleColor: '#BBBBBB' }, ['lowContrastQr']],
+  [{ moduleColor: '#FFFFFF', backgroundColor: '#000000' }, ['invertedQr']],
+  [{ width: 90, height: 90 }, ['smallQr']],
+])('a QR code with the fields %j has the warnings %j', async (fields, expectedKinds) => {
+  const code = { ...QR_DEFAULTS, width: 300, height: 300, content: { kind: 'text', value: 'A' } };
+
+  const warnings = await findWarnings([{ ...code, ...fields }]);
+
+  expect(warnings.map(({ kind }) => kind)).toEqual(expectedKinds);
 });

@@ -1,6 +1,7 @@
 import { getPage, type Design, type PageId } from '../document/design';
-import { type ImageNode, type NodeId, type TextNode } from '../document/node';
+import { type ImageNode, type NodeId, type QrNode, type TextNode } from '../document/node';
 import { getPageRect, getPixelsPerUnit } from '../document/pageSize';
+import { findQrColorProblem } from '../document/qrColors';
 import { getPageMatrix, getVisibleLeafNodes } from '../document/tree';
 import {
   containsBounds,
@@ -10,15 +11,19 @@ import {
 } from '../geometry/bounds';
 import { getVisibleSourceRect } from '../render/imageItems';
 import { getPageBounds } from '../render/nodeBounds';
+import { getQrSymbol } from '../render/qrArtwork';
 import { type TextEngine } from '../text/textLayout';
 
 const MIN_PHOTO_DPI = 150;
 /** A guillotine may cut this far inside the trim edge. */
 const SAFE_MARGIN_MM = 3;
+/** A phone camera cannot focus closely enough to resolve smaller modules. */
+const MIN_QR_MODULE_MM = 0.3;
 
 type PrintProblem =
   | { kind: 'lowResolution'; dpi: number }
   | { kind: 'nearTrimEdge' }
+  | { kind: 'lowContrastQr' | 'invertedQr' | 'smallQr' }
   | { kind: 'missingGlyphs'; characters: string[] };
 
 export type PrintWarning = PrintProblem & { nodeId: NodeId; pageId: PageId };
@@ -34,17 +39,40 @@ export async function findPrintWarnings(
     const nodes = getVisibleLeafNodes(design, getPage(design, pageId).rootLayerIds);
     await textEngine.loadTexts(nodes.filter((node) => node.type === 'text'));
     for (const node of nodes) {
-      if (node.type !== 'text' && node.type !== 'image') continue;
+      if (node.type !== 'text' && node.type !== 'image' && node.type !== 'qr') continue;
       const pageBounds = getPageBounds(design, node.id, textEngine);
       if (!intersectsBounds(pageBounds, getPageRect(design))) continue;
-      const problems =
-        node.type === 'text'
-          ? findTextProblems(design, node, textEngine)
-          : findPhotoProblems(design, node);
+      const problems = findProblems(design, node, textEngine);
       warnings.push(...problems.map((problem) => ({ ...problem, nodeId: node.id, pageId })));
     }
   }
   return warnings;
+}
+
+function findProblems(
+  design: Design,
+  node: TextNode | ImageNode | QrNode,
+  textEngine: TextEngine,
+): PrintProblem[] {
+  switch (node.type) {
+    case 'text':
+      return findTextProblems(design, node, textEngine);
+    case 'image':
+      return findPhotoProblems(design, node);
+    case 'qr':
+      return findQrProblems(design, node);
+  }
+}
+
+function findQrProblems(design: Design, node: QrNode): PrintProblem[] {
+  const colorProblem = findQrColorProblem(design, node);
+  const widthMm = node.width / getPixelsPerUnit({ unit: 'mm', dpi: design.dpi });
+  const moduleWidthMm = widthMm / getQrSymbol(node.content).sideLength;
+  const problems: PrintProblem[] = [];
+  if (colorProblem === 'lowContrast') problems.push({ kind: 'lowContrastQr' });
+  if (colorProblem === 'inverted') problems.push({ kind: 'invertedQr' });
+  if (moduleWidthMm < MIN_QR_MODULE_MM) problems.push({ kind: 'smallQr' });
+  return problems;
 }
 
 function findPhotoProblems(design: Design, node: ImageNode): PrintProblem[] {

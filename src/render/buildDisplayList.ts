@@ -13,6 +13,7 @@ import { resolvePaint, resolveStroke } from './displayPaint';
 import { buildImageItems } from './imageItems';
 import { getNodeGeometry } from './nodeGeometry';
 import { buildPathItems } from './pathItems';
+import { createQrArtwork } from './qrArtwork';
 import { type LayoutResources } from './resources';
 import { buildTextItems } from './textItems';
 
@@ -122,6 +123,8 @@ function buildLeafContent(node: LeafNode, resources: LayoutResources): DisplayIt
       return buildImageItems(node);
     case 'emoji':
       return createArtworkItems(node.artwork, createBounds(node), node.colorOverrides);
+    case 'qr':
+      return createArtworkItems(createQrArtwork(node), createBounds(node));
     default: {
       const bounds = createBounds(node);
       const fill = resolvePaint(node.fill, bounds);

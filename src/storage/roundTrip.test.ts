@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { createDesignFile, createRectData, openTestSession } from '../../test/support/testSession';
 import { createPage } from '../document/design';
-import { NODE_DEFAULTS, TEXT_DEFAULTS } from '../document/nodeData';
+import { NODE_DEFAULTS, QR_DEFAULTS, TEXT_DEFAULTS } from '../document/nodeData';
 import { createPageSize } from '../document/pageSize';
 import { duplicateNodes, replaceNode, updateNodes } from '../editor/commands/nodes';
 import { reorderNodes } from '../editor/commands/ordering';
@@ -26,6 +26,10 @@ function createNodeEdit(command) {
 const EDITS = {
   addText: (context, { text }) => context.addNodes([createTextData(text)]),
   addPhoto: (context, { integer }) => context.addPhoto('#0000FF', integer % 3),
+  addQrCode: (context, { text }) =>
+    context.addNodes([
+      { ...QR_DEFAULTS, width: 40, height: 40, content: { kind: 'text', value: `QR ${text}` } },
+    ]),
   addGroup: (context, { text }) =>
     context.addNodes([
       { ...NODE_DEFAULTS, type: 'group', children: [createRectData(), createTextData(text)] },

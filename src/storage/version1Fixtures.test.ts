@@ -31,7 +31,7 @@ describe.each([
 
     const types = Object.values(state.design.nodes).map(({ type }) => type);
     expect(types.sort().join(' ')).toBe(
-      'ellipse emoji group icon image path polygon rect star text',
+      'ellipse emoji group icon image path polygon qr rect star text',
     );
   });
 
@@ -57,7 +57,7 @@ describe.each([
 
     document.redo();
 
-    expect(Object.keys(document.design.nodes)).toHaveLength(11);
+    expect(Object.keys(document.design.nodes)).toHaveLength(12);
   });
 });
 

@@ -15,7 +15,7 @@ import {
   createStroke,
 } from '../../src/catalog/templates/paintBuilder';
 import { type Design } from '../../src/document/design';
-import { LEAF_DEFAULTS, type NodeData } from '../../src/document/nodeData';
+import { LEAF_DEFAULTS, QR_DEFAULTS, type NodeData } from '../../src/document/nodeData';
 import { transformNodeData } from '../../src/document/nodeTransform';
 import { BLEND_MODES, createSolidPaint, NO_PAINT } from '../../src/document/paint';
 import { createScale, createTranslation } from '../../src/geometry/matrix';
@@ -85,6 +85,7 @@ function createShapeSamples(): NodeData[] {
     createPath({ name: 'dashes', pathData: wave, stroke: dashes }),
     createPlusIcon(BOX, createStroke(LINEAR, 14, { lineCap: 'round' })),
     { ...LEAF_DEFAULTS, ...emoji, type: 'emoji', colorOverrides: { '#000000': RED } },
+    { ...QR_DEFAULTS, name: 'qr', width: 87, height: 87, content: { kind: 'text', value: 'QR' } },
   ];
 }
 

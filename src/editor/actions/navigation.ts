@@ -28,6 +28,8 @@ export function editNode({ panels, selection, tools }: Editor, node: DesignNode)
       return selection.selectNodes(node.childIds.slice(-1));
     case 'emoji':
       return panels.openPanel('selectionColors');
+    case 'qr':
+      return panels.openPanel('qrContent');
     case 'icon':
       return panels.openPanel('stroke');
     case 'rect':

@@ -5,9 +5,11 @@ import { getContrastRatio, interpolateColors } from '../../document/color';
 import { type Design } from '../../document/design';
 import { listDesignColors, mapPaintColors } from '../../document/nodeColors';
 import { BLACK, WHITE, type Color } from '../../document/paint';
+import { makeColorsScannable } from '../../document/qrColors';
 import { getNode } from '../../document/tree';
 import { type RenderResources } from '../../render/resources';
 import { getBaseDesign } from '../commands/command';
+import { updateNodesOfType } from '../commands/nodes';
 import { replaceDesignColors, setFill, type ColorReplacements } from '../commands/style';
 import { type Editor } from '../editor';
 import { mapColorsToPalette } from './paletteMapping';
@@ -23,8 +25,15 @@ export function applyPalette({ document, resources }: Editor, palette: Palette):
   document.runTransaction(
     'Apply palette',
     (draft) => replaceDesignColors(draft, replacements),
+    restoreQrContrast,
     (draft) => restoreTextContrast(draft, originalDesign, replacements, resources),
   );
+}
+
+function restoreQrContrast(draft: Draft<Design>): void {
+  for (const node of Object.values(getBaseDesign(draft).nodes)) {
+    if (node.type === 'qr') updateNodesOfType(draft, [node.id], 'qr', makeColorsScannable(node));
+  }
 }
 
 /** Gives each text its original contrast against its backdrop, up to `READABLE_CONTRAST_RATIO`. */

@@ -6,6 +6,7 @@ import { getColorSchemeNodes, mapNodeColors, mapPaintColors } from '../../docume
 import { BLACK, createSolidPaint, type Color, type Paint, type Stroke } from '../../document/paint';
 import { getLeafNodes, getNode, getSubtreeNodes } from '../../document/tree';
 import { getBaseDesign } from './command';
+import { updateNodesOfType } from './nodes';
 
 /** The width of a new stroke, as a fraction of the shorter page side. */
 const DEFAULT_STROKE_WIDTH_RATIO = 0.008;
@@ -49,7 +50,8 @@ export function setMainColor(draft: Draft<Design>, nodeIds: readonly NodeId[], c
   const paint = createSolidPaint(color);
   for (const node of getLeafNodes(getBaseDesign(draft), nodeIds)) {
     if (node.type === 'emoji' || node.type === 'image') continue;
-    if (isStrokeOnly(node)) updateStroke(draft, [node.id], { paint });
+    if (node.type === 'qr') updateNodesOfType(draft, [node.id], 'qr', { moduleColor: color });
+    else if (isStrokeOnly(node)) updateStroke(draft, [node.id], { paint });
     else setFill(draft, [node.id], paint);
   }
 }

@@ -36,6 +36,7 @@ export function getStretchAxes(design: Design, nodeIds: readonly NodeId[], frame
   if (nodes.length === 1 && firstNode?.type === 'text') {
     return firstNode.curveAngle === 0 ? ['x'] : [];
   }
+  if (nodes.some(({ type }) => type === 'qr')) return [];
   // Stretching a rotated member would skew it, which a transform cannot express.
   const frameAxis = rotateWithFrame(frame, { x: 1, y: 0 });
   const hasRotatedMember = nodes.some(({ id }) => {

@@ -28,6 +28,7 @@ export function canHoldPhoto(node: DesignNode): node is FrameNode {
     case 'text':
     case 'icon':
     case 'emoji':
+    case 'qr':
     case 'group':
       return false;
   }

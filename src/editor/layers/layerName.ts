@@ -10,6 +10,7 @@ const TYPE_NAMES: Record<NodeType, string> = {
   image: 'Photo',
   icon: 'Icon',
   emoji: 'Emoji',
+  qr: 'QR code',
   group: 'Group',
 };
 

@@ -26,7 +26,10 @@ import { convertLeafToPaths, createPathData } from './pathConversion';
 const EMPTY_GEOMETRY: PathGeometry = { subpaths: [], fillRule: 'nonzero' };
 
 export function canCombineNodes(design: Design, nodeIds: readonly NodeId[]): boolean {
-  return nodeIds.length > 1 && getLeafNodes(design, nodeIds).every(({ type }) => type !== 'image');
+  return (
+    nodeIds.length > 1 &&
+    getLeafNodes(design, nodeIds).every(({ type }) => type !== 'image' && type !== 'qr')
+  );
 }
 
 /**

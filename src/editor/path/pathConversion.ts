@@ -26,6 +26,7 @@ import {
 import { transformSubpaths, type PathGeometry } from '../../geometry/path';
 import { getSubpathsBounds } from '../../geometry/pathBounds';
 import { getNodeGeometry } from '../../render/nodeGeometry';
+import { createQrArtwork } from '../../render/qrArtwork';
 import { type LayoutResources } from '../../render/resources';
 import { uniteGlyphRuns } from '../../render/skia/glyphUnion';
 import { getBaseDesign } from '../commands/command';
@@ -60,6 +61,8 @@ export function convertLeafToPaths(node: LeafNode, resources: LayoutResources): 
       return convertText(node, resources);
     case 'emoji':
       return createGroupData(node, createArtworkPaths(node.artwork, node, node.colorOverrides));
+    case 'qr':
+      return createGroupData(node, createArtworkPaths(createQrArtwork(node), node));
     default:
       return createPathData(node, getNodeGeometry(node), createBounds(node));
   }

@@ -11,6 +11,7 @@ export function handleTap(editor: Editor, path: readonly NodeId[], isDoubleTap: 
   if (selectedNode?.id !== nodeId) return selection.selectNodes([nodeId]);
   if (selectedNode.type === 'text') return panels.openPanel('textContent');
   if (!isDoubleTap) return;
+  if (selectedNode.type === 'qr') return panels.openPanel('qrContent');
   if (childId === undefined) tools.activateToolForNode(selectedNode);
   else selection.selectNodes([childId]);
 }

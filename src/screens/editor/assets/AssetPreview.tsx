@@ -54,7 +54,8 @@ function AssetPaths({ asset }: { asset: Asset }) {
 function ShapePath({ asset }: { asset: Asset }) {
   const viewBoxSize = VIEW_BOX_SIZES.shape;
   const node = createAssetNode(asset, { size: viewBoxSize - STROKE_WIDTH, color: BLACK });
-  if (node.type === 'emoji') throw new TypeError(`asset must be a shape, received ${asset.id}`);
+  if (node.type === 'emoji' || node.type === 'qr')
+    throw new TypeError(`asset must be a shape, received ${asset.id}`);
   return (
     <Path
       {...(node.fill.kind === 'none' ? OUTLINE_PROPS : { fill: 'currentColor' })}

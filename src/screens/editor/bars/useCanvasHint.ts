@@ -1,5 +1,6 @@
 import { getPage } from '../../../document/design';
 import { type Editor } from '../../../editor/editor';
+import { findLowContrastQrNode } from '../../../editor/qr/qrActions';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { useErrorDialog } from '../../../ui/useErrorDialog';
@@ -29,7 +30,7 @@ const FIRST_USE_TIPS = [
   },
 ];
 
-/** Returns the active tool's guidance, the state of multi-select, or a first-use tip. */
+/** Returns the active tool's guidance, the state of multi-select, a warning or a first-use tip. */
 export function useCanvasHint(): Hint | null {
   const editor = useEditor();
   const { panels, selection, tools } = editor;
@@ -41,14 +42,15 @@ export function useCanvasHint(): Hint | null {
     const cancelAction = { label: 'Cancel', onPress: () => tools.activateTool('select') };
     return { message: getHint(editor), action: ActionBar ? undefined : cancelAction };
   }
-  if (panels.openPanelId !== null) return null;
+  if (panels.openPanelId !== null) return getQrWarning(editor);
   if (selection.isMultiSelecting) {
     return {
       message: `${selection.nodeIds.length} selected · Tap or drag to add`,
       action: { label: 'Done', onPress: () => selection.setMultiSelecting(false) },
     };
   }
-  if (selection.nodeIds.length > 0) return null;
+  const warning = getQrWarning(editor);
+  if (warning || selection.nodeIds.length > 0) return warning;
 
   const { dismissedHintIds } = preferences.value;
   const tip = FIRST_USE_TIPS.find(
@@ -59,4 +61,19 @@ export function useCanvasHint(): Hint | null {
     preferences.updateValue({ dismissedHintIds: [...dismissedHintIds, tip.id] }).catch(showError);
   };
   return { message: tip.message, action: { label: 'Got it', onPress: dismissTip } };
+}
+
+function getQrWarning(editor: Editor): Hint | null {
+  const { panels, selection } = editor;
+  // The code's color panel shows its own warning.
+  const node = panels.openPanelId === 'qrColors' ? null : findLowContrastQrNode(editor);
+  if (!node) return null;
+  const editColors = () => {
+    selection.selectNodes([node.id]);
+    panels.openPanel('qrColors');
+  };
+  return {
+    message: 'QR code has too little contrast to scan',
+    action: { label: 'Fix', onPress: editColors },
+  };
 }

@@ -1,3 +1,4 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
 import { insertPhoto } from '../../../editor/image/imageActions';
@@ -21,6 +22,12 @@ export function AddImagePanel() {
           description="Turn a photo or drawing into shapes"
           icon={WandSparkles}
           onPress={() => openTraceScreen(editor)}
+        />
+        <ListRow
+          label="QR code"
+          description="For a link, text, phone, email or Wi-Fi"
+          icon={QrCode}
+          onPress={() => editor.panels.openPanel('addQr')}
         />
       </Card>
     </>

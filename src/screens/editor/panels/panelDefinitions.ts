@@ -20,6 +20,8 @@ import { OpacityPanel } from '../paint/OpacityPanel';
 import { SelectionColorsPanel } from '../paint/SelectionColorsPanel';
 import { ShadowPanel } from '../paint/ShadowPanel';
 import { StrokePanel } from '../paint/StrokePanel';
+import { QrColorsPanel } from '../qr/QrColorsPanel';
+import { AddQrPanel, QrContentPanel } from '../qr/QrContentPanels';
 import { AddTextPanel } from '../text/AddTextPanel';
 import { FontPanel } from '../text/FontPanel';
 import { TextContentActions, TextContentPanel } from '../text/TextContentPanel';
@@ -92,6 +94,10 @@ export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
   imageCorners: { title: 'Corners', Content: ShapeParametersPanel, nodeTypes: ['image'] },
   imageBorder: { title: 'Border', Content: StrokePanel, nodeTypes: ['image'] },
 
+  addQr: { title: 'QR code', Content: AddQrPanel },
+  qrContent: { title: 'QR code', Content: QrContentPanel, nodeTypes: ['qr'] },
+  qrColors: { title: 'Colors', Content: QrColorsPanel, nodeTypes: ['qr'] },
+
   background: { title: 'Background', Content: BackgroundPanel },
   designColors: { title: 'Colors', Content: DesignColorsPanel },
 };
@@ -101,6 +107,7 @@ export const PANEL_TAB_GROUPS: readonly (readonly PanelId[])[] = [
   ['fill', 'stroke', 'shadow'],
   ['position', 'align'],
   ['font', 'textFormat', 'textColor', 'textOutline'],
+  ['qrContent', 'qrColors'],
   ['background', 'designColors', 'pageSize'],
 ];
 

@@ -4,6 +4,7 @@ import Eclipse from 'lucide-react-native/icons/eclipse';
 import Hexagon from 'lucide-react-native/icons/hexagon';
 import Move from 'lucide-react-native/icons/move';
 import Palette from 'lucide-react-native/icons/palette';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import SquareRoundCorner from 'lucide-react-native/icons/square-round-corner';
 import SquaresUnite from 'lucide-react-native/icons/squares-unite';
 import Star from 'lucide-react-native/icons/star';
@@ -58,6 +59,11 @@ function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
       return [getSelectionActions(editor).ungroup, createColorsEntry(editor)];
     case 'emoji':
       return [createColorsEntry(editor)];
+    case 'qr':
+      return [
+        createPanelEntry(editor, 'qrContent', 'Content', QrCode),
+        createPanelEntry(editor, 'qrColors', 'Colors', Palette),
+      ];
     case 'text':
       return getTextEntries(editor, node);
     case 'rect':

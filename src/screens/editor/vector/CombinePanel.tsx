@@ -63,7 +63,7 @@ export const CombinePanel = observer(function CombinePanel() {
         <Text variant="caption" color="textMuted">
           {canCombine
             ? 'The result looks like the back shape. Subtract cuts the others out of it.'
-            : 'Needs 2 or more objects that are not photos'}
+            : 'Needs 2 or more objects that are not photos or QR codes'}
         </Text>
       )}
     </>

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Design } from '../../../document/design';
+import { getPageIndex, type Design } from '../../../document/design';
 import { getNode } from '../../../document/tree';
 import { getLayerName } from '../../../editor/layers/layerName';
 import { getSequencePage, type DesignSequence } from '../../../export/designSequence';
@@ -76,6 +76,12 @@ function describeProblem(warning: PrintWarning): string {
       return `Low-resolution photo (${warning.dpi} dpi)`;
     case 'nearTrimEdge':
       return 'Text near the edge may be cut off';
+    case 'lowContrastQr':
+      return 'QR code has too little contrast to scan';
+    case 'invertedQr':
+      return "Some phones can't scan a light QR code";
+    case 'smallQr':
+      return 'QR code is too small to scan';
     case 'missingGlyphs':
       return `No font can print ${warning.characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ')}`;
   }
@@ -84,7 +90,7 @@ function describeProblem(warning: PrintWarning): string {
 function describeLocation(design: Design, { nodeId, pageId }: PrintWarning): string {
   const name = getLayerName(getNode(design, nodeId));
   if (design.pages.length === 1) return name;
-  return `Page ${design.pages.findIndex(({ id }) => id === pageId) + 1} · ${name}`;
+  return `Page ${getPageIndex(design, pageId) + 1} · ${name}`;
 }
 
 const styles = StyleSheet.create({

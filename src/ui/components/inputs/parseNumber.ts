@@ -1,4 +1,5 @@
 import { clampNumber, roundNumber } from '../../../geometry/scalar';
+import { convertToAsciiDigits } from '../../../text/localDigits';
 
 export interface NumberRules {
   min: number;
@@ -15,9 +16,6 @@ const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** Reads as a whole number with a thousands separator, and also as a number with three decimals. */
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const THOUSANDS_SPACE_PATTERN = /(\d)\s(?=\d{3}(\D|$))/g;
-/** The digits of Arabic, Persian and Hindi keypads, each from 0 to 9. */
-const LOCAL_DIGITS = '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹०१२३४५६७८९';
-const LOCAL_DIGIT_PATTERN = new RegExp(`[${LOCAL_DIGITS}]`, 'g');
 const ARABIC_DECIMAL_SEPARATOR = '\u066B';
 
 /** Reads a number as people type it: `8.5`, `8,5`, `1 080`, `−4`, or with the field's unit. */
@@ -51,12 +49,11 @@ export function formatNumber(
 }
 
 function normalizeNumberText(text: string, unit = ''): string {
-  const trimmedText = text.normalize('NFKC').trim().toLowerCase();
+  const trimmedText = convertToAsciiDigits(text.normalize('NFKC')).trim().toLowerCase();
   const unitLength = trimmedText.endsWith(unit.toLowerCase()) ? unit.length : 0;
   return trimmedText
     .slice(0, trimmedText.length - unitLength)
     .trim()
-    .replace(LOCAL_DIGIT_PATTERN, (digit) => String(LOCAL_DIGITS.indexOf(digit) % 10))
     .replace(ARABIC_DECIMAL_SEPARATOR, '.')
     .replace(/^[−–-]\s*/, '-')
     .replace(THOUSANDS_SPACE_PATTERN, '$1');

@@ -1,0 +1,25 @@
+import { observer } from 'mobx-react-lite';
+
+import { insertQrCode, setQrContent } from '../../../editor/qr/qrActions';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { QrForm } from './QrForm';
+
+export function AddQrPanel() {
+  const editor = useEditor();
+  return (
+    <QrForm submitLabel="Add QR code" onSubmit={(content) => void insertQrCode(editor, content)} />
+  );
+}
+
+export const QrContentPanel = observer(function QrContentPanel() {
+  const editor = useEditor();
+  const node = editor.selection.firstUnlockedNode;
+  if (node?.type !== 'qr') return null;
+  return (
+    <QrForm
+      initialContent={node.content}
+      submitLabel="Update QR code"
+      onSubmit={(content) => setQrContent(editor, node.id, content)}
+    />
+  );
+});
