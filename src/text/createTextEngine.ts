@@ -8,8 +8,10 @@ export function createTextEngine(assetLoader: AssetLoader): TextEngine {
   return {
     async loadTexts(texts) {
       if (texts.length === 0) return;
-      const { Typesetter } = await import('./Typesetter');
-      typesetter ??= new Typesetter(assetLoader);
+      if (!typesetter) {
+        const { Typesetter } = await import('./Typesetter');
+        typesetter ??= new Typesetter(assetLoader);
+      }
       await typesetter.loadTexts(texts);
     },
     layoutText: (text) => typesetter?.layoutText(text) ?? estimateLayout(text),
