@@ -98,7 +98,7 @@ export const cocktailHour: Template = {
 
 function drawDiamonds(offsetX: number): string {
   return repeatPathData(
-    8,
+    9,
     (index) => `M${offsetX + index * 150} ${BAR_Y + 6}l25 36l-25 36l-25 -36Z`,
   );
 }

@@ -43,7 +43,7 @@ const GOLD_LEAVES = { leafShape: 'narrow', color: GOLD } as const;
 const CANOPY_BRANCHES: Branch[] = [
   { ...DARK_LEAVES, stem: [-40, -40, 140, 20, 290, 36], leafCount: 10, leafLength: 96 },
   { ...DARK_LEAVES, stem: [-40, 20, 60, 200, 46, 420], leafCount: 11, leafLength: 100 },
-  { ...EUCALYPTUS, stem: [-40, -40, 90, 50, 150, 150], leafCount: 8, leafLength: 66 },
+  { ...EUCALYPTUS, stem: [-110, -90, 70, 30, 150, 150], leafCount: 10, leafLength: 66 },
   { ...GOLD_LEAVES, stem: [-26, 70, 74, 140, 106, 250], leafCount: 9, leafLength: 54 },
 ];
 const BOUQUET_BRANCHES: Branch[] = [
