@@ -1,11 +1,16 @@
 import { foxAndMoon } from './bookCovers/foxAndMoon';
 import { longWayToShore } from './bookCovers/longWayToShore';
+import { folkThanks } from './cards/folkThanks';
+import { reedbank } from './cards/reedbank';
 import { achievement } from './certificates/achievement';
 import { farmersMarket } from './flyers/farmersMarket';
 import { grandOpening } from './flyers/grandOpening';
 import { hiring } from './flyers/hiring';
 import { lostCat } from './flyers/lostCat';
 import { potteryWorkshop } from './flyers/potteryWorkshop';
+import { cocktailHour } from './invitations/cocktailHour';
+import { gardenArch } from './invitations/gardenArch';
+import { littleLion } from './invitations/littleLion';
 import { littleFig } from './menus/littleFig';
 import { conferenceBadge } from './nameBadges/conferenceBadge';
 import { helloTiger } from './nameBadges/helloTiger';
@@ -15,6 +20,12 @@ import { jazzNight } from './posters/jazzNight';
 import { overprint } from './posters/overprint';
 import { picturePalace } from './posters/picturePalace';
 import { scienceFair } from './posters/scienceFair';
+import { backToSchool } from './social/backToSchool';
+import { bigSale } from './social/bigSale';
+import { citrusFizz } from './social/citrusFizz';
+import { neonTide } from './social/neonTide';
+import { slowGarden } from './social/slowGarden';
+import { stillwater } from './social/stillwater';
 import { type Template } from './template';
 
 /** In gallery order. */
@@ -30,10 +41,21 @@ export const TEMPLATES: readonly Template[] = [
   potteryWorkshop,
   lostCat,
   farmersMarket,
+  bigSale,
+  slowGarden,
+  citrusFizz,
+  backToSchool,
+  neonTide,
+  stillwater,
+  gardenArch,
+  littleLion,
+  cocktailHour,
   littleFig,
   achievement,
   helloTiger,
   conferenceBadge,
+  reedbank,
+  folkThanks,
   longWayToShore,
   foxAndMoon,
 ];
