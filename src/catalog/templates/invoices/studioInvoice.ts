@@ -101,7 +101,7 @@ function createDetail({ label, x, y, lines }: (typeof DETAILS)[number]): NodeDat
 function createTable(): NodeData[] {
   const prices = { ...MONO, size: 20, listStyle: 'price' } as const;
   return [
-    createFilledPath('Table rules', INK, drawRect(60, 648, 880, 6) + drawRect(360, 956, 580, 1.5)),
+    createFilledPath('Table rules', INK, drawRect(60, 648, 880, 6) + drawRect(360, 954, 580, 1.5)),
     createText({ content: 'Work', ...LABEL, x: 60, y: 618, width: 580 }),
     createText({
       content: 'Amount',
@@ -125,9 +125,9 @@ function createTable(): NodeData[] {
       content: SUMMARY.join('\n'),
       ...prices,
       x: 360,
-      y: 972,
+      y: 966,
       width: 580,
-      lineHeight: 1.75,
+      lineHeight: 1.6,
     }),
     createText({
       content: 'Total due',

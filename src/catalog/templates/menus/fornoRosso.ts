@@ -65,7 +65,7 @@ const BASIL_PLACEMENTS = [
   { x: 102, y: 148, rotation: 44, scale: 0.8 },
   { x: 102, y: -70, rotation: 10, scale: 0.75 },
   { x: -298, y: 140, rotation: -14, scale: 0.85 },
-  { x: -312, y: 174, rotation: -100, scale: 0.7 },
+  { x: -306, y: 170, rotation: -100, scale: 0.6 },
   { x: -256, y: -166, rotation: -60, scale: 0.9 },
 ];
 
@@ -267,7 +267,7 @@ export const fornoRosso: Template = {
         ...createToppings(),
         createTomatoHalf({ x: -286, y: 166, scale: 0.9 }),
       ]),
-      { x: 786, y: 226 },
+      { x: 774, y: 228 },
     ),
     createText({
       content: 'Pizzeria',
