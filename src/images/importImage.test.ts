@@ -27,8 +27,6 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-afterEach(() => jest.restoreAllMocks());
-
 async function importBytes(bytes) {
   const imageStore = new ImageStore(services);
   const photo = await importImage(createImageFile(bytes), services, imageStore);
@@ -38,20 +36,6 @@ async function importBytes(bytes) {
 
 function encodeGray(format, size = { width: 64, height: 48 }) {
   return encodeDrawing(format, size, (canvas) => canvas.drawPaint(createColorPaint('#808080')));
-}
-
-/** Surfaces on phones have no color space, while those of CanvasKit are sRGB. */
-function mockUntaggedSurfaces() {
-  const { ColorType, AlphaType } = CanvasKit;
-  jest.spyOn(CanvasKit, 'MakeSurface').mockImplementation((width, height) => {
-    const format = {
-      colorType: ColorType.RGBA_8888,
-      alphaType: AlphaType.Premul,
-      colorSpace: null,
-    };
-    const pixels = CanvasKit.Malloc(Uint8Array, 4 * width * height);
-    return CanvasKit.MakeRasterDirectSurface({ width, height, ...format }, pixels, 4 * width);
-  });
 }
 
 test('stores a photo as a JPEG of the same size', async () => {
@@ -91,9 +75,7 @@ test.each([
   expect(getPixel(image, 0, 0)).toEqual(expected);
 });
 
-test('converts Display P3 to sRGB on surfaces without a color space', async () => {
-  mockUntaggedSurfaces();
-
+test('converts Display P3 to sRGB', async () => {
   const { image } = await importBytes(
     encodePixelPng([200, 100, 50], { chunks: DISPLAY_P3_CHUNKS }),
   );

@@ -22,6 +22,6 @@ export interface DetailLimits {
 
 export const DETAIL_LIMITS: Record<TraceDetail, DetailLimits> = {
   low: { tolerancePx: 1, minRegionArea: 10, minMergeCost: 100_000, maxPathCount: 300 },
-  medium: { tolerancePx: 0.6, minRegionArea: 3, minMergeCost: 20_000, maxPathCount: 1500 },
+  medium: { tolerancePx: 0.65, minRegionArea: 3, minMergeCost: 30_000, maxPathCount: 1500 },
   high: { tolerancePx: 0.4, minRegionArea: 2, minMergeCost: 4000, maxPathCount: 3000 },
 };

@@ -128,6 +128,14 @@ describe('outlines', () => {
     expect(getSegments(outline).filter(({ isStraight }) => isStraight)).toHaveLength(4);
   });
 
+  test('a side that lies on the edge of the image stays straight', () => {
+    const image = drawShapes('transparent', [['black', 'M60 0L120 30V90L60 120L0 90V30Z']]);
+
+    const { x, width } = getSubpathsBounds(tracePaths(image)[0].subpaths);
+
+    expect([x, width]).toEqual([expect.closeTo(0, 0), expect.closeTo(120, 0)]);
+  });
+
   test('a disc is a few smooth curves', () => {
     const image = drawShapes('white', [['black', DISC]]);
 

@@ -7,10 +7,11 @@ const BINS_PER_CHUNK = 1000;
 /** Closer colors look the same, and the border between them would only trace noise. */
 const MIN_COLOR_DISTANCE = 12;
 /** The least that one more color must take off the mean squared error of the image. */
-const MIN_ERROR_REDUCTION = 1.5;
+const MIN_ERROR_REDUCTION = 4;
 
 /** Similar histogram bins and their mean color. */
-export interface Cluster extends ColorBin {
+export interface Cluster extends Rgb {
+  sampleCount: number;
   bins: ColorBin[];
   /** The sum over all samples of the squared distance to the mean. */
   squaredError: number;

@@ -12,15 +12,17 @@ const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 /** Keeps the top five bits of each color channel. */
 const BIN_MASK = 0xf8f8f8;
 const MIN_EDGE_BRIGHTNESS_STEP = 90;
-const MAX_ARTWORK_BIN_COUNT = 150;
 const SCAN_SPACING_PX = 4;
 
+export const MAX_ARTWORK_BIN_COUNT = 250;
 /** A color with fewer samples is a stray pixel. */
 export const MIN_COLOR_SAMPLE_COUNT = 3;
 
 /** The mean of `sampleCount` similar pixels. */
 export interface ColorBin extends Rgb {
   sampleCount: number;
+  /** The samples that equal the pixel to their right, as in artwork and unlike in a photo. */
+  noiselessCount: number;
 }
 
 /** Samples the opaque pixels. It skips antialiased edges, whose blends are no color of the image. */
@@ -36,7 +38,7 @@ export function* sampleHistogram({ pixels, width }: Bitmap): Task<ColorBin[]> {
       const index = Math.floor(sampleIndex * GOLDEN_RATIO * pixels.length) % pixels.length;
       const pixel = pixels[index] ?? 0;
       if (pixel >= 0 || isOnEdge(pixels, index, 1) || isOnEdge(pixels, index, width)) continue;
-      addSample(bins, pixel);
+      addSample(bins, pixel, pixel === pixels[index + 1]);
     }
   });
   if (bins.size <= MAX_ARTWORK_BIN_COUNT) yield* addMissedColors(bins, pixels, width);
@@ -58,7 +60,11 @@ function* addMissedColors(
       if ((bins.get(key)?.sampleCount ?? 0) >= MIN_COLOR_SAMPLE_COUNT) {
         previousKey = key;
       } else if (isSolid(pixels, index, width)) {
-        bins.set(key, { ...unpackPixel(pixel), sampleCount: MIN_COLOR_SAMPLE_COUNT });
+        bins.set(key, {
+          ...unpackPixel(pixel),
+          sampleCount: MIN_COLOR_SAMPLE_COUNT,
+          noiselessCount: MIN_COLOR_SAMPLE_COUNT,
+        });
       }
     }
     yield;
@@ -85,12 +91,13 @@ function isOnEdge(pixels: Int32Array, index: number, step: number): boolean {
   return (current - previous) * (next - current) > 0;
 }
 
-function addSample(bins: Map<number, ColorBin>, pixel: number): void {
+function addSample(bins: Map<number, ColorBin>, pixel: number, isNoiseless: boolean): void {
   let bin = bins.get(pixel & BIN_MASK);
   if (!bin) {
-    bin = { r: 0, g: 0, b: 0, sampleCount: 0 };
+    bin = { r: 0, g: 0, b: 0, sampleCount: 0, noiselessCount: 0 };
     bins.set(pixel & BIN_MASK, bin);
   }
+  if (isNoiseless) bin.noiselessCount++;
   const sampleCount = ++bin.sampleCount;
   bin.r += ((pixel & 255) - bin.r) / sampleCount;
   bin.g += (((pixel >> 8) & 255) - bin.g) / sampleCount;

@@ -6,6 +6,8 @@ import { type Rgb } from './rgb';
 
 /** The grid holds the brightest paper of each cell, so grain down to this share of it is paper too. */
 const WHITE_POINT_RATIO = 0.86;
+/** The rim of a sharp shadow stays about this light after the division. */
+const MIN_PAPER_CHANNEL = 218;
 /** The side of a square of pixels that share one gain. */
 const BLOCK_SIZE_PX = 4;
 const WHITE_RGB: Rgb = { r: 255, g: 255, b: 255 };
@@ -61,6 +63,10 @@ function whitenBlock(
       const r = (pixel & 255) * redGain;
       const g = ((pixel >> 8) & 255) * greenGain;
       const b = ((pixel >> 16) & 255) * blueGain;
+      if (r > MIN_PAPER_CHANNEL && g > MIN_PAPER_CHANNEL && b > MIN_PAPER_CHANNEL) {
+        pixels[index] = pixel | 0xffffff;
+        continue;
+      }
       const color = (r < 255 ? r : 255) | ((g < 255 ? g : 255) << 8) | ((b < 255 ? b : 255) << 16);
       pixels[index] = (pixel & 0xff000000) | color;
     }

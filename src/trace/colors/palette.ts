@@ -2,22 +2,19 @@ import { type Bitmap } from '../bitmap';
 import { type TraceSettings } from '../settings';
 import { type Task } from '../task';
 import { refineClusters, splitClusters, type Cluster } from './clusters';
-import { sampleHistogram, type ColorBin } from './histogram';
+import { MAX_ARTWORK_BIN_COUNT, sampleHistogram, type ColorBin } from './histogram';
 import { getSquaredDistance, type Rgb } from './rgb';
 
 /** The label of pixels that no path covers: transparent ones, and white ones when it is ignored. */
 export const BLANK_LABEL = 0;
 
 const MIN_WHITE_CHANNEL = 235;
-const MAX_FLAT_SPREAD = 10;
-/** In multiples of the spread. The bands of a gradient are 3.5 spreads apart. */
-const MIN_FLAT_ISOLATION = 5;
+const MIN_NOISELESS_RATIO = 0.5;
 
-export interface PaletteColor extends ColorBin {
+export interface PaletteColor extends Rgb {
+  sampleCount: number;
   /** The root mean square distance of the pixels that it stands for. */
   spread: number;
-  /** True for a solid color of a logo or for clean paper, and false for a band of a gradient. */
-  isFlat: boolean;
 }
 
 export const BLANK_COLOR: PaletteColor = {
@@ -26,13 +23,14 @@ export const BLANK_COLOR: PaletteColor = {
   b: 255,
   sampleCount: Infinity,
   spread: 0,
-  isFlat: true,
 };
 
 export interface Palette {
   /** Indexed by label, starting with `BLANK_COLOR`. */
   colors: PaletteColor[];
   isWhiteBlank: boolean;
+  /** True for digital artwork and for a drawing on clean paper, and false for a photo. */
+  isArtwork: boolean;
   /** The squared distance between two colors, indexed by their labels. */
   squaredDistances: number[][];
 }
@@ -44,24 +42,30 @@ export function* buildPalette(bitmap: Bitmap, settings: TraceSettings): Task<Pal
   const fixedColors = isWhiteBlank ? [BLANK_COLOR] : [];
   const initialClusters = yield* splitClusters(bins, settings.colorCount - fixedColors.length);
   const clusters = yield* refineClusters(initialClusters, bins, fixedColors);
-  const colors = [BLANK_COLOR, ...clusters.map((cluster) => createPaletteColor(cluster, clusters))];
+  const colors = [BLANK_COLOR, ...clusters.map(createPaletteColor)];
   const squaredDistances = colors.map((first) =>
     colors.map((second) => getSquaredDistance(first, second)),
   );
-  return { colors, isWhiteBlank, squaredDistances };
+  return {
+    colors,
+    isWhiteBlank,
+    isArtwork: allBins.length <= MAX_ARTWORK_BIN_COUNT && isMostlyNoiseless(allBins),
+    squaredDistances,
+  };
 }
 
 function isWhite({ r, g, b }: Rgb): boolean {
   return Math.min(r, g, b) >= MIN_WHITE_CHANNEL;
 }
 
-function createPaletteColor(cluster: Cluster, clusters: readonly Cluster[]): PaletteColor {
-  const { r, g, b, sampleCount, squaredError } = cluster;
+function createPaletteColor({ r, g, b, sampleCount, squaredError }: Cluster): PaletteColor {
   const spread = Math.sqrt(squaredError / sampleCount);
-  const isIsolated = clusters.every(
-    (other) =>
-      other === cluster || getSquaredDistance(other, cluster) >= (MIN_FLAT_ISOLATION * spread) ** 2,
+  return { r: Math.round(r), g: Math.round(g), b: Math.round(b), sampleCount, spread };
+}
+
+function isMostlyNoiseless(bins: readonly ColorBin[]): boolean {
+  const sampleCount = bins.reduce((sum, bin) => sum + bin.sampleCount, 0);
+  return (
+    bins.reduce((sum, bin) => sum + bin.noiselessCount, 0) >= MIN_NOISELESS_RATIO * sampleCount
   );
-  const isFlat = spread <= MAX_FLAT_SPREAD && isIsolated;
-  return { r: Math.round(r), g: Math.round(g), b: Math.round(b), sampleCount, spread, isFlat };
 }

@@ -5,10 +5,10 @@ import { type EdgePoint } from './edgePoint';
 
 /** An edge is sharp when the color step across it is this many times the noise of its colors. */
 const SHARP_STEP_RATIO = 2;
-const MIN_COLOR_NOISE = 8;
+const MIN_COLOR_NOISE = 16;
 const MAX_COLOR_NOISE = 45;
-const MIN_TOLERANCE_FACTOR = 0.8;
-const ALIASED_TOLERANCE_FACTOR = 1.5;
+const MIN_TOLERANCE_FACTOR = 0.77;
+const ALIASED_TOLERANCE_FACTOR = 1.4;
 const MAX_TOLERANCE_FACTOR = 3;
 const MAX_OVERLAP_PX = 4;
 const MIN_OVERLAP_PX = 0.6;

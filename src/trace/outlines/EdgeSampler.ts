@@ -64,10 +64,12 @@ export class EdgeSampler {
   }
 
   private isImageEdge(innerPixel: number, outerPixel: number): boolean {
-    const { pixels } = this.bitmap;
-    const isHardEdge =
-      pixels[outerPixel] === 0 && (pixels[innerPixel] ?? 0) >>> 24 === OPAQUE_ALPHA;
+    const isHardEdge = this.bitmap.pixels[outerPixel] === 0 && this.isOpaque(innerPixel);
     return isHardEdge && isPadding(this.bitmap, outerPixel);
+  }
+
+  private isOpaque(pixelIndex: number): boolean {
+    return (this.bitmap.pixels[pixelIndex] ?? 0) >>> 24 === OPAQUE_ALPHA;
   }
 
   /** An outline follows the image's edge exactly, so only the two ends of that part need points. */
@@ -75,7 +77,7 @@ export class EdgeSampler {
     const entry = contour[position] ?? 0;
     for (let step = -1; step <= 1; step += 2) {
       const neighbor = contour[(position + contour.length + step) % contour.length] ?? 0;
-      if ((neighbor & 3) === (entry & 3)) continue;
+      if ((neighbor & 3) === (entry & 3) && this.isOpaque(neighbor >> 2)) continue;
       const corner = this.locator.locatePixelCorner(entry, step);
       const lastPoint = points.at(-1);
       if (lastPoint?.x !== corner.x || lastPoint.y !== corner.y) points.push(corner);

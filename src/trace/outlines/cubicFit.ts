@@ -7,7 +7,7 @@ const COARSE_SAMPLE_COUNT = 6;
 const MAX_UNTHINNED_COUNT = 17;
 const THINNED_STEP = 2;
 /** A fit this many tolerances off does not converge, so iterating on it wastes time. */
-const MAX_RECOVERABLE_ERROR = 1.6;
+const MAX_RECOVERABLE_ERROR = 1.8;
 /** Pulls the handles toward the chord, which keeps a fit through very few points determined. */
 const REGULARIZATION_WEIGHT = 0.01;
 /** Handle lengths relative to the arc length. */

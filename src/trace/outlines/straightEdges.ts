@@ -6,7 +6,7 @@ const PROBES_PER_CHUNK = 1024;
 const PROBE_REACH = 5;
 const PROBE_STEP = 2;
 const MAX_FLAT_DEVIATION_PX = 0.16;
-const MIN_EDGE_POINT_COUNT = 9;
+const MIN_EDGE_POINT_COUNT = 12;
 const MIN_ALIASED_EDGE_POINT_COUNT = 24;
 /** A flat range that bulges like a smaller circle is part of a curve. */
 const MIN_STRAIGHT_RADIUS_PX = 1500;

@@ -49,11 +49,11 @@ export class RegionColors {
     blueSums[target] = (blueSums[target] ?? 0) + (blueSums[source] ?? 0);
   }
 
-  /** Returns the label nearest to the region's mean color. A flat color keeps its label. */
+  /** Returns the label nearest to the region's mean color. In artwork a mean is a false color. */
   getBestLabel(region: number): number {
-    const { colors } = this.palette;
+    const { colors, isArtwork } = this.palette;
     const label = this.regions.labels[region] ?? 0;
-    if (colors[label]?.isFlat) return label;
+    if (isArtwork || label === BLANK_LABEL) return label;
     const area = this.areas[region] ?? 1;
     const r = (this.redSums[region] ?? 0) / area;
     const g = (this.greenSums[region] ?? 0) / area;

@@ -1,10 +1,11 @@
-import { PADDING_PX, type Bitmap } from '../bitmap';
+import { type Bitmap } from '../bitmap';
 import { BLANK_COLOR, BLANK_LABEL, type Palette } from '../colors/palette';
-import { getSquaredDistance, unpackPixel } from '../colors/rgb';
+import { type Rgb } from '../colors/rgb';
 import { processInChunks, type Task } from '../task';
 import { type Runs } from './runs';
 
 const RUNS_PER_CHUNK = 256;
+const MAX_BAND_WIDTH_PX = 2;
 /** How far from a blended pixel the pure color on each side may be. */
 const MAX_BLEND_REACH_PX = 3;
 /** Compression noise moves a blend this far from the line between its two colors. */
@@ -17,7 +18,7 @@ interface LabeledBitmap extends Bitmap {
 
 /**
  * An antialiased pixel between two colors can be nearest to a third, which would be traced as a
- * halo. This gives each such pixel beside a flat color the nearer of the two labels, in place.
+ * halo. This gives each such pixel of artwork the nearer of the two labels, in place.
  */
 export function* removeEdgeBlends(
   bitmap: Bitmap,
@@ -25,25 +26,24 @@ export function* removeEdgeBlends(
   runs: Runs,
   palette: Palette,
 ): Task<void> {
-  const usedColors = palette.isWhiteBlank ? palette.colors : palette.colors.slice(1);
-  if (usedColors.length < 3 || !usedColors.some(({ isFlat }) => isFlat)) return;
-  const isFlat = palette.colors.map((color) => color.isFlat);
+  const colorCount = palette.colors.length - (palette.isWhiteBlank ? 0 : 1);
+  if (!palette.isArtwork || colorCount < 3) return;
   const source = { ...bitmap, labels: labels.slice(), palette };
-
-  function isThinBand(index: number, step: number): boolean {
-    const before = source.labels[index - PADDING_PX * step] ?? 0;
-    const after = source.labels[index + PADDING_PX * step] ?? 0;
-    if (!isFlat[before] && !isFlat[after]) return false;
-    return before !== source.labels[index] && after !== source.labels[index];
-  }
-
+  const verticalReach = MAX_BAND_WIDTH_PX * bitmap.width;
   yield* processInChunks(runs.count, RUNS_PER_CHUNK, (startRun, endRun) => {
     for (let run = startRun; run < endRun; run++) {
-      if (runs.labels[run] === BLANK_LABEL) continue;
+      const label = runs.labels[run];
+      if (label === BLANK_LABEL) continue;
       const start = runs.starts[run] ?? 0;
       const end = runs.starts[run + 1] ?? 0;
       const middle = (start + end) >> 1;
-      if (!isThinBand(middle, 1) && !isThinBand(middle, bitmap.width)) continue;
+      const isThinBand =
+        end - start <= MAX_BAND_WIDTH_PX ||
+        (source.labels[middle - verticalReach] !== label &&
+          source.labels[middle + verticalReach] !== label) ||
+        (source.labels[middle - bitmap.width] !== label &&
+          source.labels[middle + bitmap.width] !== label);
+      if (!isThinBand) continue;
       for (let index = start; index < end; index++) labels[index] = resolveBlend(source, index);
     }
   });
@@ -63,16 +63,23 @@ function resolveBlend(source: LabeledBitmap, index: number): number {
   const secondLabel = findPureLabel(source, index, step);
   if (firstLabel === secondLabel || firstLabel === label || secondLabel === label) return label;
 
-  const color = unpackPixel(pixels[index] ?? 0);
+  const pixel = pixels[index] ?? 0;
   const squaredLength = squaredDistances[firstLabel]?.[secondLabel] ?? 0;
-  const firstDistance = getSquaredDistance(color, colors[firstLabel] ?? BLANK_COLOR);
-  const secondDistance = getSquaredDistance(color, colors[secondLabel] ?? BLANK_COLOR);
-  const blendRatio = 0.5 + (firstDistance - secondDistance) / (2 * squaredLength);
+  const firstDistance = getSquaredError(pixel, colors[firstLabel]);
+  const blendRatio =
+    0.5 + (firstDistance - getSquaredError(pixel, colors[secondLabel])) / (2 * squaredLength);
   if (blendRatio <= 0 || blendRatio >= 1) return label;
   const blendError = firstDistance - blendRatio * blendRatio * squaredLength;
-  const ownError = getSquaredDistance(color, colors[label] ?? BLANK_COLOR);
-  if (blendError > ownError + BLEND_TOLERANCE * BLEND_TOLERANCE) return label;
+  if (blendError > getSquaredError(pixel, colors[label]) + BLEND_TOLERANCE * BLEND_TOLERANCE)
+    return label;
   return blendRatio < 0.5 ? firstLabel : secondLabel;
+}
+
+function getSquaredError(pixel: number, color: Rgb = BLANK_COLOR): number {
+  const r = (pixel & 255) - color.r;
+  const g = ((pixel >> 8) & 255) - color.g;
+  const b = ((pixel >> 16) & 255) - color.b;
+  return r * r + g * g + b * b;
 }
 
 /** Steps away from the pixel for as long as the colors move away from its own. */

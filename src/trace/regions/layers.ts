@@ -36,7 +36,7 @@ export function* stackLayers(
 ): Task<LayerStack> {
   const borders = yield* findBorders(regions, bitmapWidth);
   yield;
-  const parentLabels = buildSpanningTree(regions, borders, palette.colors.length);
+  const parentLabels = buildSpanningTree(regions, borders, palette);
   const layers: Layer[] = [];
   const labelLayers = new Uint8Array(palette.colors.length);
 
@@ -65,13 +65,15 @@ export function* stackLayers(
 
 /**
  * Returns the parent of each label. The border between a parent and its child is traced once and
- * any other border more often, so the tree joins the labels that share the longest borders.
+ * any other border more often, so the tree joins labels that share long borders. It also prefers
+ * similar colors, because the parent shows through any gap between two fitted outlines.
  */
 function buildSpanningTree(
   { labels }: Regions,
   borders: readonly Border[],
-  labelCount: number,
+  { colors, squaredDistances }: Palette,
 ): Map<number, number> {
+  const labelCount = colors.length;
   const links = Array.from({ length: labelCount ** 2 }, (_, index) => ({
     parent: Math.floor(index / labelCount),
     child: index % labelCount,
@@ -84,7 +86,11 @@ function buildSpanningTree(
     const reverseLink = links[secondLabel * labelCount + firstLabel];
     if (link && reverseLink) reverseLink.lengthPx = link.lengthPx += lengthPx;
   }
-  links.sort((first, second) => second.lengthPx - first.lengthPx);
+  const getAffinity = ({ parent, child, lengthPx }: (typeof links)[number]) =>
+    parent === BLANK_LABEL
+      ? lengthPx
+      : lengthPx / Math.sqrt(1 + (squaredDistances[parent]?.[child] ?? 0));
+  links.sort((first, second) => getAffinity(second) - getAffinity(first));
 
   const parentLabels = new Map<number, number>();
   // The blank label gets a single child, whose layer then lies beneath every other color.
