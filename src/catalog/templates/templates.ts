@@ -3,6 +3,8 @@ import { longWayToShore } from './bookCovers/longWayToShore';
 import { folkThanks } from './cards/folkThanks';
 import { reedbank } from './cards/reedbank';
 import { achievement } from './certificates/achievement';
+import { courseCompletion } from './certificates/courseCompletion';
+import { starReader } from './certificates/starReader';
 import { farmersMarket } from './flyers/farmersMarket';
 import { grandOpening } from './flyers/grandOpening';
 import { hiring } from './flyers/hiring';
@@ -11,7 +13,11 @@ import { potteryWorkshop } from './flyers/potteryWorkshop';
 import { cocktailHour } from './invitations/cocktailHour';
 import { gardenArch } from './invitations/gardenArch';
 import { littleLion } from './invitations/littleLion';
+import { floristInvoice } from './invoices/floristInvoice';
+import { studioInvoice } from './invoices/studioInvoice';
+import { fornoRosso } from './menus/fornoRosso';
 import { littleFig } from './menus/littleFig';
+import { velvetHour } from './menus/velvetHour';
 import { conferenceBadge } from './nameBadges/conferenceBadge';
 import { helloTiger } from './nameBadges/helloTiger';
 import { funRun } from './posters/funRun';
@@ -20,6 +26,8 @@ import { jazzNight } from './posters/jazzNight';
 import { overprint } from './posters/overprint';
 import { picturePalace } from './posters/picturePalace';
 import { scienceFair } from './posters/scienceFair';
+import { editorialResume } from './resumes/editorialResume';
+import { sidebarResume } from './resumes/sidebarResume';
 import { backToSchool } from './social/backToSchool';
 import { bigSale } from './social/bigSale';
 import { citrusFizz } from './social/citrusFizz';
@@ -51,7 +59,15 @@ export const TEMPLATES: readonly Template[] = [
   littleLion,
   cocktailHour,
   littleFig,
+  fornoRosso,
+  velvetHour,
   achievement,
+  starReader,
+  courseCompletion,
+  sidebarResume,
+  editorialResume,
+  studioInvoice,
+  floristInvoice,
   helloTiger,
   conferenceBadge,
   reedbank,
