@@ -18,7 +18,7 @@ import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const CHARCOAL = '#17222B';
-const SLATE = '#22343F';
+const DEEP_TEAL = '#1D4A50';
 const CREAM = '#F7ECD4';
 const MUSTARD = '#E5AE3A';
 const CORAL = '#E8684A';
@@ -67,7 +67,7 @@ export const cocktailHour: Template = {
     createText({
       content: 'Cocktails',
       x: TEXT_X - 6,
-      y: 962,
+      y: 960,
       width: 826,
       size: 192,
       fontId: 'playfair-display',
@@ -107,8 +107,8 @@ function createBackdrop(): GroupData {
   return createGroup({ name: 'Backdrop', locked: true }, [
     createFilledPath(
       'Boomerang',
-      SLATE,
-      'M70 560C130 380 480 90 700 110C860 126 980 470 940 640C912 750 800 660 720 520C660 420 560 440 420 540C260 660 26 720 70 560Z',
+      DEEP_TEAL,
+      'M70 560C130 380 460 130 660 170C800 200 1000 420 956 630C930 750 800 660 720 520C660 420 560 440 420 540C260 660 26 720 70 560Z',
     ),
 
     createFilledPath('Panel', CREAM, drawRect(-30, BAR_Y + 42, 1060, 600)),

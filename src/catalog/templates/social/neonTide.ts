@@ -63,6 +63,7 @@ export const neonTide: Template = {
       content: 'Sat 14 June · 10 pm · Pier Nine',
       y: 1372,
       size: 34,
+      weight: 700,
       fontId: 'ibm-plex-mono',
       letterSpacing: 0.06,
       fill: CYAN,

@@ -1,7 +1,6 @@
 import { type GroupData, type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { createBranch } from '../artwork/foliage';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
@@ -10,21 +9,43 @@ import {
   drawEllipse,
   drawRect,
   mirrorPathData,
-  repeatPathData,
   transformPathData,
+  type Placement,
 } from '../artwork/pathShapes';
-import { createGroup, createText } from '../nodeBuilder';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createCircle, createGroup, createText } from '../nodeBuilder';
+import { createLinearGradient } from '../paintBuilder';
 import { type Template } from '../template';
 
-const LINEN = '#F5EDE2';
-const SAND = '#E8D8C3';
-const BLUSH = '#EDC3A8';
-const CLAY = '#B04E2C';
-const OCHRE = '#D89B3F';
-const SAGE = '#8C9A72';
-const OLIVE = '#323D2A';
+const LILAC = '#ECE5F4';
+const LAVENDER = '#D3C4E8';
+const AUBERGINE = '#2F2342';
+const RED = '#BF2B27';
+const CORAL = '#F2603F';
+const BUTTER = '#FBE7A8';
+const GREEN = '#35695A';
+const SAGE = '#86AA94';
 
 const TEXT_X = 80;
+const QUOTE_TEXT = {
+  x: TEXT_X,
+  width: 490,
+  fontId: 'playfair-display',
+  letterSpacing: -0.015,
+} as const;
+/** Where each stem meets the soil. */
+const ROOT_CROWNS: Placement[] = [
+  { x: 660, y: 752, scale: 0.72, rotation: 32, isMirrored: true },
+  { x: 770, y: 738, scale: 1 },
+  { x: 866, y: 734, scale: 0.56, rotation: -22, isMirrored: true },
+];
+const PEBBLES: Placement[] = [
+  { x: 420, y: 850, rotation: -14 },
+  { x: 456, y: 872, scale: 0.55, rotation: 20 },
+  { x: 540, y: 940, scale: 0.8, rotation: 10 },
+  { x: 916, y: 936, scale: 0.9, rotation: -24 },
+  { x: 250, y: 820, scale: 0.6, rotation: 12 },
+];
 
 export const slowGarden: Template = {
   id: 'slow-garden',
@@ -32,126 +53,132 @@ export const slowGarden: Template = {
   category: 'social',
   tags: ['quote', 'minimal', 'editorial', 'botanical', 'wellness', 'square', 'post'],
   sizePreset: SIZE_PRESETS.squarePost,
-  background: LINEN,
+  background: LILAC,
   createNodes: () => [
-    createBackdrop(),
-    createOliveBranches(),
-    applyPlacement(createVase(), { x: 790, y: 900 }),
-    applyPlacement(createFruitBowl(), { x: 596, y: 930 }),
+    createCircle({ name: 'Sun', centerX: 860, centerY: 396, radius: 246, fill: BUTTER }),
+    createPoppies(),
+    createSoil(),
     createQuotationMark(),
     createText({
+      ...QUOTE_TEXT,
       content: 'Roots grow\nlong before\nanything',
-      x: TEXT_X,
-      y: 206,
-      width: 510,
+      y: 168,
       size: 92,
-      fontId: 'playfair-display',
       lineHeight: 1.1,
-      letterSpacing: -0.015,
-      fill: OLIVE,
+      fill: AUBERGINE,
     }),
     createText({
+      ...QUOTE_TEXT,
       content: 'blooms.',
-      x: TEXT_X,
-      y: 514,
-      width: 520,
+      y: 478,
       size: 152,
-      fontId: 'playfair-display',
       italic: true,
       lineHeight: 1,
-      letterSpacing: -0.02,
-      fill: CLAY,
+      fill: RED,
     }),
     createText({
       content: 'Notes from a slow garden',
       x: TEXT_X,
-      y: 712,
+      y: 660,
       width: 470,
       size: 23,
       weight: 600,
       uppercase: true,
       letterSpacing: 0.14,
-      fill: OLIVE,
+      fill: AUBERGINE,
     }),
     createText({
       content: '@fernandfable',
       x: TEXT_X,
-      y: 906,
+      y: 900,
       width: 360,
-      size: 25,
+      size: 26,
       weight: 500,
-      fill: OLIVE,
+      fill: LILAC,
     }),
   ],
 };
 
-function createBackdrop(): GroupData {
-  return createGroup({ name: 'Backdrop', locked: true }, [
-    createFilledPath(
-      'Blush shape',
-      BLUSH,
-      'M1010 170C900 130 790 170 716 270C620 400 596 620 660 900H1010Z',
-    ),
-    createFilledPath('Sun', OCHRE, drawCircle(752, 196, 100)),
-    createFilledPath('Table', SAND, 'M-10 850C200 810 380 860 580 842S880 800 1010 818V1010H-10Z'),
-  ]);
-}
-
 function createQuotationMark(): NodeData {
   const comma =
     'M34 0C12 10 0 28 0 48C0 62 8 70 20 70S38 62 38 52C38 38 26 32 14 36C16 22 24 12 36 5Z';
-  return createFilledPath(
-    'Quotation mark',
-    CLAY,
-    copyPathData(comma, [
-      { x: TEXT_X + 4, y: 96 },
-      { x: TEXT_X + 54, y: 96 },
-    ]),
-  );
+  const placements = [TEXT_X + 4, TEXT_X + 48].map((x) => ({ x, y: 80, scale: 0.9 }));
+  return createFilledPath('Quotation mark', RED, copyPathData(comma, placements));
 }
 
-function createOliveBranches(): GroupData {
-  const back = { leafShape: 'narrow', leafLength: 104, color: SAGE } as const;
-  const front = { leafShape: 'narrow', leafLength: 122, color: OLIVE, veinColor: SAGE } as const;
-  const olives = copyPathData(drawEllipse(0, 30, 11, 15) + drawRect(-1.2, 0, 2.4, 20), [
-    { x: 792, y: 440, rotation: 62 },
-    { x: 812, y: 322, rotation: -64 },
-    { x: 858, y: 510, rotation: -30 },
-  ]);
-  return createGroup({ name: 'Olive branches' }, [
-    createBranch({ ...back, stem: [786, 640, 764, 470, 684, 366], leafCount: 9 }),
-    createBranch({ ...back, stem: [796, 640, 836, 520, 912, 452], leafCount: 7 }),
-    createBranch({ ...front, stem: [790, 650, 776, 380, 856, 178], leafCount: 12 }),
-    createFilledPath('Olives', CLAY, olives),
-  ]);
-}
-
-function createVase(): GroupData {
-  const body =
-    'M-50 -300H50C34 -280 30 -250 40 -230C56 -204 116 -186 116 -118C116 -66 82 -30 56 0H-56' +
-    'C-82 -30 -116 -66 -116 -118C-116 -186 -56 -204 -40 -230C-30 -250 -34 -280 -50 -300Z';
-  const scallops = repeatPathData(6, (index) => `M${-96 + index * 32} -112a16 18 0 0 1 32 0`);
-  const dots = repeatPathData(7, (index) => drawCircle(-66 + index * 22, -70, 3.5));
-  return createGroup({ name: 'Vase' }, [
-    createFilledPath('Shadow', createSolidPaint(OLIVE, 0.12), drawEllipse(30, -2, 130, 14)),
-    createStrokedPath('Handles', CLAY, 14, mirrorPathData('M36 -262C100 -286 128 -226 90 -176')),
-    createFilledPath('Body', CLAY, body),
-    createStrokedPath('Bands', LINEN, 3.5, `M-96 -148H96M-98 -94H98${scallops}`),
-    createFilledPath('Dots', LINEN, dots),
-  ]);
-}
-
-function createFruitBowl(): GroupData {
-  const pear = 'M0 -92C20 -92 20 -66 30 -50C52 -18 34 8 0 8S-52 -18 -30 -50C-20 -66 -20 -92 0 -92Z';
-  return createGroup({ name: 'Fruit bowl' }, [
-    createFilledPath('Shadow', createSolidPaint(OLIVE, 0.12), drawEllipse(20, -1, 84, 9)),
-    createStrokedPath('Pear stem', OLIVE, 4, 'M36 -136Q36 -152 48 -160'),
-    createFilledPath('Peach', BLUSH, drawCircle(-36, -72, 35)),
-    createFilledPath('Pear', OCHRE, transformPathData(pear, { x: 24, y: -50, rotation: 8 })),
+function createSoil(): GroupData {
+  const taproot = 'M-5 0C-10 60 6 100 -2 150S-2 200 2 222C0 196 -2 180 2 150C12 100 -2 60 5 0Z';
+  const sideRoots =
+    'M0 20C-14 44 -48 44 -60 92M0 36C20 60 56 60 68 116M0 80C-10 110 -40 120 -46 172M3 112C14 140 36 150 40 196';
+  const rootHairs =
+    'M-36 53Q-30 76 -36 98M-48 66Q-66 68 -78 80M36 64Q34 90 44 110M60 92Q80 100 88 124M-30 122Q-54 126 -66 146M-22 114Q-16 146 -24 164M26 150Q50 152 62 170M-1 168Q-16 184 -18 208M68 116Q70 134 66 144';
+  return createGroup({ name: 'Soil and roots', locked: true }, [
     createFilledPath(
-      'Bowl',
-      OLIVE,
-      'M-88 -64H88C86 -34 60 -14 32 -10V0H-32V-10C-60 -14 -86 -34 -88 -64Z',
+      'Soil',
+      AUBERGINE,
+      'M-10 770C180 740 380 786 580 764S860 724 1010 742V1010H-10Z',
     ),
+    createFilledPath(
+      'Pebbles',
+      createSolidPaint(LAVENDER, 0.22),
+      copyPathData(drawEllipse(0, 0, 20, 12), PEBBLES),
+    ),
+    createFilledPath('Taproots', BUTTER, copyPathData(taproot, ROOT_CROWNS)),
+    createStrokedPath('Side roots', BUTTER, 3, copyPathData(sideRoots, ROOT_CROWNS)),
+    createStrokedPath('Root hairs', BUTTER, 1.6, copyPathData(rootHairs, ROOT_CROWNS)),
   ]);
+}
+
+function createPoppies(): GroupData {
+  const stems =
+    'M770 750C790 580 730 440 764 270M660 766C664 660 700 580 670 490M866 750C856 680 866 610 890 556M772 690C820 560 820 420 862 368C890 336 926 350 926 384';
+  const leaf =
+    'M0 0C-4 -24 -30 -34 -38 -66Q-20 -64 -12 -54C-16 -76 -34 -90 -34 -120Q-16 -112 -8 -100C-18 -130 -10 -158 6 -182C18 -154 20 -128 10 -102Q20 -114 38 -118C36 -90 16 -76 12 -54Q22 -64 40 -62C30 -32 6 -24 0 0Z';
+  return createGroup({ name: 'Poppies' }, [
+    createFilledPath(
+      'Back leaves',
+      SAGE,
+      copyPathData(leaf, [
+        { x: 768, y: 750, rotation: -20, scale: 1.1 },
+        { x: 866, y: 744, rotation: 36, scale: 0.8 },
+        { x: 768, y: 540, rotation: 14, scale: 0.86 },
+      ]),
+    ),
+    createFilledPath(
+      'Front leaves',
+      GREEN,
+      copyPathData(leaf, [
+        { x: 660, y: 762, rotation: -26, scale: 0.86, isMirrored: true },
+        { x: 772, y: 748, rotation: 28, scale: 0.76 },
+      ]),
+    ),
+    createStrokedPath('Stems', GREEN, 6, stems),
+    createFilledPath('Bud', GREEN, drawEllipse(926, 406, 19, 28)),
+    createFilledPath('Bud opening', CORAL, 'M926 396C938 416 938 437 926 437S914 416 926 396Z'),
+    createBloom({ x: 764, y: 286, scale: 1.16, rotation: 8 }),
+    createBloom({ x: 672, y: 498, scale: 0.68, rotation: -18 }),
+    createBloom({ x: 888, y: 562, scale: 0.5, rotation: 20 }),
+  ]);
+}
+
+function createBloom(placement: Placement): NodeData {
+  const backPetals =
+    'M0 -10C-70 -20 -116 -80 -92 -126C-80 -150 -56 -148 -44 -156C-24 -172 -4 -164 4 -158C28 -176 56 -164 66 -150C96 -148 112 -112 100 -82C86 -40 50 -16 0 -10Z';
+  const sidePetal = 'M0 0C60 4 118 -34 120 -92C104 -108 86 -96 76 -88C44 -80 10 -50 0 0Z';
+  const frontPetal =
+    'M0 4C-44 4 -76 -22 -78 -54C-62 -76 -40 -66 -26 -70C-8 -80 10 -68 24 -70C46 -76 66 -68 74 -52C72 -22 44 4 0 4Z';
+  const stamens = drawRadialCopies(drawCircle(0, -42, 3.6) + drawRect(-0.8, -42, 1.6, 24), 18);
+  const bloom = createGroup({ name: 'Bloom' }, [
+    createFilledPath('Back petals', RED, backPetals),
+    createFilledPath('Stamens', BUTTER, transformPathData(stamens, { y: -90 })),
+    createFilledPath('Center', AUBERGINE, drawCircle(0, -90, 24)),
+    createFilledPath(
+      'Side petals',
+      createLinearGradient(90, [CORAL, RED]),
+      mirrorPathData(sidePetal),
+    ),
+    createFilledPath('Front petal', CORAL, frontPetal),
+    createStrokedPath('Creases', RED, 1.8, 'M0 -4V-42M-10 -5Q-28 -18 -34 -42M10 -5Q28 -18 34 -42'),
+  ]);
+  return applyPlacement(bloom, placement);
 }

@@ -1,6 +1,9 @@
 import { type Artwork } from '../../../document/artwork';
+import { type GroupData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { createBranch } from '../artwork/foliage';
+import { mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createStrokedPath } from '../artwork/pathNodes';
 import { copyPathData, drawCircle, drawRect, mirrorPathData } from '../artwork/pathShapes';
 import {
@@ -18,6 +21,7 @@ import { type Template } from '../template';
 const MIST = '#E6ECE4';
 const CREAM = '#FFF4DC';
 const PEACH = '#F6B48C';
+const CORAL = '#E58A6E';
 const RUST = '#A9452B';
 const HAZE = '#A8B5B4';
 const LAKE = '#5F8F92';
@@ -79,6 +83,7 @@ export const stillwater: Template = {
   sizePreset: SIZE_PRESETS.story,
   background: MIST,
   createNodes: () => [
+    createBackdrop(),
     createPath({
       name: 'Arch outline',
       pathData: 'M110 1150V620A390 390 0 0 1 890 620V1150Z',
@@ -156,6 +161,22 @@ export const stillwater: Template = {
   ],
 };
 
+function createBackdrop(): GroupData {
+  const willow = { leafShape: 'narrow', leafLength: 84 } as const;
+  const branches = createGroup({ name: 'Willow' }, [
+    createBranch({ ...willow, stem: [-30, -10, 150, 0, 290, 56], leafCount: 12, color: HAZE }),
+    createBranch({ ...willow, stem: [-20, 0, 50, 130, 40, 270], leafCount: 10, color: HAZE }),
+    createBranch({
+      ...willow,
+      stem: [-30, -30, 100, 30, 156, 150],
+      leafCount: 10,
+      color: SPRUCE,
+      veinColor: LAKE,
+    }),
+  ]);
+  return createGroup({ name: 'Backdrop', locked: true }, mirrorAcrossPage(branches));
+}
+
 function drawCopies(pathData: string, rows: readonly PlacementRow[]): string {
   return copyPathData(
     pathData,
@@ -176,7 +197,7 @@ function createSkyLayers() {
   return [
     {
       pathData: drawRect(0, 0, 740, 600),
-      fill: createLinearGradient(90, ['#E58A6E', PEACH, CREAM]),
+      fill: createLinearGradient(90, [CORAL, PEACH, CREAM]),
     },
     { pathData: drawCircle(400, 360, 190), fill: createSolidPaint(CREAM, 0.18) },
     { pathData: drawCircle(400, 360, 140), fill: createSolidPaint(CREAM, 0.28) },
