@@ -8,7 +8,7 @@ const MODULE_ROWS = [
   ['screens'],
   ['ui'],
   ['editor'],
-  ['storage'],
+  ['storage', 'merge'],
   ['export'],
   ['render', 'catalog', 'trace'],
   ['text', 'images'],

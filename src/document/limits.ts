@@ -6,6 +6,8 @@ export const LIMITS = {
   imageMegapixels: 65,
   imageFileMegabytes: 200,
   mergeRowCount: 2_000,
+  mergeColumnCount: 100,
+  mergeListMegabytes: 2,
   designFileMegabytes: 200,
   unzippedDesignFileMegabytes: 400,
 } as const;

@@ -68,6 +68,10 @@ function describeLimit(limitName: LimitName): ErrorDescription {
       return { title: 'This photo is too large', message: `The limit is ${limit} MB.` };
     case 'mergeRowCount':
       return { title: 'This list is too long', message: `A list can have up to ${limit} rows.` };
+    case 'mergeColumnCount':
+      return { title: 'This list is too wide', message: `A list can have up to ${limit} columns.` };
+    case 'mergeListMegabytes':
+      return { title: 'This list is too large', message: `A list can be up to ${limit} MB.` };
     case 'designFileMegabytes':
       return {
         title: 'This file is too large',

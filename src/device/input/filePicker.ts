@@ -10,8 +10,15 @@ const MIME_TYPES_BY_KIND = {
   // Storage providers do not know the `.design` extension and report any type for it.
   design: ['*/*'],
   image: ['image/*'],
-  // A CSV file that was uploaded from Windows has Excel's type.
-  table: ['text/*', 'application/csv', 'application/vnd.ms-excel'],
+  table: [
+    'text/*',
+    'application/csv',
+    // A CSV file that was uploaded from Windows has Excel's type.
+    'application/vnd.ms-excel',
+    // A spreadsheet can be picked, so that the app can say how to save it as CSV.
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    'application/x-iwork-numbers-sffnumbers',
+  ],
 };
 
 export function createExternalFile(file: File, name = file.name): ExternalFile {

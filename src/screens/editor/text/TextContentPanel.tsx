@@ -10,11 +10,11 @@ import { TextField } from '../../../ui/components/inputs/TextField';
 import { Notice } from '../../../ui/components/Notice';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { TYPE_SCALE } from '../../../ui/theme/tokens';
+import { describeMissingCharacters } from './describeMissingCharacters';
 import { useSelectedText, type SelectedText } from './useSelectedText';
 
 /** Text up to this length is usually replaced, and longer text is usually corrected. */
 const SHORT_TEXT_LENGTH = 60;
-const MAX_NAMED_CHARACTER_COUNT = 8;
 const LENGTH_ERROR = `A text box holds up to ${LIMITS.textLength.toLocaleString('en-US')} characters.`;
 
 export const TextContentPanel = observer(function TextContentPanel() {
@@ -73,11 +73,4 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
       )}
     </>
   );
-}
-
-function describeMissingCharacters(characters: readonly string[]): string {
-  const unnamedCount = characters.length - MAX_NAMED_CHARACTER_COUNT;
-  const names = characters.slice(0, MAX_NAMED_CHARACTER_COUNT).join(' ');
-  const list = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
-  return `No font here has ${list}, so ${characters.length === 1 ? 'it shows as a box' : 'they show as boxes'}.`;
 }

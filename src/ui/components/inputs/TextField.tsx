@@ -32,6 +32,8 @@ interface TextFieldProps extends TextInputProps {
   error?: string | null;
   /** Marks the field when the caller shows the error itself. */
   isInvalid?: boolean;
+  /** Makes a multiline field take the free height of its parent. */
+  fillsHeight?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   containerStyle?: StyleProp<ViewStyle>;
@@ -44,6 +46,7 @@ export function TextField({
   variant = 'text',
   error,
   isInvalid = Boolean(error),
+  fillsHeight,
   leading,
   trailing,
   containerStyle,
@@ -60,7 +63,7 @@ export function TextField({
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   return (
-    <View style={[styles.container, containerStyle]}>
+    <View style={[styles.container, fillsHeight && styles.filling, containerStyle]}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -69,13 +72,14 @@ export function TextField({
         style={[
           styles.box,
           variant === 'compactNumber' && styles.compactBox,
+          fillsHeight && styles.filling,
           isFocused && styles.focused,
           isInvalid && styles.invalid,
           inputProps.editable === false && styles.disabled,
         ]}
       >
         {leading}
-        <View style={styles.column}>
+        <View style={[styles.column, fillsHeight && styles.filling]}>
           {!isLabelHidden && (
             <Text aria-hidden variant="footnote" color="textMuted" numberOfLines={1}>
               {label}
@@ -103,6 +107,7 @@ export function TextField({
               variant !== 'text' && styles.numberInput,
               variant === 'compactNumber' && styles.compactInput,
               inputProps.multiline && styles.multilineInput,
+              fillsHeight && styles.filling,
               style,
             ]}
           />
@@ -143,5 +148,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   numberInput: { fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
   compactInput: { fontSize: TYPE_SCALE.label.fontSize, textAlign: 'center' },
+  filling: { flex: 1, alignSelf: 'stretch' },
   multilineInput: { textAlignVertical: 'top' },
 }));
