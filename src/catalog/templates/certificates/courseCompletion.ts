@@ -11,6 +11,7 @@ import {
 } from '../artwork/pathShapes';
 import { drawWavyCircle } from '../artwork/polarCurve';
 import { createGroup, createText } from '../nodeBuilder';
+import { createRadialGradient } from '../paintBuilder';
 import { type Template } from '../template';
 import { createSignatureField } from './signatureField';
 
@@ -46,15 +47,16 @@ function drawGuilloche(
 
 function createGuillochePanel(): NodeData {
   const rosette = createGroup({ name: 'Rosette' }, [
-    createStrokedPath('Outer band', EMERALD, 0.9, drawGuilloche(280, 410, 18, 8)),
-    createStrokedPath('Braid', APRICOT, 0.7, drawGuilloche(256, 274, 30, 3)),
+    createFilledPath('Glow', createRadialGradient([EMERALD, EMERALD, PINE]), drawCircle(0, 0, 290)),
     createStrokedPath(
-      'Middle band',
-      createSolidPaint(MINT, 0.8),
-      0.7,
-      drawGuilloche(140, 250, 12, 8),
+      'Outer band',
+      createSolidPaint(MINT, 0.55),
+      0.9,
+      drawGuilloche(280, 410, 18, 8),
     ),
-    createStrokedPath('Inner band', APRICOT, 0.7, drawGuilloche(104, 134, 12, 5)),
+    createStrokedPath('Braid', APRICOT, 1.3, drawGuilloche(256, 274, 30, 3)),
+    createStrokedPath('Middle band', MINT, 0.9, drawGuilloche(140, 250, 12, 8)),
+    createStrokedPath('Inner band', APRICOT, 1, drawGuilloche(104, 134, 12, 5)),
   ]);
   return createGroup({ name: 'Guilloche panel', locked: true }, [
     applyPlacement(rosette, SEAL_CENTER),
@@ -126,7 +128,7 @@ export const courseCompletion: Template = {
     createText({ content: 'Awarded to', ...COLUMN, ...LABEL, y: 318, size: 12, fill: EMERALD }),
     createText({
       name: 'Name',
-      content: 'Daniel Okafor',
+      content: 'Daniel Navarro',
       ...COLUMN,
       y: 338,
       size: 64,

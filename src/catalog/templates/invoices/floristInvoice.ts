@@ -55,7 +55,7 @@ const SUMMARY = ['Subtotal $1,800.00', 'Tax at 7% $126.00', 'Deposit paid −$50
 /** The spray is drawn around its largest flower, and trails to the left and downward. */
 const BRANCHES: Branch[] = [
   {
-    stem: [0, -30, -110, -140, -220, -104],
+    stem: [0, -30, -120, -110, -226, -84],
     leafShape: 'round',
     leafCount: 9,
     leafLength: 52,
@@ -84,7 +84,7 @@ const BRANCHES: Branch[] = [
     color: MOSS,
   },
   {
-    stem: [0, 0, 30, -60, 110, -100],
+    stem: [0, 0, 60, -70, 160, -140],
     leafShape: 'oval',
     leafCount: 7,
     leafLength: 90,

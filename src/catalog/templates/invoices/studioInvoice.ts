@@ -70,9 +70,9 @@ const SUMMARY = ['Subtotal $10,800.00', 'Tax at 8% $864.00', 'Deposit paid −$3
 
 /** Returns a square of dots in the third column, which grow toward its top right corner. */
 function drawHalftone(): string {
-  return repeatPathData(5, (rowIndex) =>
-    repeatPathData(5, (columnIndex) =>
-      drawCircle(688 + columnIndex * 56, 88 + rowIndex * 56, 16 + (columnIndex - rowIndex) * 3),
+  return repeatPathData(7, (rowIndex) =>
+    repeatPathData(7, (columnIndex) =>
+      drawCircle(680 + columnIndex * 40, 80 + rowIndex * 40, 12 + (columnIndex - rowIndex) * 1.35),
     ),
   );
 }

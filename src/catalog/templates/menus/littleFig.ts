@@ -3,7 +3,13 @@ import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, drawCircle, mirrorPathData, transformPathData } from '../artwork/pathShapes';
+import {
+  copyPathData,
+  drawCircle,
+  mirrorPathData,
+  repeatPathData,
+  transformPathData,
+} from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
 import { createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { createRadialGradient } from '../paintBuilder';
@@ -140,6 +146,12 @@ export const littleFig: Template = {
       name: 'Awning',
       pathData: `M-100 -16H1100V350${'a50 50 0 0 1 -100 0'.repeat(12)}Z`,
       fill: TERRACOTTA,
+      locked: true,
+    }),
+    createPath({
+      name: 'Awning stripes',
+      pathData: repeatPathData(6, (index) => `M${index * 200} -16V350a50 50 0 0 1 -100 0V-16Z`),
+      fill: createSolidPaint(ESPRESSO, 0.1),
       locked: true,
     }),
     createRect({

@@ -1,19 +1,18 @@
 import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { createBranch } from '../artwork/foliage';
-import { applyPlacement } from '../artwork/nodePlacement';
+import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
   drawCircle,
   drawEllipse,
+  drawRect,
   mirrorPathData,
-  transformPathData,
+  repeatPathData,
 } from '../artwork/pathShapes';
-import { drawRadialCopies } from '../artwork/radialShapes';
 import { createGroup, createText } from '../nodeBuilder';
-import { createSparkle } from '../sparkle';
+import { createLinearGradient } from '../paintBuilder';
 import { type Template } from '../template';
 
 const WINE = '#2B0C1C';
@@ -22,7 +21,14 @@ const BERRY = '#A3324E';
 const COPPER = '#EBAE86';
 const BLUSH = '#FBEDE4';
 
-const LINE_WIDTH = 3;
+const LINE_WIDTH = 2.5;
+const LEAF_PLACEMENTS = [
+  { x: 272, y: 136, rotation: -24, scale: 0.68 },
+  { x: 170, y: 176, rotation: -44, scale: 0.95 },
+  { x: 134, y: 296, rotation: -98, scale: 0.68 },
+  { x: 252, y: 204, rotation: 74, scale: 0.62 },
+  { x: 158, y: 398, rotation: 122, scale: 0.58 },
+];
 const COLUMN = { x: 140, width: 720, align: 'center' } as const;
 const CAPTION = {
   ...COLUMN,
@@ -34,13 +40,13 @@ const CAPTION = {
 
 const SECTIONS = [
   {
-    title: 'Cocktails',
+    title: 'By the glass',
     y: 700,
     items: [
-      'Black cherry Manhattan 15',
-      'Smoked fig old fashioned 16',
-      'Rosemary and grapefruit fizz 13',
-      'Espresso martini 14',
+      'Pinot noir, cherry and spice 15',
+      'Old vine grenache 14',
+      'Dry riesling, lime and slate 13',
+      'Sparkling rosé 12',
       'Garden spritz, alcohol-free 9',
     ],
   },
@@ -55,109 +61,111 @@ const SECTIONS = [
   },
 ];
 
-function createCoupe(): NodeData {
-  return createGroup({ name: 'Coupe' }, [
+function createOutlinedPath(name: string, fill: string, pathData: string): NodeData {
+  return { ...createStrokedPath(name, COPPER, LINE_WIDTH, pathData), fill: createSolidPaint(fill) };
+}
+
+function createBottle(): NodeData {
+  return createGroup({ name: 'Bottle' }, [
+    createOutlinedPath(
+      'Glass',
+      WINE,
+      'M-14 -312H14V-240C14 -212 44 -214 44 -172V-10Q44 0 34 0H-34Q-44 0 -44 -10V-172C-44 -214 -14 -212 -14 -240Z',
+    ),
     createFilledPath(
-      'Drink',
+      'Foil and label',
+      COPPER,
+      drawRect(-17, -316, 34, 14) + drawRect(-14, -298, 28, 40) + drawRect(-44, -150, 88, 108),
+    ),
+    createFilledPath('Moon', WINE, 'M-2 -132A22 22 0 1 0 20 -103A19 19 0 0 1 -2 -132Z'),
+    createStrokedPath('Label lines', WINE, 2, 'M-24 -72H24M-14 -62H14'),
+    createStrokedPath('Reflection', BLUSH, 2, 'M-33 -164Q-34 -190 -18 -200'),
+  ]);
+}
+
+function createWineGlass(): NodeData {
+  const outline = 'M33 -196C42 -170 48 -150 46 -132C43 -100 3 -96 3 -76V-24C3 -8 22 -8 38 -2V0H0';
+  return createGroup({ name: 'Wine glass' }, [
+    createFilledPath('Wine', WINE, 'M-45 -148H45C52 -108 20 -98 0 -88C-20 -98 -52 -108 -45 -148Z'),
+    createOutlinedPath('Surface', BERRY, drawEllipse(0, -148, 45, 6)),
+    createStrokedPath(
+      'Glass',
+      COPPER,
+      LINE_WIDTH,
+      drawEllipse(0, -196, 33, 5) + mirrorPathData(outline),
+    ),
+    createStrokedPath('Reflection', BLUSH, 2, 'M-35 -131Q-32 -115 -18 -107'),
+  ]);
+}
+
+function createCandle(): NodeData {
+  return createGroup({ name: 'Candle' }, [
+    createFilledPath('Glow', createSolidPaint(COPPER, 0.22), drawCircle(0, -180, 34)),
+    createFilledPath(
+      'Flame',
+      BLUSH,
+      'M1 -202C4 -186 10 -182 10 -172C10 -158 -10 -158 -10 -172C-10 -182 -2 -188 1 -202Z',
+    ),
+    createOutlinedPath('Wax', WINE, 'M-12 -60V-152Q0 -146 12 -150V-60Z'),
+    createStrokedPath(
+      'Wick and drip',
+      COPPER,
+      2,
+      'M0 -164V-149M-12 -134Q-5 -140 -4 -126Q0 -116 3 -128Q4 -142 12 -138',
+    ),
+    createFilledPath(
+      'Holder',
+      COPPER,
+      'M-26 -62H26Q22 -50 6 -48C16 -36 10 -30 5 -24Q8 -8 32 -5V0H-32V-5Q-8 -8 -5 -24C-10 -30 -16 -36 -6 -48Q-22 -50 -26 -62Z',
+    ),
+  ]);
+}
+
+function createGrapes(): NodeData {
+  const rows = [1, 2, 3, 4, 3].map((grapeCount, rowIndex) =>
+    createOutlinedPath(
+      'Grape row',
       BERRY,
-      'M-96 -216H96C88 -176 48 -160 0 -158C-48 -160 -88 -176 -96 -216Z',
-    ),
-    createStrokedPath(
-      'Glass',
-      COPPER,
-      LINE_WIDTH,
-      drawEllipse(0, -244, 108, 11) +
-        mirrorPathData(
-          'M108 -244C110 -180 66 -156 24 -148Q5 -144 5 -118V-40C5 -14 34 -12 62 -3Q64 0 58 0H0',
-        ),
-    ),
-    createStrokedPath('Reflection', BLUSH, 2.5, 'M-78 -202Q-68 -182 -44 -175'),
-    createStrokedPath('Pick', COPPER, LINE_WIDTH, `M-6 -176L92 -294${drawCircle(97, -300, 7)}`),
-    {
-      ...createStrokedPath(
-        'Cherries',
-        COPPER,
-        LINE_WIDTH,
-        drawCircle(14, -200, 16) + drawCircle(35, -226, 16),
+      repeatPathData(grapeCount, (index) =>
+        drawCircle((index - (grapeCount - 1) / 2) * 30, 104 - rowIndex * 22, 15),
       ),
-      fill: createSolidPaint(WINE),
-    },
-  ]);
-}
-
-function createHighball(): NodeData {
-  const iceCube = 'M-12 -17H12Q17 -17 17 -12V12Q17 17 12 17H-12Q-17 17 -17 12V-12Q-17 -17 -12 -17Z';
-  const ice = copyPathData(iceCube, [
-    { x: -10, y: -128, rotation: 16 },
-    { x: 11, y: -88, rotation: -14 },
-    { x: -10, y: -48, rotation: 8 },
-  ]);
-  const bubbles = drawCircle(25, -134, 3) + drawCircle(-25, -90, 3.5) + drawCircle(23, -46, 3);
-  return createGroup({ name: 'Highball' }, [
-    createFilledPath('Drink', BERRY, 'M-42 -160H42L37 -22H-37Z'),
-    createBranch({
-      stem: [-14, -150, -22, -200, -54, -238],
-      leafShape: 'narrow',
-      leafCount: 11,
-      leafLength: 32,
-      color: COPPER,
-    }),
-    createStrokedPath(
-      'Glass',
-      COPPER,
-      LINE_WIDTH,
-      drawEllipse(0, -186, 50, 7) +
-        mirrorPathData('M50 -186L44 -8Q44 0 36 0H0M43 -14H0') +
-        'M22 -160L34 -228L62 -244',
     ),
-    createStrokedPath('Ice', BLUSH, 2, ice + bubbles),
-  ]);
-}
-
-function createTumbler(): NodeData {
-  const orangeWheel = transformPathData(
-    drawCircle(0, 0, 42) + drawCircle(0, 0, 35) + drawRadialCopies('M0 -7V-28', 8),
-    { x: 54, y: -138 },
   );
-  const facets = copyPathData('M0 -76L13 -50L0 -26L-13 -50Z', [
-    { x: -39 },
-    { x: -13 },
-    { x: 13 },
-    { x: 39 },
-  ]);
-  return createGroup({ name: 'Tumbler' }, [
-    createFilledPath('Drink', BERRY, 'M-60 -92H60L56 -22H-56Z'),
-    createStrokedPath(
-      'Glass',
-      COPPER,
-      LINE_WIDTH,
-      drawEllipse(0, -128, 69, 8) + mirrorPathData('M69 -128L63 -10Q62 0 52 0H0M62 -14H0'),
-    ),
-    createStrokedPath('Facets', BLUSH, 2, facets),
-    {
-      ...createStrokedPath('Orange wheel', COPPER, 2.5, orangeWheel),
-      fill: createSolidPaint(WINE),
-    },
+  return createGroup({ name: 'Grapes' }, rows);
+}
+
+function createVine(): NodeData {
+  const leaf =
+    'M0 0C10 18 34 16 46 0L35 -10Q58 -22 62 -52Q44 -60 24 -48Q26 -76 0 -94Q-26 -76 -24 -48Q-44 -60 -62 -52Q-58 -22 -35 -10L-46 0C-34 16 -10 18 0 0Z';
+  const veins = `M0 14V-76${mirrorPathData('M0 -4L48 -44M0 -4L30 1M0 -42L11 -58M24 -24L40 -25')}`;
+  const stems =
+    'M372 112C320 96 290 150 236 160S140 190 142 270S170 360 150 400M236 160Q252 200 244 268' +
+    'M150 400C138 428 104 436 100 414S124 398 120 414M372 112C392 114 400 88 384 84S372 98 382 98';
+  return createGroup({ name: 'Grapevine' }, [
+    createStrokedPath('Stems', COPPER, LINE_WIDTH, stems),
+    applyPlacement(createGrapes(), { x: 244, y: 266 }),
+    createOutlinedPath('Leaves', PLUM, copyPathData(leaf, LEAF_PLACEMENTS)),
+    createStrokedPath('Veins', COPPER, 1.5, copyPathData(veins, LEAF_PLACEMENTS)),
   ]);
 }
 
-function createBarScene(): NodeData {
-  return createGroup({ name: 'Bar scene' }, [
-    createFilledPath('Arch', PLUM, 'M340 470V254a160 160 0 0 1 320 0V470Z'),
+function createStillLife(): NodeData {
+  return createGroup({ name: 'Still life' }, [
+    createFilledPath(
+      'Arch',
+      createLinearGradient(90, [BERRY, PLUM]),
+      'M340 470V266a160 160 0 0 1 320 0V470Z',
+    ),
     createStrokedPath(
       'Arch outline',
       COPPER,
       1.5,
-      'M328 470V254a172 172 0 0 1 344 0V470M140 471H860',
+      'M328 470V266a172 172 0 0 1 344 0V470M140 471H860',
     ),
-    createFilledPath('Moon', COPPER, 'M470 126A30 30 0 1 0 496 168A26 26 0 0 1 470 126Z'),
-    createSparkle(522, 140, 11, BLUSH),
-    createSparkle(762, 196, 20, COPPER),
-    createSparkle(808, 238, 10, COPPER),
-    createSparkle(262, 148, 13, COPPER),
-    applyPlacement(createHighball(), { x: 236, y: 469 }),
-    applyPlacement(createCoupe(), { x: 500, y: 469 }),
-    applyPlacement(createTumbler(), { x: 766, y: 469, scale: 0.95 }),
+    ...mirrorAcrossPage(createVine()),
+    applyPlacement(createWineGlass(), { x: 402, y: 469, scale: 0.95 }),
+    applyPlacement(createBottle(), { x: 506, y: 469 }),
+    applyPlacement(createCandle(), { x: 604, y: 469 }),
   ]);
 }
 
@@ -184,7 +192,7 @@ export const velvetHour: Template = {
   id: 'velvet-hour',
   name: 'Velvet Hour',
   category: 'menu',
-  tags: ['cocktails', 'bar', 'bistro', 'drinks', 'elegant', 'price list'],
+  tags: ['wine', 'cocktails', 'bar', 'bistro', 'drinks', 'elegant', 'price list'],
   sizePreset: SIZE_PRESETS.flyerA5,
   background: WINE,
   createNodes: () => [
@@ -197,7 +205,7 @@ export const velvetHour: Template = {
       ),
       locked: true,
     },
-    createBarScene(),
+    createStillLife(),
     createText({
       content: 'Velvet Hour',
       ...COLUMN,
@@ -208,7 +216,7 @@ export const velvetHour: Template = {
       lineHeight: 1.15,
       fill: BLUSH,
     }),
-    createText({ content: 'Cocktail bar & late kitchen', ...CAPTION, y: 622, size: 19 }),
+    createText({ content: 'Wine bar & late bistro', ...CAPTION, y: 622, size: 19 }),
     ...SECTIONS.flatMap(createSection),
     createText({
       content: '9 Lantern Row · From five until late',

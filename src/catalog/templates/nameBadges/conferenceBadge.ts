@@ -1,7 +1,7 @@
 import { type NodeData } from '../../../document/nodeData';
 import { WHITE } from '../../../document/paint';
-import { createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData } from '../artwork/pathShapes';
+import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import { copyPathData, drawCircle } from '../artwork/pathShapes';
 import { createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
@@ -15,6 +15,12 @@ const TILE_SIZE = 124;
 const TILE_ROTATIONS = [
   [90, 90, 0, 90],
   [90, 0, 90, 0],
+];
+const DOT_PLACEMENTS = [
+  { x: 628, y: 82 },
+  { x: 752, y: 82 },
+  { x: 876, y: 82 },
+  { x: 876, y: 206 },
 ];
 const COLUMN = { x: 60, width: 880, fontId: 'rubik', fill: INDIGO } as const;
 
@@ -39,6 +45,7 @@ function createBackdrop(): NodeData {
     createRect({ name: 'Header', ...band, y: -50, height: 270, fill: INDIGO }),
     createStrokedPath('Outer stripes', VIOLET, 11, drawTileArcs(47) + drawTileArcs(77)),
     createStrokedPath('Middle stripes', CORAL, 11, drawTileArcs(62)),
+    createFilledPath('Dots', LIME, copyPathData(drawCircle(0, 0, 24), DOT_PLACEMENTS)),
     createRect({ name: 'Name panel', ...band, y: 204, height: 310, fill: WHITE }),
     createRect({ name: 'Role strip', ...band, y: 490, height: 162, fill: LIME }),
   ]);
