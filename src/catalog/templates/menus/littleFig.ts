@@ -150,7 +150,7 @@ export const littleFig: Template = {
     }),
     createPath({
       name: 'Awning stripes',
-      pathData: repeatPathData(6, (index) => `M${index * 200} -16V350a50 50 0 0 1 -100 0V-16Z`),
+      pathData: repeatPathData(7, (index) => `M${index * 200} -16V350a50 50 0 0 1 -100 0V-16Z`),
       fill: createSolidPaint(ESPRESSO, 0.1),
       locked: true,
     }),
