@@ -44,7 +44,7 @@ export const reedbank: Template = {
   background: PAPER,
   createNodes: () => [
     createPanel(),
-    applyPlacement(createKingfisherLogo(), { x: 184, y: 168, scale: 1.04 }),
+    applyPlacement(createLogo(), { x: PANEL_WIDTH / 2, y: 186 }),
     createText({
       ...BRAND_TEXT,
       content: 'Reedbank',
@@ -122,9 +122,18 @@ function createContactIcon(name: string, pathData: string): GroupData {
   ]);
 }
 
-function createKingfisherLogo(): GroupData {
+function createLogo(): GroupData {
   return createGroup({ name: 'Logo' }, [
-    createFilledPath('Tail', DEEP_TEAL, 'M-56 70L-96 136H-58L-14 84Z'),
+    createStrokedPath('Reed stems', PAPER, 3.5, 'M66 116Q62 80 72 40M90 99Q90 50 100 4'),
+    createStrokedPath('Reed heads', ORANGE, 11, 'M67 64L72 38M95 30L101 0'),
+    createStrokedPath('Ring', PAPER, 4, drawCircle(0, 0, 134)),
+    applyPlacement(createKingfisher(), { x: -10, y: -10, scale: 0.8 }),
+  ]);
+}
+
+function createKingfisher(): GroupData {
+  return createGroup({ name: 'Kingfisher' }, [
+    createFilledPath('Tail', DEEP_TEAL, 'M-56 70L-86 128H-52L-14 84Z'),
     createFilledPath('Breast', ORANGE, 'M-30 -52H70V-8A104 104 0 0 1 -34 96H-70Z'),
     createFilledPath('Beak', PAPER, 'M62 -76L146 -50H62Z'),
     createFilledPath('Head', TEAL, 'M-38 -48V-50A54 54 0 0 1 70 -50H20Z'),

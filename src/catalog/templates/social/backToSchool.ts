@@ -69,7 +69,7 @@ export const backToSchool: Template = {
     }),
     createText({
       ...CENTERED_TEXT,
-      content: 'Welcome to Ms. Okafor’s class',
+      content: 'Welcome to Ms. Alvarez’s class',
       x: 70,
       y: 1086,
       width: 860,

@@ -29,9 +29,10 @@ export const bigSale: Template = {
     createGroup({ name: 'Sparkles' }, [
       createSparkle(936, 930, 28, LIME),
       createSparkle(300, 214, 22, PINK),
-      createSparkle(92, 766, 30, WHITE),
+      createSparkle(330, 762, 20, WHITE),
       createSparkle(566, 752, 22, LIME),
     ]),
+    applyPlacement(createIcePop(), { x: 128, y: 826, rotation: -16 }),
     applyPlacement(createSunglasses(), { x: 756, y: 262, rotation: 9, scale: 0.92 }),
     createText({
       content: 'This weekend only',
@@ -49,9 +50,9 @@ export const bigSale: Template = {
     ...createDiscountBadge().map((node) => applyPlacement(node, { x: 780, y: 790, rotation: 10 })),
     createRect({
       name: 'Button',
-      x: 176,
-      y: 806,
-      width: 380,
+      x: 236,
+      y: 816,
+      width: 350,
       height: 98,
       cornerRadius: 49,
       fill: WHITE,
@@ -59,9 +60,9 @@ export const bigSale: Template = {
     }),
     createText({
       content: 'Shop in store',
-      x: 210,
-      y: 833,
-      width: 312,
+      x: 266,
+      y: 843,
+      width: 290,
       size: 36,
       weight: 800,
       align: 'center',
@@ -85,12 +86,6 @@ function createBackdrop(): GroupData {
       stem: [1110, -60, 990, -30, 936, 50],
       leafCount: 13,
       leafLength: 120,
-    }),
-    createBranch({
-      ...frond,
-      stem: [-100, 1090, 10, 1030, 56, 916],
-      leafCount: 15,
-      leafLength: 124,
     }),
   ]);
 }
@@ -141,6 +136,26 @@ function createDiscountBadge(): NodeData[] {
     createText({ ...label, content: '50%', y: -66, size: 94, lineHeight: 1, weight: 900 }),
     createText({ ...label, content: 'OFF', y: 30, size: 40, weight: 800, letterSpacing: 0.16 }),
   ];
+}
+
+function createIcePop(): GroupData {
+  const body = 'M-50 44V-44A50 50 0 0 1 50 -44V44Q50 58 36 58H-36Q-50 58 -50 44Z';
+  const shadow = createHardShadow(8);
+  return createGroup({ name: 'Ice pop' }, [
+    createPath({
+      name: 'Stick',
+      pathData: 'M-12 50H12V104A12 12 0 0 1 -12 104Z',
+      fill: WHITE,
+      shadow,
+    }),
+    createPath({ name: 'Ice', pathData: body, fill: LIME, shadow }),
+    createFilledPath(
+      'Topping',
+      PINK,
+      'M-50 -4V-44A50 50 0 0 1 50 -44V-10C34 -22 30 -8 30 2C30 22 4 22 4 2C4 -16 -18 -16 -22 -4S-42 8 -50 -4Z',
+    ),
+    createStrokedPath('Glint', WHITE, 8, 'M-30 -36Q-32 -62 -14 -72'),
+  ]);
 }
 
 function createSunglasses(): GroupData {
