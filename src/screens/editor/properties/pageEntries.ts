@@ -3,6 +3,7 @@ import Palette from 'lucide-react-native/icons/palette';
 
 import { getPage, getPageIndex } from '../../../document/design';
 import { type Editor } from '../../../editor/editor';
+import { createMergeEntry } from '../../merge/mergeEntry';
 import { getSelectionActions } from '../selectionActions';
 import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
 
@@ -13,6 +14,7 @@ export function getPageEntries(editor: Editor): PropertyEntry[] {
     createPaintEntry(editor, 'background', 'Background', background.paint),
     createPanelEntry(editor, 'designColors', 'Colors', Palette),
     createPagesEntry(editor),
+    createMergeEntry(editor),
     ...[paste, selectAll].filter(({ disabled }) => !disabled),
   ];
 }

@@ -4,6 +4,7 @@ import TypeOutline from 'lucide-react-native/icons/type-outline';
 
 import { type TextNode } from '../../../document/node';
 import { type Editor } from '../../../editor/editor';
+import { createMergeEntry } from '../../merge/mergeEntry';
 import {
   createPaintEntry,
   createPanelEntry,
@@ -15,6 +16,7 @@ export function getTextEntries(editor: Editor, node: TextNode): PropertyEntry[] 
   return [
     createPanelEntry(editor, 'textContent', 'Edit', Keyboard),
     ...getTextStyleEntries(editor, node),
+    createMergeEntry(editor, node.id),
   ];
 }
 

@@ -1,0 +1,134 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type MergeList } from '../../document/mergeList';
+import { HEADER_SEARCH_ROW_COUNT } from '../../merge/list/headerRow';
+import { DELIMITERS, formatListText, type ListText } from '../../merge/list/listText';
+import {
+  changeHeaderRow,
+  importList,
+  type ImportedList,
+  type MergeTarget,
+} from '../../merge/mergeLists';
+import { getMergeTable } from '../../merge/mergeTable';
+import { Button } from '../../ui/components/Button';
+import { Card } from '../../ui/components/Card';
+import { IconButton } from '../../ui/components/IconButton';
+import { SelectButton } from '../../ui/components/inputs/SelectButton';
+import { ListRow } from '../../ui/components/ListRow';
+import { type ChoiceProps } from '../../ui/components/option';
+import { Section } from '../../ui/components/Section';
+import { useDialog } from '../../ui/overlays/useDialog';
+import { SPACING } from '../../ui/theme/tokens';
+import { describeListError } from './describeListError';
+import { shortenLabel } from './labels';
+import { RecordTable, type RecordSelectionProps } from './RecordTable';
+
+const DELIMITER_LABELS = {
+  '\t': 'Split at tabs',
+  ';': 'Split at semicolons',
+  ',': 'Split at commas',
+};
+
+export interface ListProps {
+  list: MergeList;
+  /** Null for a list that was imported before the screen opened. */
+  source: ListText | null;
+  target: MergeTarget;
+  onChange: (list: MergeList | null) => void;
+  onImport: (imported: ImportedList) => void;
+  onEdit: () => void;
+}
+
+/** The table, and the choices that determine how it was read. */
+export function ListSection({
+  list,
+  source,
+  target,
+  onChange,
+  onImport,
+  onEdit,
+  ...recordProps
+}: ListProps & RecordSelectionProps) {
+  const dialog = useDialog();
+  const table = useMemo(() => getMergeTable(list), [list]);
+  const { text, delimiter } = useMemo(
+    () => source ?? formatListText(list.rows),
+    [source, list.rows],
+  );
+  const recordCount = table.records.length;
+  const delimiterOptions = DELIMITERS.filter((value) => text.includes(value)).map((value) => ({
+    value,
+    label: DELIMITER_LABELS[value],
+  }));
+  const headerOptions = list.rows
+    .slice(0, Math.min(HEADER_SEARCH_ROW_COUNT, list.rows.length - 1))
+    .map((row, index) => ({ value: index, label: shortenLabel(row.filter(Boolean).join(', ')) }));
+
+  function runChange(changeList: () => void) {
+    try {
+      changeList();
+    } catch (error) {
+      void dialog.showMessage(describeListError(error));
+    }
+  }
+
+  async function removeList() {
+    const isConfirmed = await dialog.confirmAction({
+      title: 'Remove this list?',
+      message: 'The design stays as it is.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) onChange(null);
+  }
+
+  return (
+    <Section
+      title={`List · ${recordCount.toLocaleString('en-US')} ${recordCount === 1 ? 'row' : 'rows'}`}
+      trailing={
+        <View style={styles.actions}>
+          <Button label="Edit list" icon={Pencil} variant="ghost" size="compact" onPress={onEdit} />
+          <IconButton
+            label="Remove list"
+            icon={Trash2}
+            iconSize={18}
+            color="textMuted"
+            onPress={() => void removeList()}
+          />
+        </View>
+      }
+    >
+      <Card divided>
+        <SelectRow
+          label="Header row"
+          options={[{ value: null, label: 'No header' }, ...headerOptions]}
+          value={list.headerRowIndex}
+          onChange={(index) => runChange(() => onChange(changeHeaderRow(list, index, target)))}
+        />
+        {delimiterOptions.length > 0 && (
+          <SelectRow
+            label="Columns"
+            options={[{ value: null, label: 'Keep lines whole' }, ...delimiterOptions]}
+            value={delimiter}
+            onChange={(value) => runChange(() => onImport(importList(text, target, value)))}
+          />
+        )}
+      </Card>
+      <RecordTable table={table} {...recordProps} />
+    </Section>
+  );
+}
+
+function SelectRow<Value>(props: ChoiceProps<Value> & { label: string }) {
+  return (
+    <ListRow label={props.label} trailing={<SelectButton {...props} style={styles.select} />} />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginVertical: -SPACING.sm },
+  select: { width: '58%' },
+});
