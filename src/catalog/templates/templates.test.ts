@@ -1,5 +1,6 @@
 import { createSequentialIds } from '../../../test/fakes/createFakeServices';
 import { createTestEditor } from '../../../test/support/createTestEditor';
+import { getLeafData } from '../../document/nodeData';
 import { getPageRect, getPixelsPerUnit } from '../../document/pageSize';
 import { getPageMatrix } from '../../document/tree';
 import { parseDesign } from '../../document/validation';
@@ -22,6 +23,32 @@ test('every template has its own id', () => {
   const ids = TEMPLATES.map(({ id }) => id);
 
   expect(ids).toEqual([...new Set(ids)]);
+});
+
+test.each([
+  ['poster', 6],
+  ['flyer', 5],
+  ['social', 6],
+  ['invitation', 3],
+  ['menu', 3],
+  ['certificate', 3],
+  ['card', 2],
+  ['resume', 2],
+  ['invoice', 2],
+  ['bookCover', 2],
+  ['nameBadge', 2],
+])('the %s category has %i templates', (category, expectedCount) => {
+  expect(TEMPLATES.filter((template) => template.category === category)).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('the templates use all 12 fonts', () => {
+  const leaves = getLeafData(TEMPLATES.flatMap((template) => template.createNodes()));
+
+  const fontIds = new Set(leaves.filter(({ type }) => type === 'text').map(({ fontId }) => fontId));
+
+  expect(fontIds.size).toBe(12);
 });
 
 describe.each(TEMPLATES)('template $id', (template) => {
