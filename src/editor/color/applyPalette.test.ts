@@ -41,3 +41,13 @@ test('a palette is one undo step', async () => {
 
   expect(editor.document.design).toEqual(startingDesign);
 });
+
+test('a palette gives the same colors whichever palettes were tried before it', async () => {
+  const { editor } = await createButtonDesign();
+  applyPalette(editor, PALETTES[0]);
+  const expectedDesign = editor.document.design;
+
+  for (const palette of [...PALETTES].reverse()) applyPalette(editor, palette);
+
+  expect(editor.document.design).toEqual(expectedDesign);
+});

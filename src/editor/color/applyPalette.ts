@@ -18,12 +18,16 @@ import { sampleTextBackdrops } from './textBackdrops';
 const READABLE_CONTRAST_RATIO = 4.5;
 const MIX_STEP_COUNT = 20;
 
+/** Trying one palette after another maps the original colors each time, so they do not drift. */
+const originalsByRecoloredDesign = new WeakMap<Design, Design>();
+
 /** Recolors the whole design as one undo step. */
 export function applyPalette({ document, resources }: Editor, palette: Palette): void {
-  const originalDesign = document.design;
+  const originalDesign = originalsByRecoloredDesign.get(document.design) ?? document.design;
   const replacements = mapColorsToPalette(listDesignColors(originalDesign), palette.colors);
   document.runTransaction(
     'Apply palette',
+    (draft) => Object.assign(draft, originalDesign),
     (draft) => replaceDesignColors(draft, replacements),
     restoreQrContrast,
     (draft) => restoreTextContrast(draft, originalDesign, replacements, resources),
