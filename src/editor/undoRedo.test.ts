@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createTestEditor } from '../../test/support/createTestEditor';
 import { getPage } from '../document/design';
 import { QR_DEFAULTS } from '../document/nodeData';
+import { createPageSize } from '../document/pageSize';
 import { createSolidPaint } from '../document/paint';
 import { getSubtreeNodes } from '../document/tree';
 import { parseDesign } from '../document/validation';
@@ -28,11 +29,18 @@ import {
   duplicateCurrentPage,
   moveCurrentPage,
 } from './pages/pageActions';
+import { createResizeCommands } from './resize/resizeCommands';
 
 const RED = createSolidPaint('#FF0000');
 
 const runCommand = ({ document, selection }, command, value) =>
   document.runTransaction('Edit', (draft) => command(draft, selection.unlockedNodeIds, value));
+
+const resizePages = ({ document, resources }, size) =>
+  document.runTransaction(
+    'Resize',
+    ...createResizeCommands(createPageSize(size), resources.textEngine),
+  );
 
 const EDITS = {
   add: (editor) => editor.addRect({ x: 40, rotation: 15 }),
@@ -47,6 +55,8 @@ const EDITS = {
   duplicatePage: duplicateCurrentPage,
   movePage: (editor) => moveCurrentPage(editor, 0),
   deletePage: deleteCurrentPage,
+  resizeToSlide: (editor) => resizePages(editor, { width: 1920, height: 1080, unit: 'px' }),
+  resizeToA5: (editor) => resizePages(editor, { width: 148, height: 210, unit: 'mm' }),
   delete: deleteSelection,
   duplicate: duplicateSelection,
   copy: copySelection,

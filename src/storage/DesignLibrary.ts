@@ -64,6 +64,11 @@ export class DesignLibrary {
     await this.insertState({ design: parseDesign(design), history: EMPTY_HISTORY, mergeList });
   }
 
+  /** Stores `design` under a new id and name, with no history. */
+  createCopy(design: Design, mergeList: MergeList | null): Promise<DesignId> {
+    return this.insertCopy({ design: parseDesign(design), history: EMPTY_HISTORY, mergeList });
+  }
+
   async renameDesign(designId: DesignId, name: string): Promise<void> {
     const { repository } = this.dependencies;
     await repository.renameDesign(designId, designNameSchema.parse(name), this.getTimestamp());

@@ -55,7 +55,7 @@ export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: Pa
           </DockScrollView>
         </DockSection>
       )}
-      {layers && (dock.hasRoomForBoth || !panel) && (
+      {(dock.hasRoomForBoth || !panel) && (
         <>
           <View style={styles.divider} />
           <DockSection

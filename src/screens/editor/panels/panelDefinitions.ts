@@ -13,6 +13,7 @@ import { AdjustmentsPanel, ResetAdjustmentsButton } from '../image/AdjustmentsPa
 import { PlacePhotoPanel } from '../image/PlacePhotoPanel';
 import { LayersHeaderActions } from '../layers/LayersHeaderActions';
 import { LayersPanel } from '../layers/LayersPanel';
+import { PageSizePanel } from '../pages/PageSizePanel';
 import { BackgroundPanel } from '../paint/BackgroundPanel';
 import { DesignColorsPanel } from '../paint/DesignColorsPanel';
 import { FillPanel } from '../paint/FillPanel';
@@ -42,7 +43,7 @@ export interface PanelDefinition {
 const SHAPE_TYPES = ['rect', 'ellipse', 'polygon', 'star', 'path'] as const;
 const ASSET_PICKER: PanelDefinition = { title: 'Add', Content: AssetPicker, isVirtualized: true };
 
-export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
+export const PANEL_DEFINITIONS: Record<PanelId, PanelDefinition> = {
   layers: {
     title: 'Layers',
     Content: LayersPanel,
@@ -100,6 +101,7 @@ export const PANEL_DEFINITIONS: Partial<Record<PanelId, PanelDefinition>> = {
 
   background: { title: 'Background', Content: BackgroundPanel },
   designColors: { title: 'Colors', Content: DesignColorsPanel },
+  pageSize: { title: 'Size', Content: PageSizePanel },
 };
 
 /** Panels that appear as each other's tabs. */

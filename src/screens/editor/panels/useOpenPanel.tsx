@@ -19,18 +19,17 @@ export function useOpenPanel(): OpenPanel | null {
   const editor = useEditor();
   const { panels, selection } = editor;
   const id = panels.openPanelId;
-  const definition = id && PANEL_DEFINITIONS[id];
-  const isAvailable = Boolean(definition && isPanelAvailable(editor, definition));
+  const isAvailable = id !== null && isPanelAvailable(editor, PANEL_DEFINITIONS[id]);
 
   useEffect(() => {
     if (id && !isAvailable) panels.closePanel();
   }, [id, isAvailable, panels]);
 
-  if (!id || !definition || !isAvailable) return null;
-  const { title, Content, HeaderActions, nodeTypes, isVirtualized = false } = definition;
+  if (!isAvailable) return null;
+  const { title, Content, HeaderActions, nodeTypes, isVirtualized = false } = PANEL_DEFINITIONS[id];
   const options = (PANEL_TAB_GROUPS.find((group) => group.includes(id)) ?? []).flatMap((value) => {
     const tab = PANEL_DEFINITIONS[value];
-    return tab && isPanelAvailable(editor, tab) ? [{ value, label: tab.title }] : [];
+    return isPanelAvailable(editor, tab) ? [{ value, label: tab.title }] : [];
   });
   return {
     id,

@@ -1,5 +1,6 @@
 import Files from 'lucide-react-native/icons/files';
 import Palette from 'lucide-react-native/icons/palette';
+import Scaling from 'lucide-react-native/icons/scaling';
 
 import { getPage, getPageIndex } from '../../../document/design';
 import { type Editor } from '../../../editor/editor';
@@ -14,6 +15,7 @@ export function getPageEntries(editor: Editor): PropertyEntry[] {
     createPaintEntry(editor, 'background', 'Background', background.paint),
     createPanelEntry(editor, 'designColors', 'Colors', Palette),
     createPagesEntry(editor),
+    createPanelEntry(editor, 'pageSize', 'Resize', Scaling),
     createMergeEntry(editor),
     ...[paste, selectAll].filter(({ disabled }) => !disabled),
   ];
