@@ -26,12 +26,14 @@ import { setPhoto } from './imageCommands';
 /** A new photo or trace fits within this share of the page's width and height. */
 const INSERTED_SIZE_RATIO = 0.7;
 
-export async function insertPhoto(editor: Editor, photo: Photo): Promise<NodeId | null> {
+export async function insertPhoto(
+  editor: Editor,
+  photo: Photo,
+  sizeRatio = INSERTED_SIZE_RATIO,
+): Promise<NodeId | null> {
   await editor.resources.imageSource.loadImages([photo.imageId]);
-  const { width, height } = getInsertedRect(editor, {
-    width: photo.widthPx,
-    height: photo.heightPx,
-  });
+  const photoSize = { width: photo.widthPx, height: photo.heightPx };
+  const { width, height } = getInsertedRect(editor, photoSize, sizeRatio);
   return insertNodeAtCenter(editor, 'Add photo', { ...IMAGE_DEFAULTS, width, height, photo });
 }
 
@@ -85,8 +87,12 @@ function createTraceGroup(artwork: Artwork, targetRect: Bounds) {
   return transformNodeData(group, createStretchMatrix(createBounds(artwork), targetRect));
 }
 
-function getInsertedRect({ document: { design } }: Editor, size: Size): Bounds {
-  const width = design.widthPx * INSERTED_SIZE_RATIO;
-  const height = design.heightPx * INSERTED_SIZE_RATIO;
+function getInsertedRect(
+  { document: { design } }: Editor,
+  size: Size,
+  sizeRatio = INSERTED_SIZE_RATIO,
+): Bounds {
+  const width = design.widthPx * sizeRatio;
+  const height = design.heightPx * sizeRatio;
   return fitSize(size, createBounds({ width, height }), 'contain');
 }

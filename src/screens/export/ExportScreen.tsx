@@ -13,7 +13,7 @@ import { useApp } from '../../ui/contexts/AppContext';
 import { describeError } from '../../ui/describeError';
 import { createDefaultSettings } from './exportSettings';
 import { ExportView } from './ExportView';
-import { useAsyncValue } from './useAsyncValue';
+import { useAsyncValue } from '../../ui/useAsyncValue';
 
 export function ExportScreen() {
   const { sessions } = useApp();

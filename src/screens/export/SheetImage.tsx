@@ -10,7 +10,7 @@ import { Spinner } from '../../ui/components/Spinner';
 import { Text } from '../../ui/components/Text';
 import { useApp } from '../../ui/contexts/AppContext';
 import { ELEVATION, FIXED_COLORS } from '../../ui/theme/tokens';
-import { useAsyncValue } from './useAsyncValue';
+import { useAsyncValue } from '../../ui/useAsyncValue';
 
 interface SheetImageProps extends SheetPreview {
   /** Puts a checkerboard beneath the sheet instead of white. */

@@ -15,7 +15,7 @@ import { ExportPreview } from '../export/ExportPreview';
 import { createDefaultSettings } from '../export/exportSettings';
 import { ExportView } from '../export/ExportView';
 import { PreviewLayout } from '../export/PreviewLayout';
-import { useAsyncValue } from '../export/useAsyncValue';
+import { useAsyncValue } from '../../ui/useAsyncValue';
 import { describeListError } from './describeListError';
 import { FieldsSection } from './FieldsSection';
 import { ListSection, type ListProps } from './ListSection';

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import { observer } from 'mobx-react-lite';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -40,6 +41,14 @@ export const SettingsScreen = observer(function SettingsScreen() {
         <Section title="Theme">
           <ThemePicker themeId={theme} onChange={(value) => updateSettings({ theme: value })} />
         </Section>
+        <Card divided>
+          <ListRow
+            label="My brand"
+            description="Your colors, fonts and logos"
+            icon={SwatchBook}
+            onPress={() => router.navigate('/brand')}
+          />
+        </Card>
         <Section title="Saving">
           <Card divided>
             <SwitchRow

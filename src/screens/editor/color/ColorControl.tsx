@@ -13,6 +13,7 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS } from '../../../ui/theme/tokens';
 import { useStableCallback } from '../../../ui/useStableCallback';
+import { BrandColorButton } from '../../brand/BrandColorButton';
 import { type LiveEdit } from '../useLiveEdit';
 import { ColorWheelIcon } from './ColorWheelIcon';
 import { CustomColorPicker } from './CustomColorPicker';
@@ -68,6 +69,7 @@ export const ColorControl = observer(function ColorControl(props: ColorControlPr
         <>
           <CustomColorPicker color={color ?? BLACK} edit={edit} />
           {customControls}
+          {color && <BrandColorButton color={color} />}
           {[...sections, { title: 'Palette', colors: CURATED_COLORS }].map(({ title, colors }) => (
             <Section key={title} title={title}>
               <SwatchRow>{renderSwatches(colors)}</SwatchRow>
@@ -81,21 +83,19 @@ export const ColorControl = observer(function ColorControl(props: ColorControlPr
   );
 });
 
-/** The lists are taken once, so that swatches do not move under the finger as colors are tried. */
+/** Used colors are listed once, so that swatches do not move under the finger as colors are tried. */
 function useColorSections(): { title: string; colors: readonly Color[] }[] {
   const { document } = useEditor();
   const { brandColors, recentColors } = useApp().preferences.value;
-  const [sections] = useState(() =>
-    [
-      { title: 'My brand', colors: brandColors },
-      {
-        title: 'In this design',
-        colors: listDesignColors(document.design).slice(0, MAX_DESIGN_COLOR_COUNT),
-      },
-      { title: 'Recent', colors: recentColors },
-    ].filter(({ colors }) => colors.length > 0),
-  );
-  return sections;
+  const [usageSections] = useState(() => [
+    {
+      title: 'In this design',
+      colors: listDesignColors(document.design).slice(0, MAX_DESIGN_COLOR_COUNT),
+    },
+    { title: 'Recent', colors: recentColors },
+  ]);
+  const sections = [{ title: 'My brand', colors: brandColors }, ...usageSections];
+  return sections.filter(({ colors }) => colors.length > 0);
 }
 
 /** Adds the last color that passed through `edit` to the recent colors when the control closes. */

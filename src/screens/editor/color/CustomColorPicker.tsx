@@ -9,19 +9,24 @@ import { useStableCallback } from '../../../ui/useStableCallback';
 import { type LiveEdit } from '../useLiveEdit';
 import { HexField } from './HexField';
 
+interface CustomColorPickerProps {
+  color: Color;
+  edit: Pick<LiveEdit<Color>, 'onChange'> & Partial<LiveEdit<Color>>;
+}
+
 /** A saturation and brightness area, a hue slider and hex entry. */
-export function CustomColorPicker({ color, edit }: { color: Color; edit: LiveEdit<Color> }) {
+export function CustomColorPicker({ color, edit }: CustomColorPickerProps) {
   // The thumbs run ahead on the UI thread, so feeding previews back would pull them from the finger.
   const [colorAtDragStart, setColorAtDragStart] = useState<Color | null>(null);
 
   const previewColor = useStableCallback(({ hex }: { hex: string }) => {
     setColorAtDragStart(colorAtDragStart ?? color);
-    edit.onChangeStart();
+    edit.onChangeStart?.();
     edit.onChange(formatColor(hex));
   });
   const commitColor = useStableCallback((result: { hex: string }) => {
     previewColor(result);
-    edit.onChangeEnd();
+    edit.onChangeEnd?.();
     setColorAtDragStart(null);
   });
 

@@ -15,7 +15,7 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { Text } from '../../../ui/components/Text';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useAsyncValue } from '../useAsyncValue';
+import { useAsyncValue } from '../../../ui/useAsyncValue';
 
 const INITIAL_ROW_COUNT = 3;
 const ADDED_ROW_COUNT = 20;
