@@ -1,14 +1,13 @@
 import { createBounds, type Bounds, type Size } from '../geometry/bounds';
 import {
   FilterMode,
-  MipmapMode,
   TileMode,
   type SkCanvas,
   type Skia,
   type SkImage,
   type SkPicture,
 } from '../services/skia';
-import { renderImage } from './rasterImage';
+import { drawScaledImage, renderImage } from './rasterImage';
 
 /** Skia lowers the resolution of a picture shader beyond 2048 × 2048 pixels. */
 const TILE_SIZE_PX = 2000;
@@ -38,8 +37,7 @@ function recordTile(skia: Skia, image: SkImage, size: Size, tile: Bounds): SkPic
   const recorder = skia.PictureRecorder();
   const canvas = recorder.beginRecording(createBounds(tile));
   canvas.translate(-tile.x, -tile.y);
-  canvas.scale(size.width / image.width(), size.height / image.height());
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  drawScaledImage(canvas, image, size);
   const picture = recorder.finishRecordingAsPicture();
   recorder.dispose();
   return picture;

@@ -62,16 +62,26 @@ export function resampleImage(
   skia: Skia,
   image: SkImage,
   size: Size,
-  sourceRect: Bounds = createBounds(getImageSize(image)),
+  sourceRect?: Bounds,
 ): SkImage {
-  const paint = skia.Paint();
-  try {
-    return renderImage(skia, size, (canvas) =>
-      drawImageRegion(canvas, image, sourceRect, createBounds(size), paint),
-    );
-  } finally {
-    paint.dispose();
-  }
+  return renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size, sourceRect));
+}
+
+/** Maps `sourceRect` onto `size`. On the CPU, one mipmap level is several times faster than two. */
+export function drawScaledImage(
+  canvas: SkCanvas,
+  image: SkImage,
+  size: Size,
+  sourceRect: Bounds = createBounds(getImageSize(image)),
+): void {
+  canvas.scale(size.width / sourceRect.width, size.height / sourceRect.height);
+  canvas.drawImageOptions(
+    image,
+    -sourceRect.x,
+    -sourceRect.y,
+    FilterMode.Linear,
+    MipmapMode.Nearest,
+  );
 }
 
 /**
