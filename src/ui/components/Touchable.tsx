@@ -8,9 +8,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { STATE_OPACITY } from '../theme/tokens';
+import { FIXED_COLORS, STATE_OPACITY } from '../theme/tokens';
+import { commitTypedText } from '../useCommitOnPress';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn'> {
   /** The name that a screen reader speaks. */
   label: string;
   selected?: boolean;
@@ -41,12 +42,19 @@ export function Touchable({
       aria-selected={selected}
       aria-checked={checked}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && pressedStyle, disabled && styles.disabled]}
+      onPressIn={commitTypedText}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && pressedStyle,
+        disabled && styles.disabled,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  base: { backgroundColor: FIXED_COLORS.touchBarrier },
   pressed: { opacity: STATE_OPACITY.pressed },
   disabled: { opacity: STATE_OPACITY.disabled },
 });

@@ -31,11 +31,14 @@ export function ModalLayer({ isDimmed, onDismiss, onBackdropPress, children }: M
         importantForAccessibility="no"
         testID="backdrop"
         onPress={onBackdropPress}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       {children}
     </Animated.View>
   );
 }
 
-const styles = StyleSheet.create({ dimmed: { backgroundColor: FIXED_COLORS.scrim } });
+const styles = StyleSheet.create({
+  dimmed: { backgroundColor: FIXED_COLORS.scrim },
+  backdrop: { backgroundColor: FIXED_COLORS.touchBarrier },
+});

@@ -63,4 +63,9 @@ export const FIXED_COLORS = {
   scrim: 'rgba(0, 0, 0, 0.48)',
   /** Outlines artwork or a swatch whose color may equal its background. */
   hairline: 'rgba(128, 128, 128, 0.24)',
+  /**
+   * An invisible background. On Android a gesture beneath a view with no background takes the view's
+   * touches, and `transparent` counts as no background.
+   */
+  touchBarrier: 'rgba(255, 255, 255, 0)',
 } as const;

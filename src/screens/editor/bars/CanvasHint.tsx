@@ -24,7 +24,7 @@ export const CanvasHint = observer(function CanvasHint() {
           </Text>
         </View>
         {action && (
-          <Touchable label={action.label} hitSlop={SPACING.lg} onPress={action.onPress}>
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
             <Text variant="caption" weight="semibold" color="accent">
               {action.label}
             </Text>
@@ -56,5 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     pointerEvents: 'box-none',
   },
+  // On Android the canvas would take the touches in a `hitSlop`.
+  action: { padding: 14, margin: -14 },
   message: { flexShrink: 1, pointerEvents: 'none' },
 }));

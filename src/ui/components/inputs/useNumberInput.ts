@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
+import { useCommitOnPress } from '../../useCommitOnPress';
 import { useStableCallback } from '../../useStableCallback';
 import { formatNumber, type NumberRules, parseNumber } from './parseNumber';
 
@@ -20,8 +21,8 @@ interface Draft {
 const SIGNED_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /**
- * Holds the text of a number field, and commits a valid number on blur, submit and unmount.
- * Invalid text stays in the field with its error.
+ * Holds the text of a number field, and commits a valid number on blur, submit, unmount and any
+ * button press. Invalid text stays in the field with its error.
  */
 export function useNumberInput({ value, onChange, ...rules }: NumberInputOptions) {
   const [draft, setDraft] = useState<Draft | null>(null);
@@ -40,6 +41,7 @@ export function useNumberInput({ value, onChange, ...rules }: NumberInputOptions
     if (parsedDraft.value !== null) typingCallbackRef.current(parsedDraft.value);
   });
   useEffect(() => commitDraft, [commitDraft]);
+  useCommitOnPress(commitDraft);
 
   const inputProps = {
     value: draft?.text ?? formatNumber(value, rules),
