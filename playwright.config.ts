@@ -26,6 +26,7 @@ export default defineConfig({
     ? undefined
     : {
         command: `npm run build:preview && sirv dev/dist --single --quiet --host 127.0.0.1 --port ${STATIC_PREVIEW_PORT}`,
+        cwd: __dirname,
         url: STATIC_PREVIEW_URL,
         timeout: 600_000,
       },

@@ -3,7 +3,10 @@ import { TextInput } from 'react-native';
 
 import { createApp } from '../src/createApp';
 import { browserServices } from './services/browserServices';
-import { simulation } from './simulation';
+import { isSimulated, simulation } from './simulations/conditions';
+import { installKeyboardSimulation } from './simulations/keyboard';
+import { simulateLargeText } from './simulations/largeText';
+import { storeManyDesigns } from './simulations/manyDesigns';
 
 // A sheet finds the focused field with this method, and react-native-web has only its older name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
@@ -25,4 +28,11 @@ window.addEventListener('touchend', (event) => {
   if (isOnCanvas && event.cancelable) event.preventDefault();
 });
 
-registerRootComponent(createApp(browserServices));
+async function launchApp(): Promise<void> {
+  installKeyboardSimulation();
+  if (isSimulated('largeText')) simulateLargeText();
+  if (isSimulated('manyDesigns')) await storeManyDesigns(browserServices);
+  registerRootComponent(createApp(browserServices));
+}
+
+void launchApp();

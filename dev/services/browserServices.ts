@@ -3,7 +3,7 @@ import { Skia } from '@shopify/react-native-skia';
 import { createAssetLoader } from '../../src/device/assetLoader';
 import { appState, clock, generateId } from '../../src/device/system';
 import { type Services } from '../../src/services/services';
-import { isSimulated, simulation } from '../simulation';
+import { isSimulated, simulation, waitWhileSimulated } from '../simulations/conditions';
 import { codec } from './codec';
 import { fileSystem } from './fileSystem';
 import { mediaLibrary, printer, share } from './outputs';
@@ -22,7 +22,11 @@ export const browserServices: Services = {
   share,
   printer,
   appState,
-  clock,
+  clock: {
+    ...clock,
+    startTimer: (callback, delayMs) =>
+      clock.startTimer(() => void waitWhileSimulated('timersStalled').then(callback), delayMs),
+  },
   generateId,
   codec,
   assetLoader: createAssetLoader(async (uri) => (await fetch(uri)).bytes()),

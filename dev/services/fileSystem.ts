@@ -1,5 +1,5 @@
 import { type AppPath, type FileSystem } from '../../src/services/services';
-import { assertFreeSpace } from '../simulation';
+import { assertFreeSpace, waitWhileSimulated } from '../simulations/conditions';
 
 // Cache Storage is a persistent map from URL to bytes, and it replaces an entry atomically.
 const openCache = () => caches.open('files');
@@ -21,6 +21,7 @@ export const fileSystem: FileSystem = {
     return new Uint8Array(await blob.arrayBuffer());
   },
   async writeFile(path, bytes) {
+    await waitWhileSimulated('storageStalled');
     assertFreeSpace();
     const cache = await openCache();
     await cache.put(getCacheKey(path), new Response(new Uint8Array(bytes)));

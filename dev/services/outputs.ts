@@ -6,7 +6,7 @@ import {
   type Printer,
   type Share,
 } from '../../src/services/services';
-import { assertPermissionGranted } from '../simulation';
+import { assertPermissionGranted } from '../simulations/conditions';
 import { readBlob } from './fileSystem';
 
 async function downloadFile(path: AppPath): Promise<void> {

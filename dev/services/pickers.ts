@@ -4,7 +4,7 @@ import {
   type ImageConverter,
   type ImagePicker,
 } from '../../src/services/services';
-import { assertPermissionGranted } from '../simulation';
+import { assertPermissionGranted } from '../simulations/conditions';
 
 function createExternalFile(file: File): ExternalFile {
   return {

@@ -1,7 +1,7 @@
 import { openDatabase as openSqliteDatabase } from '../../src/device/storage/database';
 import { keyValueStore as asyncStorage } from '../../src/device/storage/keyValueStore';
 import { type Database, type KeyValueStore } from '../../src/services/services';
-import { assertFreeSpace, isSimulated } from '../simulation';
+import { assertFreeSpace, isSimulated, waitWhileSimulated } from '../simulations/conditions';
 
 const ALLOCATING_STATEMENT = /^\s*(INSERT|REPLACE|UPDATE)\b/i;
 
@@ -10,6 +10,10 @@ export async function openDatabase(): Promise<Database> {
   const database = await openSqliteDatabase();
   return {
     ...database,
+    async queryRows(sql, parameters) {
+      await waitWhileSimulated('storageStalled');
+      return database.queryRows(sql, parameters);
+    },
     async runStatement(sql, parameters) {
       if (ALLOCATING_STATEMENT.test(sql)) assertFreeSpace();
       await database.runStatement(sql, parameters);

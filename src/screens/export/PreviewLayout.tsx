@@ -40,6 +40,7 @@ export function PreviewLayout({
           <View style={[styles.readable, styles.pinnedPreview]}>{topPreview}</View>
         )}
         <KeyboardAwareScrollView
+          testID="keyboard-aware"
           bottomOffset={SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.readable, styles.options]}

@@ -33,7 +33,10 @@ export function DesignThumbnail({ summary, longestSide }: DesignThumbnailProps) 
 
   if (uri === null) return <Icon icon={ImageOff} size={28} color="textMuted" />;
   return (
-    <View style={[styles.page, getSizeForLongestSide(summary.size, longestSide)]}>
+    <View
+      aria-busy={uri === undefined}
+      style={[styles.page, getSizeForLongestSide(summary.size, longestSide)]}
+    >
       {uri && <Image testID="design-thumbnail" source={{ uri }} style={styles.image} />}
     </View>
   );

@@ -52,7 +52,7 @@ export function GalleryCard({ template, size, width, busy, onPress }: GalleryCar
 
 function TemplateThumbnail({ template }: { template: Template }) {
   const uri = useTemplateThumbnail(template);
-  if (uri === undefined) return null;
+  if (uri === undefined) return <View aria-busy style={StyleSheet.absoluteFill} />;
   if (uri === null) return <Icon icon={ImageOff} size={28} color="textMuted" />;
   return (
     <Image key={uri} testID="template-thumbnail" source={{ uri }} style={StyleSheet.absoluteFill} />

@@ -47,6 +47,7 @@ export function NewDesignScreen() {
         <TemplateGallery initialCategory={category} initialQuery={query} creation={creation} />
       ) : (
         <KeyboardAwareScrollView
+          testID="keyboard-aware"
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={columnStyle}

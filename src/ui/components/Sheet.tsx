@@ -70,7 +70,11 @@ export function Sheet<Tab>({
         onDone: closeSheet,
       }}
     >
-      <KeyboardStickyView pointerEvents="box-none" style={StyleSheet.absoluteFill}>
+      <KeyboardStickyView
+        testID="keyboard-sticky"
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
         <BottomSheet
           accessible={false}
           accessibilityRole="none"

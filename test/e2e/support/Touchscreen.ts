@@ -1,7 +1,7 @@
 import { type CDPSession, type Locator } from '@playwright/test';
 import { setTimeout } from 'node:timers/promises';
 
-import { getBoundsCenter } from '../../../src/geometry/bounds';
+import { type Bounds, getBoundsCenter } from '../../../src/geometry/bounds';
 import { interpolatePoints, type Point } from '../../../src/geometry/point';
 
 const FRAME_DURATION_MS = 16;
@@ -66,8 +66,12 @@ export class Touchscreen {
   }
 }
 
-export async function getCenter(locator: Locator): Promise<Point> {
+export async function getBounds(locator: Locator): Promise<Bounds> {
   const bounds = await locator.boundingBox();
   if (!bounds) throw new Error(`${locator} is not visible`);
-  return getBoundsCenter(bounds);
+  return bounds;
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  return getBoundsCenter(await getBounds(locator));
 }
