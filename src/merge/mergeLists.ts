@@ -37,9 +37,10 @@ export function importList(
 export function reviseList(previous: MergeList, text: string, target: MergeTarget): ImportedList {
   const previousSource = formatListText(previous.rows);
   const previousLines = new Set(splitLines(previousSource.text));
-  if (!splitLines(text).some((line) => previousLines.has(line))) return importList(text, target);
+  const isSameList = splitLines(text).some((line) => previousLines.has(line));
+  const delimiter = isSameList ? previousSource.delimiter : detectDelimiter(text);
+  const { list, source } = importList(text, target, delimiter);
 
-  const { list, source } = importList(text, target, previousSource.delimiter);
   const topRowIndex = previous.headerRowIndex ?? 0;
   const hasSameTopRow = dequal(list.rows[topRowIndex], previous.rows[topRowIndex]);
   const headerRowIndex = hasSameTopRow ? previous.headerRowIndex : list.headerRowIndex;

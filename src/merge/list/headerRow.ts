@@ -23,10 +23,16 @@ export function findHeaderRowIndex(
   const hasNameColumn = (rowIndex: number) => firstRows[rowIndex]?.some(isCertainLabel) ?? false;
   // A title such as "Students" directly above the header "Name".
   if (labelCounts[index + 1] === maxLabelCount && hasNameColumn(index + 1)) return index + 1;
-  // "Student" or "First" below a row of the same width is a value, because a title is narrower.
-  const cellCount = firstRows[index]?.length ?? 0;
-  const followsRecord = firstRows.slice(0, index).some((cells) => cells.length >= cellCount);
-  return followsRecord && !hasNameColumn(index) ? null : index;
+  return hasNameColumn(index) || !isRecord(firstRows, index) ? index : null;
+}
+
+/** "Student" or "Last" is a value when it repeats, or follows a row that is too wide for a title. */
+function isRecord(rows: string[][], index: number): boolean {
+  const cells = rows[index] ?? [];
+  return (
+    rows.slice(index + 1).some(([firstCell]) => firstCell === cells[0]) ||
+    rows.slice(0, index).some((row) => row.length >= cells.length)
+  );
 }
 
 /** Returns 0 for a record with a value that is also a column name, such as "Ana, Student". */
