@@ -1,5 +1,5 @@
 import { type ExpoConfig } from 'expo/config';
-import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 const APP_ID = 'com.posterflyerdesign.app';
 const DESIGN_TYPE_ID = `${APP_ID}.design`;
@@ -16,6 +16,8 @@ const ios: ExpoConfig['ios'] = {
     NSCameraUsageDescription: 'Take a photo to add to your design or to trace into shapes.',
     NSPhotoLibraryUsageDescription: 'Choose a photo to add to your design or to trace into shapes.',
     NSPhotoLibraryAddUsageDescription: 'Save the images that you export to your photos.',
+    // By default a restored device gets the designs but not the brand kit or the entitlement.
+    RCTAsyncStorageExcludeFromBackup: false,
     // The app then receives a copy, which it can read without a security-scoped URL.
     LSSupportsOpeningDocumentsInPlace: false,
     CFBundleDocumentTypes: [
@@ -76,7 +78,19 @@ const withOptionalCamera: ConfigPlugin = (config) =>
     return manifestConfig;
   });
 
-export default withOptionalCamera({
+const withApplicationAttributes: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifestConfig) => {
+    Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults).$, {
+      // The interface is in English. A right-to-left system language would swap `left` and `right`
+      // in styles but not in touches, which reverses sliders and misplaces menus.
+      'android:supportsRtl': 'false',
+      // Files of up to 200 MB are read through the Java heap.
+      'android:largeHeap': 'true',
+    });
+    return manifestConfig;
+  });
+
+const appConfig: ExpoConfig = {
   name: 'Poster Flyer Design',
   slug: 'poster-flyer-design',
   scheme: 'posterflyerdesign',
@@ -90,6 +104,7 @@ export default withOptionalCamera({
   plugins: [
     ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
+    ['expo-image-picker', { microphonePermission: false }],
     ['expo-media-library', { granularPermissions: [] }],
     [
       'expo-splash-screen',
@@ -101,4 +116,6 @@ export default withOptionalCamera({
       },
     ],
   ],
-});
+};
+
+export default withApplicationAttributes(withOptionalCamera(appConfig));

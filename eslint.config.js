@@ -21,7 +21,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const NODE_IMPORTS = { regex: '^node:', message: 'Phones have no Node built-in modules.' };
 const SERVICE_IMPORTS = {
   regex:
-    '^(expo-(asset|crypto|document-picker|file-system|haptics|image-manipulator|media-library|print|sqlite)|react-native-(share|image-crop-picker)|@react-native-async-storage|uuid)(/|$)',
+    '^(expo-(asset|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|media-library|print|sqlite)|react-native-(share|image-crop-picker)|@react-native-async-storage|uuid)(/|$)',
   message: 'Only src/device/ imports native service modules. Use the Services interface.',
 };
 const ICON_ROOT_IMPORT = {

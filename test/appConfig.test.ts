@@ -52,6 +52,14 @@ describe('release Android manifest', () => {
     expect(manifest.application[0].$['android:allowBackup']).toBe('false');
   });
 
+  test('keeps the layout left to right in every system language', () => {
+    expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
+  });
+
+  test('requests the large Java heap that reading a large file needs', () => {
+    expect(manifest.application[0].$['android:largeHeap']).toBe('true');
+  });
+
   test('opens content URIs of an unknown file type', () => {
     const intentFilters = manifest.application[0].activity[0]['intent-filter'];
 
@@ -74,6 +82,14 @@ describe('release Info.plist', () => {
     ['NSPhotoLibraryAddUsageDescription', /^Save the images/],
   ])("has the app's own text for %s", (key, expected) => {
     expect(infoPlist[key]).toMatch(expected);
+  });
+
+  test('does not ask for the microphone', () => {
+    expect(infoPlist.NSMicrophoneUsageDescription).toBeUndefined();
+  });
+
+  test('keeps the settings, brand kit and entitlement in device backups', () => {
+    expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
   test('opens the type that it declares for the .design extension', () => {

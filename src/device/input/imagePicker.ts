@@ -1,4 +1,6 @@
 import { File } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import CropPicker, { type Image } from 'react-native-image-crop-picker';
 
 import { PermissionDeniedError } from '../../services/errors';
@@ -12,10 +14,24 @@ function getImageFile({ path }: Image): File {
   return new File(`file://${encodePath(path.replace(/^file:\/\//, ''))}`);
 }
 
-async function pickFromLibrary(): Promise<ExternalFile | null> {
-  // On iOS a single pick is re-encoded as JPEG and loses its alpha; `multiple` keeps the original.
+async function pickFromIosLibrary(): Promise<ExternalFile | null> {
+  // A single pick is re-encoded as JPEG and loses its alpha; `multiple` keeps the original.
   const [image] = await CropPicker.openPicker({ mediaType: 'photo', multiple: true, maxFiles: 1 });
-  return image ? createExternalFile(getImageFile(image), image.filename ?? undefined) : null;
+  if (!image) return null;
+  const name = image.filename ?? undefined;
+  // WebP is re-encoded even with `multiple`, so it is read from the photo library's own file.
+  if (image.sourceURL && /\.webp$/i.test(image.sourceURL)) {
+    return createExternalFile(new File(image.sourceURL), name);
+  }
+  return createExternalFile(getImageFile(image), name);
+}
+
+/** On Android, `CropPicker` re-encodes WebP, HEIC and AVIF as JPEG, whatever its options. */
+async function pickFromAndroidLibrary(): Promise<ExternalFile | null> {
+  // A `quality` of 1 copies the file unchanged.
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
+  const asset = assets?.[0];
+  return asset ? createExternalFile(new File(asset.uri), asset.fileName ?? undefined) : null;
 }
 
 async function takePhoto(): Promise<ExternalFile> {
@@ -29,7 +45,8 @@ async function takePhoto(): Promise<ExternalFile> {
 export const imagePicker: ImagePicker = {
   async pickImage(source) {
     try {
-      return await (source === 'camera' ? takePhoto() : pickFromLibrary());
+      if (source === 'camera') return await takePhoto();
+      return await (Platform.OS === 'ios' ? pickFromIosLibrary() : pickFromAndroidLibrary());
     } catch (error) {
       if (hasErrorCode(error, 'E_PICKER_CANCELLED')) return null;
       if (hasErrorCode(error, 'E_NO_CAMERA_PERMISSION')) throw new PermissionDeniedError('camera');

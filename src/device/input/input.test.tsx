@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import CropPicker from 'react-native-image-crop-picker';
 
@@ -15,6 +16,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
   openCamera: jest.fn(),
@@ -56,7 +58,46 @@ describe('filePicker', () => {
   });
 });
 
-describe('imagePicker', () => {
+describe('imagePicker on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  test('reads the picked file', async () => {
+    const { uri } = createNativeFile('file:///mock/cache/ImagePicker/1.webp', BYTES);
+    launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: 'Logo.webp' }] });
+
+    const file = await imagePicker.pickImage('photoLibrary');
+
+    expect(await file.readBytes()).toEqual(BYTES);
+  });
+
+  test('asks for an uncompressed copy, so that a WebP logo keeps its alpha', async () => {
+    launchImageLibraryAsync.mockResolvedValue({ assets: [] });
+
+    await imagePicker.pickImage('photoLibrary');
+
+    expect(launchImageLibraryAsync).toHaveBeenLastCalledWith({ mediaTypes: 'images', quality: 1 });
+  });
+
+  test('returns null when the user cancels', async () => {
+    launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await imagePicker.pickImage('photoLibrary')).toBeNull();
+  });
+});
+
+describe('imagePicker on iOS', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  test('reads a WebP from its source instead of its JPEG copy', async () => {
+    const copy = createNativeFile('file:///mock/tmp/1.jpg', Uint8Array.of(9));
+    const source = createNativeFile('file:///mock/DCIM/IMG_1.WEBP', BYTES);
+    CropPicker.openPicker.mockResolvedValue([{ path: copy.uri, sourceURL: source.uri }]);
+
+    const file = await imagePicker.pickImage('photoLibrary');
+
+    expect(await file.readBytes()).toEqual(BYTES);
+  });
+
   test.each(['/mock/cache/50% #1.png', 'file:///mock/cache/50% #1.png'])(
     'reads the unencoded path %s',
     async (path) => {
