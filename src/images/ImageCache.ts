@@ -19,7 +19,7 @@ const MAX_PIXEL_COUNTS = {
 
 const MISSING_IMAGE_COLOR = '#c8c8c8';
 
-export type ImagePurpose = keyof typeof MAX_PIXEL_COUNTS;
+type ImagePurpose = keyof typeof MAX_PIXEL_COUNTS;
 
 /** Holds stored images, decoded at the resolution that `purpose` needs, until it is disposed. */
 export class ImageCache implements ImageSource {

@@ -1,7 +1,7 @@
 export const MIN_COLOR_COUNT = 2;
 export const MAX_COLOR_COUNT = 16;
 
-export type TraceDetail = 'low' | 'medium' | 'high';
+type TraceDetail = 'low' | 'medium' | 'high';
 
 export interface TraceSettings {
   /** The most colors in the result. Ignored white counts as one of them; transparency does not. */

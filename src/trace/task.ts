@@ -9,7 +9,7 @@ const TIME_SLICE_MS = 25;
  */
 export type Task<Result> = Generator<number | undefined, Result, void>;
 
-export interface TaskOptions {
+interface TaskOptions {
   clock: Clock;
   signal: AbortSignal;
   onProgress(progress: number): void;

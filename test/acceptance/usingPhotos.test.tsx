@@ -11,7 +11,7 @@ let view;
 async function pressControls(...labels) {
   for (const label of labels) {
     fireEvent.press(screen.getByLabelText(label));
-    await flushUpdates(500);
+    await flushUpdates();
   }
 }
 

@@ -13,7 +13,7 @@ const MIN_STRAIGHT_RADIUS_PX = 1500;
 /** A line is accepted less readily than a curve, because a flattened arc is easy to see. */
 const LINE_TOLERANCE_RATIO = 0.7;
 
-export interface IndexRange {
+interface IndexRange {
   startIndex: number;
   endIndex: number;
 }
