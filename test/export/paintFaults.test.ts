@@ -1,5 +1,9 @@
 import { createRect, createText } from '../../src/catalog/templates/nodeBuilder';
-import { createLinearGradient, createStroke } from '../../src/catalog/templates/paintBuilder';
+import {
+  createLinearGradient,
+  createRadialGradient,
+  createStroke,
+} from '../../src/catalog/templates/paintBuilder';
 import { createSolidPaint, NO_PAINT } from '../../src/document/paint';
 import { createDesignWithNodes, OUTPUTS, renderOutput } from '../support/outputs';
 import { createPlusIcon } from './fixtures';
@@ -26,6 +30,18 @@ describe.each(OUTPUTS)('%s', (output) => {
     const image = await renderOutput(design, output);
 
     expectColor(image, { x: 100, y: 100 }, [128, 0, 0]);
+  });
+
+  test('the last of two stops at the end of a radial gradient fills the corners', async () => {
+    const background = createRadialGradient([
+      '#FFFFFF',
+      { color: '#FF0000', offset: 1 },
+      { color: '#0000FF', offset: 1 },
+    ]);
+
+    const image = await renderOutput(createDesignWithNodes([], { background }), output);
+
+    expectColor(image, { x: 5, y: 5 }, [0, 0, 255]);
   });
 
   test('the crossing strokes of a translucent icon are no darker than the rest', async () => {

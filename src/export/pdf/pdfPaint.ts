@@ -1,5 +1,6 @@
 import { type BlendMode, type Color, type GradientStop, type Stroke } from '../../document/paint';
 import { type Bounds } from '../../geometry/bounds';
+import { interpolatePoints } from '../../geometry/point';
 import { MITER_LIMIT, type DisplayPaint, type DisplayStroke } from '../../render/displayList';
 import { createSkiaColor } from '../../render/skia/skiaPaint';
 import { formatNumber, formatNumbers, getMatrixValues } from '../vector/numberFormat';
@@ -7,6 +8,7 @@ import { type ContentStream } from './ContentStream';
 import { type PdfDictionary } from './PdfFile';
 
 type DisplayGradient = Exclude<DisplayPaint, { kind: 'solid' }>;
+type OffsetRange = [minOffset: number, maxOffset: number];
 type GetStopComponents = (stop: GradientStop) => number[];
 
 const PDF_BLEND_MODES: Record<BlendMode, string> = {
@@ -28,6 +30,9 @@ const COLOR_OPERATORS = {
   fill: { rgb: 'rg', colorSpace: 'cs', pattern: 'scn' },
   stroke: { rgb: 'RG', colorSpace: 'CS', pattern: 'SCN' },
 };
+
+/** A shading runs this far past each end, where it shows the outer of two coincident stops. */
+const SHADING_MARGIN_RATIO = 0.01;
 
 export function applyCompositing(
   stream: ContentStream,
@@ -93,32 +98,40 @@ function getRgbComponents(color: Color): number[] {
 }
 
 function createShading(gradient: DisplayGradient, getComponents: GetStopComponents): PdfDictionary {
+  const minOffset = gradient.kind === 'linear' ? -SHADING_MARGIN_RATIO : 0;
+  const domain: OffsetRange = [minOffset, 1 + SHADING_MARGIN_RATIO];
   return {
-    ...getShadingGeometry(gradient),
+    ...getShadingGeometry(gradient, domain),
     ColorSpace: 'DeviceRGB',
+    Domain: domain,
     Extend: [true, true],
-    Function: createStopFunction(gradient.stops, getComponents),
+    Function: createStopFunction(gradient.stops, domain, getComponents),
   };
 }
 
-function getShadingGeometry(gradient: DisplayGradient): PdfDictionary {
+function getShadingGeometry(
+  gradient: DisplayGradient,
+  [minOffset, maxOffset]: OffsetRange,
+): PdfDictionary {
   if (gradient.kind === 'linear') {
-    const { start, end } = gradient;
+    const start = interpolatePoints(gradient.start, gradient.end, minOffset);
+    const end = interpolatePoints(gradient.start, gradient.end, maxOffset);
     return { ShadingType: 2, Coords: [start.x, start.y, end.x, end.y] };
   }
-  const { center, radius } = gradient;
-  return { ShadingType: 3, Coords: [center.x, center.y, 0, center.x, center.y, radius] };
+  const { x, y } = gradient.center;
+  return { ShadingType: 3, Coords: [x, y, 0, x, y, gradient.radius * maxOffset] };
 }
 
-/** Joins one linear function per interval between stops. The intervals must cover 0 to 1. */
+/** Joins one linear function per interval between stops. The intervals must cover `domain`. */
 function createStopFunction(
   stops: GradientStop[],
+  domain: OffsetRange,
   getComponents: GetStopComponents,
 ): PdfDictionary {
   const paddedStops = [
-    ...stops.slice(0, 1).map((stop) => ({ ...stop, offset: 0 })),
+    ...stops.slice(0, 1).map((stop) => ({ ...stop, offset: domain[0] })),
     ...stops,
-    ...stops.slice(-1).map((stop) => ({ ...stop, offset: 1 })),
+    ...stops.slice(-1).map((stop) => ({ ...stop, offset: domain[1] })),
   ];
   const intervals = paddedStops.flatMap((start, index) => {
     const end = paddedStops[index + 1];
@@ -126,7 +139,7 @@ function createStopFunction(
   });
   return {
     FunctionType: 3,
-    Domain: [0, 1],
+    Domain: domain,
     Bounds: intervals.slice(1).map(({ start }) => start.offset),
     Encode: intervals.flatMap(() => [0, 1]),
     Functions: intervals.map(({ start, end }) => ({
