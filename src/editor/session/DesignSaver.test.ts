@@ -131,6 +131,18 @@ describe('a recovery offer', () => {
     expect((await context.relaunchApp()).saver.recoveryOffer).not.toBeNull();
   });
 
+  test('keeps a name that was given after the snapshot was written', async () => {
+    const context = await relaunchWithRecoveryOffer();
+    await context.closeSession();
+    await context.app.sessions.renameDesign(context.designId, 'Poster');
+    const { saver, document } = await context.relaunchApp();
+
+    saver.acceptRecoveryOffer();
+
+    expect(document.design.name).toBe('Poster');
+    expect(Object.keys(document.design.nodes)).toHaveLength(1);
+  });
+
   test('is not repeated once declined', async () => {
     const context = await relaunchWithRecoveryOffer();
 

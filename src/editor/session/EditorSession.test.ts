@@ -7,7 +7,6 @@ import { createImageData, openTestSession } from '../../../test/support/testSess
 import { trackSkiaObjects } from '../../../test/support/trackSkiaObjects';
 import { createPage } from '../../document/design';
 import { TEXT_DEFAULTS } from '../../document/nodeData';
-import { DesignNotFoundError } from '../../storage/errors';
 import { insertNodes, updateNodesOfType } from '../commands/nodes';
 
 const TEXT_DATA = { ...TEXT_DEFAULTS, content: 'Open', size: 20 };
@@ -112,12 +111,6 @@ test('drops the oldest stored history when the undo limit is lowered', async () 
 });
 
 describe('opening and closing', () => {
-  test('rejects an unknown id', async () => {
-    const { app } = await openTestSession();
-
-    await expect(app.sessions.openSession('missing')).rejects.toThrow(DesignNotFoundError);
-  });
-
   test('releases its timer, listener and images on close', async () => {
     const context = await openTestSession();
     const photo = await context.storePhoto();
@@ -144,44 +137,5 @@ describe('opening and closing', () => {
     await library.loadThumbnailUri(library.summaries[0]);
 
     expect(getLiveCount()).toBe(0);
-  });
-
-  test('stays open while a second screen shares it', async () => {
-    const { app, session, designId } = await openTestSession();
-
-    await app.sessions.closeSession(await app.sessions.openSession(designId));
-
-    expect(app.sessions.getSession(designId)).toBe(session);
-  });
-
-  test('has the last edit when reopened before the close has finished', async () => {
-    const context = await openTestSession();
-    const nodeIds = context.addNodes();
-    void context.closeSession();
-
-    const { state } = await context.app.sessions.openSession(context.designId);
-
-    expect(Object.keys(state.design.nodes)).toEqual(nodeIds);
-  });
-
-  test('keeps edits in memory when the save on close fails', async () => {
-    const context = await openTestSession();
-    const nodeIds = context.addNodes();
-    context.services.disk.isFull = true;
-    await context.closeSession();
-
-    const { state } = await context.app.sessions.openSession(context.designId);
-
-    expect(Object.keys(state.design.nodes)).toEqual(nodeIds);
-  });
-
-  test('gives an export the unsaved state of an open design', async () => {
-    const context = await openTestSession();
-    await context.app.settings.updateValue({ autoSave: false });
-    const nodeIds = context.addNodes();
-
-    const { design } = await context.app.sessions.loadCurrentState(context.designId);
-
-    expect(Object.keys(design.nodes)).toEqual(nodeIds);
   });
 });

@@ -1,3 +1,5 @@
+import { when } from 'mobx';
+
 import { type DesignId } from '../../document/design';
 import { type DesignLibrary } from '../../storage/DesignLibrary';
 import { type DesignState } from '../../storage/designState';
@@ -44,12 +46,37 @@ export class SessionStore {
     });
   }
 
-  /** Never rejects. A session whose edits cannot be written stays in memory for the next open. */
+  /** Never rejects. A session whose edits cannot be written stays in memory until they are. */
   async closeSession(session: EditorSession): Promise<void> {
-    await this.queue.runTask(() => this.releaseSession(session));
-    // The summary changes only now, so that Home renders no thumbnail during an auto save.
-    await Promise.allSettled([this.library.refreshSummary(session.designId)]);
-    await this.library.deleteUnreferencedFiles();
+    const { designId, saver } = session;
+    const entry = this.entries.get(designId);
+    if (entry?.session !== session) return;
+    entry.referenceCount -= 1;
+    if (await this.finishClosing(designId)) return;
+    when(
+      () => saver.error === null,
+      () => void this.finishClosing(designId),
+    );
+  }
+
+  /** For a design that no editor shows. An open one is renamed through its document. */
+  renameDesign(designId: DesignId, name: string): Promise<void> {
+    return this.runAfterFlush(designId, () => this.library.renameDesign(designId, name));
+  }
+
+  duplicateDesign(designId: DesignId): Promise<DesignId> {
+    return this.runAfterFlush(designId, () => this.library.duplicateDesign(designId));
+  }
+
+  /** Also drops the edits that a failed save left in memory. */
+  async deleteDesign(designId: DesignId): Promise<void> {
+    await this.queue.runTask(async () => {
+      await this.library.deleteDesign(designId);
+      if (!this.entries.has(designId)) return;
+      this.disposeSession(designId);
+      // The library's own cleanup kept every image, because the session existed.
+      await this.library.deleteUnreferencedFiles();
+    });
   }
 
   /** Returns what the user last saw of the design, including unsaved changes, which it flushes. */
@@ -67,13 +94,37 @@ export class SessionStore {
     return (await Promise.all(flushes)).every(Boolean);
   }
 
-  private async releaseSession(session: EditorSession): Promise<void> {
-    const entry = this.entries.get(session.designId);
-    if (entry?.session !== session) return;
-    entry.referenceCount -= 1;
-    const isFlushed = await session.saver.flushChanges();
-    if (entry.referenceCount > 0 || (!isFlushed && session.saver.hasUnsavedChanges)) return;
-    this.entries.delete(session.designId);
-    session.dispose();
+  /** Resolves to false when edits remain only in memory. */
+  private async finishClosing(designId: DesignId): Promise<boolean> {
+    const error = await this.queue.runTask(() => this.flushAndRelease(designId));
+    // The summary changes only now, so that Home renders no thumbnail during an auto save.
+    await Promise.allSettled([this.library.refreshSummary(designId)]);
+    await this.library.deleteUnreferencedFiles();
+    return error === null;
+  }
+
+  /** Rejects without running `task` while the design has edits that cannot be written. */
+  private runAfterFlush<Result>(designId: DesignId, task: () => Promise<Result>): Promise<Result> {
+    return this.queue.runTask(async () => {
+      const error = await this.flushAndRelease(designId);
+      if (error) throw error;
+      return task();
+    });
+  }
+
+  /** Disposes an unreferenced session. Returns the error that keeps its edits from being written. */
+  private async flushAndRelease(designId: DesignId): Promise<Error | null> {
+    const entry = this.entries.get(designId);
+    if (!entry) return null;
+    const { saver } = entry.session;
+    const isFlushed = await saver.flushChanges();
+    if (!isFlushed && saver.hasUnsavedChanges) return saver.error;
+    if (entry.referenceCount === 0) this.disposeSession(designId);
+    return null;
+  }
+
+  private disposeSession(designId: DesignId): void {
+    this.getSession(designId)?.dispose();
+    this.entries.delete(designId);
   }
 }

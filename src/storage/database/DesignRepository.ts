@@ -78,6 +78,10 @@ export class DesignRepository {
     return this.queue.runTransaction(async (database) => {
       const metadata = await readMetadata(database, designId);
       await updateMetadata(database, { ...metadata, name, updatedAt });
+      // Restoring the snapshot would otherwise revert the name.
+      const snapshot = await readRecoverySnapshot(database, designId);
+      if (!snapshot) return;
+      await writeRecoverySnapshot(database, { ...snapshot, design: { ...snapshot.design, name } });
     });
   }
 
