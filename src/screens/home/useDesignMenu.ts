@@ -17,7 +17,7 @@ import { promptDesignName } from '../promptDesignName';
 export type ShowDesignMenu = (summary: DesignSummary, anchor: MenuAnchor | null) => void;
 
 export function useDesignMenu(): ShowDesignMenu {
-  const { library } = useApp();
+  const { sessions } = useApp();
   const dialog = useDialog();
   const menu = useMenu();
   const toast = useToast();
@@ -25,12 +25,12 @@ export function useDesignMenu(): ShowDesignMenu {
 
   async function renameDesign({ id, name }: DesignSummary) {
     const newName = await promptDesignName(dialog, name);
-    if (newName !== null) await runTask(() => library.renameDesign(id, newName));
+    if (newName !== null) await runTask(() => sessions.renameDesign(id, newName));
   }
 
   function duplicateDesign({ id }: DesignSummary) {
     return runTask(async () => {
-      await library.duplicateDesign(id);
+      await sessions.duplicateDesign(id);
       toast.showToast({ message: 'Copy added to your designs', icon: CopyPlus });
     });
   }
@@ -42,7 +42,7 @@ export function useDesignMenu(): ShowDesignMenu {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) await runTask(() => library.deleteDesign(id));
+    if (isConfirmed) await runTask(() => sessions.deleteDesign(id));
   }
 
   return useStableCallback((summary, anchor) => {
