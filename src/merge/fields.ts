@@ -5,7 +5,12 @@ import { getVisibleLeafNodes } from '../document/tree';
 import { getColumnKind, getLabelKey } from './list/columnKind';
 import { type MergeTable } from './mergeTable';
 
-export type ColumnMapping = MergeList['columnIndexByNodeId'];
+/** Longer text is no column name, and is not worth normalizing. */
+const MAX_LABEL_LENGTH = 24;
+
+const nameNodeResults = new WeakMap<Design, boolean>();
+
+type ColumnMapping = MergeList['columnIndexByNodeId'];
 
 /** A text node and the column that fills it. */
 export interface Field {
@@ -44,6 +49,7 @@ export function createDefaultMapping(
     if (columnIndex === -1) unmatchedNodes.push(node);
     else mapping[node.id] = columnIndex;
   }
+  if (Object.values(mapping).includes(nameColumnIndex)) return mapping;
 
   const nameNodes = findNameNodes(unmatchedNodes, selectedNodeId, Object.keys(mapping).length > 0);
   for (const { id } of nameNodes) mapping[id] = nameColumnIndex;
@@ -79,8 +85,16 @@ function findMatchingColumnIndex(node: TextNode, columnNames: string[]): number 
   return columnNames.findIndex((name) => getColumnKind(name) === kind);
 }
 
-function isNameNode(node: TextNode): boolean {
-  return getColumnKind(getNodeLabel(node)) === 'name';
+/** Cached by the identity of `design`, because the editor asks on every render of its chips. */
+export function hasNameNode(design: Design): boolean {
+  const result = nameNodeResults.get(design) ?? getTextNodes(design).some(isNameNode);
+  nameNodeResults.set(design, result);
+  return result;
+}
+
+export function isNameNode(node: TextNode): boolean {
+  const label = getNodeLabel(node);
+  return label.length <= MAX_LABEL_LENGTH && getColumnKind(label) === 'name';
 }
 
 function getNodeLabel({ name, content }: TextNode): string {

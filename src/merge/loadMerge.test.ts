@@ -13,6 +13,7 @@ import { loadMerge } from './loadMerge';
 
 const { textEngine } = exportResources;
 const CERTIFICATE = createTemplateDesign(achievement);
+const BADGE = createTemplateDesign(helloTiger);
 
 /** Returns a 1,000 px page with a text at its center whose characters are 60 px wide. */
 function createTextDesign({ rotation = 0, ...fields }) {
@@ -84,9 +85,18 @@ test('a field whose node was deleted is ignored', async () => {
 });
 
 test('an empty cell leaves its text empty', async () => {
-  const { sequence } = await mergeText(CERTIFICATE, 'Name,Class\nAna,5B\n,5C');
+  const { sequence } = await mergeText(BADGE, 'Name,Class\nAna,5B\n,5C');
 
   expect(getNameNode(sequence.getDesign(1)).content).toBe('');
+});
+
+test.each([
+  ['a row without a value for any field', 'Name,Score\n,points\nAna,9'],
+  ['a total', 'Name,Score\nAna,9\nTotal,9'],
+])('%s makes no design', async (_, text) => {
+  const { sequence } = await mergeText(CERTIFICATE, text);
+
+  expect([sequence.designCount, sequence.getDesign(0).name]).toEqual([1, 'Ana - Achievement']);
 });
 
 test('only a value with characters that no font has is reported, with its record', async () => {
@@ -100,7 +110,7 @@ test('only a value with characters that no font has is reported, with its record
 });
 
 test('28 badges of 90 × 55 mm make three A4 sheets', async () => {
-  const { sequence } = await mergeText(createTemplateDesign(helloTiger), CLASS_NAMES.join('\n'));
+  const { sequence } = await mergeText(BADGE, CLASS_NAMES.join('\n'));
 
   const pdf = await writePdf(
     sequence,

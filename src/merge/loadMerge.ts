@@ -6,7 +6,7 @@ import { splitParagraphs } from '../text/textBox';
 import { type TextEngine } from '../text/textLayout';
 import { getFields, type Field } from './fields';
 import { fillText } from './fillText';
-import { getValidTable } from './mergeTable';
+import { getPrintedTable, validateTable } from './mergeTable';
 
 /** A value with characters that no font has. */
 export interface UnprintableValue {
@@ -28,7 +28,8 @@ export async function loadMerge(
   list: MergeList,
   textEngine: TextEngine,
 ): Promise<Merge> {
-  const { records, nameColumnIndex } = getValidTable(list);
+  // A list from a design file has not been checked yet.
+  const { records, nameColumnIndex } = validateTable(getPrintedTable(list));
   const fields = getFields(design, list.columnIndexByNodeId);
   const unprintableValues: UnprintableValue[] = [];
   for (const field of fields) {

@@ -41,6 +41,13 @@ describe('default fields', () => {
     expect(importFirstValues('Ana\nBen')).toEqual({ Name: 'Ana' });
   });
 
+  test('the column of another node never fills the name', () => {
+    expect(importFirstValues('Organization,Role\nAcme,Host')).toEqual({
+      Organization: 'Acme',
+      Role: 'Host',
+    });
+  });
+
   test('a single column fills the selected node instead', () => {
     const target = { ...BADGE, selectedNodeId: ROLE_NODE_ID };
 

@@ -7,7 +7,7 @@ import { createDefaultMapping, getTextNodes } from './fields';
 import { detectDelimiter } from './list/detectDelimiter';
 import { findHeaderRowIndex } from './list/headerRow';
 import { formatListText, parseListText, splitLines, type ListText } from './list/listText';
-import { getMergeTable, getValidTable } from './mergeTable';
+import { getMergeTable, validateTable } from './mergeTable';
 
 export interface MergeTarget {
   design: Design;
@@ -45,7 +45,7 @@ export function reviseList(previous: MergeList, text: string, target: MergeTarge
   const hasSameTopRow = dequal(list.rows[topRowIndex], previous.rows[topRowIndex]);
   const headerRowIndex = hasSameTopRow ? previous.headerRowIndex : list.headerRowIndex;
   const revisedList = { ...previous, rows: list.rows, headerRowIndex };
-  const { columnNames } = getValidTable(revisedList);
+  const { columnNames } = validateTable(getMergeTable(revisedList));
   const hasSameColumns = dequal(columnNames, getMergeTable(previous).columnNames);
   return { source, list: hasSameColumns ? revisedList : list };
 }
@@ -56,7 +56,7 @@ export function changeHeaderRow(
   headerRowIndex: number | null,
   target: MergeTarget,
 ): MergeList {
-  const { columnNames } = getValidTable({ ...list, headerRowIndex });
+  const { columnNames } = validateTable(getMergeTable({ ...list, headerRowIndex }));
   const keepsFields =
     !dequal(list, createList(list.rows, list.headerRowIndex, target)) &&
     Object.values(list.columnIndexByNodeId).every((index) => index < columnNames.length);
@@ -68,7 +68,7 @@ function createList(
   headerRowIndex: number | null,
   { design, selectedNodeId }: MergeTarget,
 ): MergeList {
-  const table = getValidTable({ rows, headerRowIndex });
+  const table = validateTable(getMergeTable({ rows, headerRowIndex }));
   const columnIndexByNodeId = createDefaultMapping(design, table, selectedNodeId);
   return { rows, headerRowIndex, columnIndexByNodeId };
 }

@@ -3,12 +3,14 @@ import { type MergeList } from '../document/mergeList';
 import { getColumnKind, isNameLabel } from './list/columnKind';
 import { EmptyListError } from './list/errors';
 
+const TOTAL_PATTERN = /^(grand )?totals?:?$/i;
+
 type ListRows = Pick<MergeList, 'rows' | 'headerRowIndex'>;
 
 export interface MergeTable {
   /** One for each column. It is empty where the list has no header. */
   columnNames: string[];
-  /** The rows below the header. Each makes one design. */
+  /** The rows below the header. */
   records: string[][];
   /** The column that most likely holds people's names. */
   nameColumnIndex: number;
@@ -31,9 +33,22 @@ export function getMergeTable({ rows, headerRowIndex }: ListRows): MergeTable {
   };
 }
 
-/** Throws when the list has no record or exceeds a limit. */
-export function getValidTable(list: ListRows): MergeTable {
+/** Leaves out a spreadsheet's total, and records that would leave every field empty. */
+export function getPrintedTable(list: MergeList): MergeTable & { omittedCount: number } {
   const table = getMergeTable(list);
+  const columnIndexes = Object.values(list.columnIndexByNodeId);
+  const records = table.records.filter(
+    (record, index) =>
+      columnIndexes.some((columnIndex) => record[columnIndex]) &&
+      !(index === table.records.length - 1 && TOTAL_PATTERN.test(record[0] ?? '')),
+  );
+  // Without a usable field, the user needs every record to choose one.
+  if (records.length === 0) return { ...table, omittedCount: 0 };
+  return { ...table, records, omittedCount: table.records.length - records.length };
+}
+
+/** Returns `table`, or throws when it has no record or exceeds a limit. */
+export function validateTable(table: MergeTable): MergeTable {
   if (table.records.length === 0) throw new EmptyListError();
   assertWithinLimit('mergeRowCount', table.records.length);
   for (const cell of table.records.flat()) assertWithinLimit('textLength', cell.length);

@@ -75,7 +75,7 @@ describe('reading a list', () => {
     const { services } = await renderMerge();
     services.filePicker.queueFile('class.csv', Buffer.from('\uFEFFName;Room\r\nZoë;4\r\n'));
 
-    await pressControl('Choose CSV file');
+    await pressControl('Choose CSV');
 
     expect(getRowLabels()).toEqual(['Row 1, Zoë, 4']);
   });
@@ -84,7 +84,7 @@ describe('reading a list', () => {
     const { services } = await renderMerge();
     services.filePicker.queueFile('class.csv', Buffer.from('Zoë', 'latin1'));
 
-    await pressControl('Choose CSV file');
+    await pressControl('Choose CSV');
 
     expect(screen.getByText(/use Save As and choose “CSV UTF-8”/)).toBeOnTheScreen();
   });

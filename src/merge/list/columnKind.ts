@@ -19,7 +19,7 @@ const LABELS_BY_KIND = {
     score, title, award, prize, course, subject, teacher, team, department, room, table, seat, notes`,
 };
 
-export type ColumnKind = keyof typeof LABELS_BY_KIND;
+type ColumnKind = keyof typeof LABELS_BY_KIND;
 
 const KINDS_BY_KEY = new Map(
   (Object.keys(LABELS_BY_KIND) as ColumnKind[]).flatMap((kind) =>

@@ -21,6 +21,7 @@ test.each([
   ['a sep= line', '\uFEFFsep=;\r\nName;Class\r\nAna Lee;5B\r\nBen;5C'],
   ['quotes', '"Name","Class"\n"Ana Lee","5B"\n"Ben","5C"'],
   ['spaces around cells and quotes', ' Name , Class\n "Ana\u00A0Lee" , "5B" \nBen,  5C '],
+  ['a code fence', '```csv\nName,Class\nAna Lee,5B\nBen,5C\n```'],
   ['empty rows', '\nName,Class\n,\nAna Lee,5B\n \nBen,5C\n,\n\n'],
   ['empty columns', ',Name,,Class,\n,Ana Lee,,5B,\n,Ben,,5C,'],
 ])('a table with %s gives the clean rows', (_, text) => {

@@ -17,13 +17,21 @@ export interface ListText {
 
 /** Excel's declaration of the delimiter, on the first line. */
 export const SEPARATOR_LINE_PATTERN = /^\uFEFF?"?sep=(.)"?[\t;,]*$/im;
+/** Chat apps put these lines around a copied table. */
+const CODE_FENCE_PATTERN = /^```\w*$/gm;
 const LIST_MARKER_PATTERN = /^ *(?:(\d+)[.)]|[-–•*])[ \t]+/;
 
 /** Returns trimmed cells in rows of equal length, without empty rows and columns. */
 export function parseListText({ text, delimiter }: ListText): string[][] {
   assertWithinLimit('mergeListMegabytes', text.length / 1e6);
   const separator = delimiter ?? Papa.UNIT_SEP;
-  const lines = splitLines(text.replace(SEPARATOR_LINE_PATTERN, '').replace(/^\uFEFF/, ''));
+  // Lines are emptied instead of removed, so that an error has the user's line number.
+  const lines = splitLines(
+    text
+      .replace(/^\uFEFF/, '')
+      .replace(SEPARATOR_LINE_PATTERN, '')
+      .replace(CODE_FENCE_PATTERN, ''),
+  );
   const csv = normalizeQuotes(removeListMarkers(lines).join('\n'), separator);
 
   const rows: string[][] = [];

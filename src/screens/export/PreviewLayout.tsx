@@ -7,7 +7,7 @@ import { READABLE_WIDTH, SPACING } from '../../ui/theme/tokens';
 import { useLayout } from '../../ui/theme/useLayout';
 
 const OPTIONS_COLUMN_WIDTH = 420;
-const PREVIEW_HEIGHT_RATIOS = { phone: 0.34, tablet: 0.52 };
+const PREVIEW_HEIGHT_RATIOS = { small: 0.34, large: 0.52 };
 
 interface PreviewLayoutProps {
   renderPreview: (style: StyleProp<ViewStyle>) => ReactNode;
@@ -29,7 +29,8 @@ export function PreviewLayout({
   const { width, height, isTablet, insets } = useLayout();
   const isSideBySide = width > height;
   const bottomSpacing = Math.max(insets.bottom, SPACING.md);
-  const previewHeight = height * PREVIEW_HEIGHT_RATIOS[isTablet ? 'tablet' : 'phone'];
+  const previewHeight =
+    height * PREVIEW_HEIGHT_RATIOS[isTablet && !isPreviewPinned ? 'large' : 'small'];
   const topPreview = !isSideBySide && renderPreview({ height: previewHeight });
 
   return (

@@ -78,7 +78,7 @@ export function FieldsSection({ list, target, onChange }: FieldsSectionProps) {
               options={nodeOptions.filter(({ value }) => value === field.node || isUnused(value))}
               value={field.node}
               onChange={(node) => replaceField(field, { ...field, node })}
-              style={styles.select}
+              style={styles.textSelect}
             />
             <Icon icon={ArrowRight} size={16} color="textMuted" />
             <SelectButton
@@ -88,7 +88,7 @@ export function FieldsSection({ list, target, onChange }: FieldsSectionProps) {
               onChange={(columnIndex) =>
                 replaceField(field, columnIndex === null ? null : { ...field, columnIndex })
               }
-              style={styles.select}
+              style={styles.columnSelect}
             />
           </View>
         ))}
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  select: { flex: 1 },
+  textSelect: { flex: 4 },
+  columnSelect: { flex: 3 },
   addButton: { justifyContent: 'flex-start', marginVertical: -SPACING.xs, paddingHorizontal: 0 },
 });

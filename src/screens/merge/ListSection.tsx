@@ -12,7 +12,7 @@ import {
   type ImportedList,
   type MergeTarget,
 } from '../../merge/mergeLists';
-import { getMergeTable } from '../../merge/mergeTable';
+import { getPrintedTable } from '../../merge/mergeTable';
 import { Button } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { IconButton } from '../../ui/components/IconButton';
@@ -22,6 +22,7 @@ import { type ChoiceProps } from '../../ui/components/option';
 import { Section } from '../../ui/components/Section';
 import { useDialog } from '../../ui/overlays/useDialog';
 import { SPACING } from '../../ui/theme/tokens';
+import { InfoNote } from '../export/options/InfoNote';
 import { describeListError } from './describeListError';
 import { shortenLabel } from './labels';
 import { RecordTable, type RecordSelectionProps } from './RecordTable';
@@ -53,12 +54,11 @@ export function ListSection({
   ...recordProps
 }: ListProps & RecordSelectionProps) {
   const dialog = useDialog();
-  const table = useMemo(() => getMergeTable(list), [list]);
+  const table = useMemo(() => getPrintedTable(list), [list]);
   const { text, delimiter } = useMemo(
     () => source ?? formatListText(list.rows),
     [source, list.rows],
   );
-  const recordCount = table.records.length;
   const delimiterOptions = DELIMITERS.filter((value) => text.includes(value)).map((value) => ({
     value,
     label: DELIMITER_LABELS[value],
@@ -87,7 +87,7 @@ export function ListSection({
 
   return (
     <Section
-      title={`List · ${recordCount.toLocaleString('en-US')} ${recordCount === 1 ? 'row' : 'rows'}`}
+      title={`List · ${formatRowCount(table.records.length)}`}
       trailing={
         <View style={styles.actions}>
           <Button label="Edit list" icon={Pencil} variant="ghost" size="compact" onPress={onEdit} />
@@ -117,9 +117,16 @@ export function ListSection({
           />
         )}
       </Card>
+      {table.omittedCount > 0 && (
+        <InfoNote>{`Left out as blank or a total: ${formatRowCount(table.omittedCount)}.`}</InfoNote>
+      )}
       <RecordTable table={table} {...recordProps} />
     </Section>
   );
+}
+
+function formatRowCount(count: number): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? 'row' : 'rows'}`;
 }
 
 function SelectRow<Value>(props: ChoiceProps<Value> & { label: string }) {

@@ -94,9 +94,10 @@ export function ListStep({ list, target, onImport, onCancelEdit }: ListStepProps
         {error && <Notice tone="error" {...error} />}
         <TextField
           label="Names, one on each line"
-          placeholder={'Isabella Moreno\nOliver Chen\nPriya Raman'}
+          placeholder="Paste or type here"
           multiline
           fillsHeight
+          containerStyle={styles.field}
           autoCapitalize="words"
           autoCorrect={false}
           value={text}
@@ -108,7 +109,7 @@ export function ListStep({ list, target, onImport, onCancelEdit }: ListStepProps
         {hasActionRow && (
           <View style={styles.actions}>
             <Button
-              label="Choose CSV file"
+              label="Choose CSV"
               icon={FileSpreadsheet}
               variant="secondary"
               busy={runningId !== null}
@@ -124,7 +125,8 @@ export function ListStep({ list, target, onImport, onCancelEdit }: ListStepProps
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: SPACING.md },
+  column: { flex: 1, justifyContent: 'center', gap: SPACING.md },
+  field: { maxHeight: 640 },
   actions: { flexDirection: 'row', gap: SPACING.sm },
   action: { flex: 1, paddingHorizontal: SPACING.sm },
 });

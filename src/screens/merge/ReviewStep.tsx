@@ -26,7 +26,7 @@ import { UnprintableNotice } from './UnprintableNotice';
 export function ReviewStep(props: ListProps) {
   const { list, target, onChange } = props;
   const { design } = target;
-  const { textEngine } = useApp();
+  const { sessions, textEngine } = useApp();
   const [requestedPageIndex, setPageIndex] = useState(0);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const result = useAsyncValue(
@@ -42,6 +42,11 @@ export function ReviewStep(props: ListProps) {
     recordIndex: Math.floor(pageIndex / design.pages.length),
     onSelectRecord: (index: number) => setPageIndex(index * design.pages.length),
   };
+
+  function openExport() {
+    void sessions.flushChanges();
+    setIsExportOpen(true);
+  }
 
   if (sequence && isExportOpen) {
     const settings = createDefaultSettings(sequence, pageIndex);
@@ -84,7 +89,7 @@ export function ReviewStep(props: ListProps) {
             label={getExportLabel(sequence?.designCount ?? 0)}
             disabled={!sequence || getFields(design, list.columnIndexByNodeId).length === 0}
             style={styles.action}
-            onPress={() => setIsExportOpen(true)}
+            onPress={openExport}
           />
         }
       >

@@ -4,6 +4,7 @@ import Scaling from 'lucide-react-native/icons/scaling';
 
 import { getPage, getPageIndex } from '../../../document/design';
 import { type Editor } from '../../../editor/editor';
+import { hasNameNode } from '../../../merge/fields';
 import { createMergeEntry } from '../../merge/mergeEntry';
 import { getSelectionActions } from '../selectionActions';
 import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
@@ -11,12 +12,15 @@ import { createPaintEntry, createPanelEntry, type PropertyEntry } from './proper
 export function getPageEntries(editor: Editor): PropertyEntry[] {
   const { background } = getPage(editor.document.liveDesign, editor.selection.pageId);
   const { paste, selectAll } = getSelectionActions(editor);
+  const mergeEntry = createMergeEntry(editor);
+  const isMergeFirst = hasNameNode(editor.document.design);
   return [
+    ...(isMergeFirst ? [mergeEntry] : []),
     createPaintEntry(editor, 'background', 'Background', background.paint),
     createPanelEntry(editor, 'designColors', 'Colors', Palette),
     createPagesEntry(editor),
     createPanelEntry(editor, 'pageSize', 'Resize', Scaling),
-    createMergeEntry(editor),
+    ...(isMergeFirst ? [] : [mergeEntry]),
     ...[paste, selectAll].filter(({ disabled }) => !disabled),
   ];
 }

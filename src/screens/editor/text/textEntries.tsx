@@ -4,6 +4,7 @@ import TypeOutline from 'lucide-react-native/icons/type-outline';
 
 import { type TextNode } from '../../../document/node';
 import { type Editor } from '../../../editor/editor';
+import { isNameNode } from '../../../merge/fields';
 import { createMergeEntry } from '../../merge/mergeEntry';
 import {
   createPaintEntry,
@@ -13,11 +14,12 @@ import {
 import { FontLabel } from './FontLabel';
 
 export function getTextEntries(editor: Editor, node: TextNode): PropertyEntry[] {
-  return [
-    createPanelEntry(editor, 'textContent', 'Edit', Keyboard),
-    ...getTextStyleEntries(editor, node),
-    createMergeEntry(editor, node.id),
-  ];
+  const editEntry = createPanelEntry(editor, 'textContent', 'Edit', Keyboard);
+  const mergeEntry = createMergeEntry(editor, node.id);
+  const styleEntries = getTextStyleEntries(editor, node);
+  return isNameNode(node)
+    ? [editEntry, mergeEntry, ...styleEntries]
+    : [editEntry, ...styleEntries, mergeEntry];
 }
 
 /** These also apply to several texts at once. They show the values of `node`. */
