@@ -32,6 +32,7 @@ export function applyPalette({ document, resources }: Editor, palette: Palette):
     restoreQrContrast,
     (draft) => restoreTextContrast(draft, originalDesign, replacements, resources),
   );
+  originalsByRecoloredDesign.set(document.design, originalDesign);
 }
 
 function restoreQrContrast(draft: Draft<Design>): void {
