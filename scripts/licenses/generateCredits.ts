@@ -35,7 +35,7 @@ function collectArtworkLicenses(): License[] {
 }
 
 function collectFontLicenses(): License[] {
-  return Object.entries({ ...FONT_FAMILIES, inter: { name: 'Inter' } })
+  return Object.entries(FONT_FAMILIES)
     .map(([fontId, { name }]) => ({
       name,
       summary: 'SIL Open Font License 1.1',

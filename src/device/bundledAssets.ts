@@ -1,6 +1,8 @@
 /** Metro's module for each file that `AssetLoader` can read, by its path from the project root. */
 export const BUNDLED_ASSETS: Record<string, number> = {
+  'node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf': require('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
   'node_modules/@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf': require('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf'),
+  'node_modules/@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf': require('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
   'node_modules/@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf': require('@expo-google-fonts/montserrat/400Regular/Montserrat_400Regular.ttf'),
   'node_modules/@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf': require('@expo-google-fonts/montserrat/500Medium/Montserrat_500Medium.ttf'),
   'node_modules/@expo-google-fonts/montserrat/600SemiBold/Montserrat_600SemiBold.ttf': require('@expo-google-fonts/montserrat/600SemiBold/Montserrat_600SemiBold.ttf'),

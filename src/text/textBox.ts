@@ -7,6 +7,10 @@ const PARAGRAPH_SEPARATOR_PATTERN = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 /** Control characters other than the tab. They have no appearance, and XML cannot hold them. */
 const CONTROL_PATTERN = /[^\t -~\u00A0-\uFFFD]/g;
 
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+/** The ideographic space and the blanks that social media posts use. No bundled font has them. */
+const BLANK_PATTERN = /[\u2800\u3000\u3164]/g;
+
 /** The share of a line's free width that goes to its left. */
 export const ALIGNMENT_RATIOS: Record<TextProps['align'], number> = {
   left: 0,
@@ -26,6 +30,8 @@ export interface TextBox {
 /** Returns the paragraphs as they are drawn: in the text's case and in normalization form C. */
 export function splitParagraphs({ content, uppercase }: TextProps): string[] {
   return (uppercase ? content.toUpperCase() : content)
+    .replace(LONE_SURROGATE_PATTERN, '\uFFFD')
+    .replace(BLANK_PATTERN, ' ')
     .normalize('NFC')
     .split(PARAGRAPH_SEPARATOR_PATTERN)
     .map((paragraph) => paragraph.replace(CONTROL_PATTERN, ''));

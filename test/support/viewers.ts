@@ -5,11 +5,10 @@ import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import { Resvg } from '@resvg/resvg-js';
 import { strFromU8 } from 'fflate';
 
-import { FONT_IDS } from '../../src/document/textProps';
 import { type Size } from '../../src/geometry/bounds';
 import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
 import { AlphaType } from '../../src/services/skia';
-import { FONT_FAMILIES, resolveFace } from '../../src/text/fonts/fontCatalog';
+import { type BundledFontId, FONT_FAMILIES, resolveFace } from '../../src/text/fonts/fontCatalog';
 import { readRgbaImage, type RgbaImage } from './pixels';
 import { getSkia } from './skia';
 
@@ -29,7 +28,8 @@ export function renderSvg(bytes: Uint8Array, { width, height }: Size): RgbaImage
 /** resvg ignores `@font-face` rules, so it is given the bundled file of each declared face. */
 function getDeclaredFontPaths(svg: string): string[] {
   return [...svg.matchAll(FONT_FACE_PATTERN)].flatMap(([, familyName, weight, style]) =>
-    FONT_IDS.filter((fontId) => FONT_FAMILIES[fontId].name === familyName)
+    (Object.keys(FONT_FAMILIES) as BundledFontId[])
+      .filter((fontId) => FONT_FAMILIES[fontId].name === familyName)
       .map((fontId) => resolveFace({ fontId, weight: Number(weight), italic: style === 'italic' }))
       .map(({ assetPath }) => join(__dirname, '../..', assetPath)),
   );

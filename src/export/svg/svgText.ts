@@ -25,8 +25,9 @@ export function formatTextOutline(
 export function formatLiveText(item: GlyphRunItem, definitions: SvgDefinitions): string {
   const { run, fill } = item;
   const isCurved = run.clusters.some(({ rotation }) => rotation !== 0);
-  // Letters that are positioned one by one lose their joined forms.
-  if (run.direction === 'rtl' && isCurved) return formatTextOutline(item, definitions);
+  // Letters that are rotated one by one lose their joined forms and the positions of their marks.
+  const needsShaping = run.direction === 'rtl' || /\p{M}/u.test(run.text);
+  if (isCurved && needsShaping) return formatTextOutline(item, definitions);
 
   definitions.defineFont(run.face);
   // `fill-opacity` applies to each glyph, which would darken their overlaps.

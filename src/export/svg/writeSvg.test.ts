@@ -43,6 +43,12 @@ test('live text with markup characters shows exactly those characters', async ()
   expect(texts.map(({ textContent }) => textContent)).toEqual(['<b>Fish & "Chips"</b>']);
 });
 
+test.each(['محمد', 'नमस्ते'])('curved %s is outlined even in live text', async (content) => {
+  const design = createDesignWithNodes([createText({ ...TEXT, content, curveAngle: 90 })]);
+
+  expect(await exportElements(design, 'text', { keepsLiveText: true })).toHaveLength(0);
+});
+
 test('live text carries each font once', async () => {
   const design = createDesignWithNodes([createText(TEXT), createText({ ...TEXT, y: 60 })]);
 

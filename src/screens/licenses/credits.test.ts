@@ -8,7 +8,7 @@ function getLicenseText(name) {
 }
 
 test('credits every font with its copyright notice and the Open Font License', () => {
-  const fontNames = ['Inter', ...Object.values(FONT_FAMILIES).map(({ name }) => name)];
+  const fontNames = Object.values(FONT_FAMILIES).map(({ name }) => name);
 
   const uncreditedNames = fontNames.filter(
     (name) => !/Copyright.*SIL OPEN FONT LICENSE/s.test(getLicenseText(name)),

@@ -10,6 +10,8 @@ export const WEIGHT_NAMES = {
 } as const;
 
 export type FontWeight = keyof typeof WEIGHT_NAMES;
+/** Inter is the interface font. A design cannot choose it, and takes only symbols from it. */
+export type BundledFontId = FontId | 'inter';
 export type FontStyle = Pick<TextProps, 'fontId' | 'weight' | 'italic'>;
 
 interface FontFamily {
@@ -28,7 +30,7 @@ export interface FaceDescriptor {
   assetPath: string;
 }
 
-export const FONT_FAMILIES: Record<FontId, FontFamily> = {
+export const FONT_FAMILIES: Record<BundledFontId, FontFamily> = {
   montserrat: {
     name: 'Montserrat',
     weights: [400, 500, 600, 700, 800, 900],
@@ -49,10 +51,13 @@ export const FONT_FAMILIES: Record<FontId, FontFamily> = {
   'noto-sans': { name: 'Noto Sans', weights: [400, 700], italicWeights: [400, 700] },
   amiri: { name: 'Amiri', weights: [400, 700], italicWeights: [400, 700] },
   'ibm-plex-mono': { name: 'IBM Plex Mono', weights: [400, 700], italicWeights: [400, 700] },
+  inter: { name: 'Inter', weights: [400, 700], italicWeights: [] },
 };
 
 /** Returns the bundled face nearest to the style. Italic takes precedence over weight, as in CSS. */
-export function resolveFace(style: FontStyle): FaceDescriptor {
+export function resolveFace(
+  style: Omit<FontStyle, 'fontId'> & { fontId: BundledFontId },
+): FaceDescriptor {
   const family = FONT_FAMILIES[style.fontId];
   const italic = style.italic && family.italicWeights.length > 0;
   const weight = (italic ? family.italicWeights : family.weights).reduce((nearest, candidate) =>

@@ -1,9 +1,4 @@
-import {
-  getSpacingBetween,
-  measureClusters,
-  trimTrailingWhitespace,
-  type Cluster,
-} from '../shaping/cluster';
+import { getSpacingBetween, measureClusters, type Cluster } from '../shaping/cluster';
 
 /** Absorbs rounding, so that scaling a width and a size together never moves a line break. */
 const FIT_TOLERANCE_EM = 1e-4;
@@ -27,13 +22,13 @@ export function breakLines(
   const hasRoom = (cluster: Cluster | undefined, width: number) =>
     getNextX(cluster) + width <= maxWidth + FIT_TOLERANCE_EM;
   const endLine = () => {
-    if (line.length > 0) lines.push(trimTrailingWhitespace(line));
+    if (line.length > 0) lines.push(finishLine(line));
     line = [];
     lineWidth = 0;
   };
 
   for (const segment of segments) {
-    const visibleWidth = measureClusters(trimTrailingWhitespace(segment), letterSpacing);
+    const visibleWidth = measureClusters(finishLine(segment), letterSpacing);
     if (!hasRoom(segment[0], visibleWidth)) endLine();
     const mustSplit = !hasRoom(segment[0], visibleWidth);
     for (const cluster of segment) {
@@ -46,6 +41,13 @@ export function breakLines(
   }
   endLine();
   return lines.length > 0 ? lines : [[]];
+}
+
+/** Returns `clusters` as they are drawn at the end of a line. */
+function finishLine(clusters: readonly Cluster[]): Cluster[] {
+  const hyphen = clusters.at(-1)?.hyphen;
+  if (hyphen) return [...clusters, hyphen];
+  return clusters.slice(0, clusters.findLastIndex(({ isWhitespace }) => !isWhitespace) + 1);
 }
 
 function extendToTabStop(tab: Cluster, x: number): Cluster {

@@ -24,6 +24,18 @@ describe('line breaking', () => {
     expect(getRunTexts(await layoutWrapped('well-known', 400))).toEqual(['well-', 'known']);
   });
 
+  test('draws a hyphen only at the soft hyphen where the line breaks', async () => {
+    const layout = await layoutWrapped('Som\u00ADmer\u00ADfest\u00AD', 420);
+
+    expect(getRunTexts(layout)).toEqual(['Sommer-', 'fest']);
+  });
+
+  test('breaks at an earlier soft hyphen when the hyphen would not fit', async () => {
+    const layout = await layoutWrapped('a Som\u00ADmer\u00ADfest', 480);
+
+    expect(getRunTexts(layout)).toEqual(['a Som-', 'merfest']);
+  });
+
   test('does not break at a no-break space', async () => {
     expect(getRunTexts(await layoutWrapped('at 5\u00A0pm', 300))).toEqual(['at', '5\u00A0pm']);
   });

@@ -1,4 +1,5 @@
 import { type TextProps } from '../../document/textProps';
+import { removeFormatCharacters } from '../formatCharacters';
 import { createGapCluster, measureClusters, type Cluster } from '../shaping/cluster';
 import { type TextShaper } from '../shaping/TextShaper';
 import { breakLines } from './breakLines';
@@ -34,7 +35,7 @@ export function composeLines(
   maxWidth: number,
   shaper: TextShaper,
 ): Line[] {
-  if (style.listStyle === 'bullet' && paragraph.trim() !== '') {
+  if (style.listStyle === 'bullet' && removeFormatCharacters(paragraph).trim() !== '') {
     return composeBulletLines(paragraph, style, maxWidth, shaper);
   }
   const priceEntry = style.listStyle.startsWith('price') && parsePriceEntry(paragraph);

@@ -33,7 +33,7 @@ export function curveLines(
     );
   const straightBounds = getBounds(straightLines);
   const centerX = straightBounds.x + straightBounds.width / 2;
-  const axisHeight = getAxisHeightEm(text.content) * drawnSize;
+  const axisHeight = getAxisHeightEm(text) * drawnSize;
   const innerBaselineY = straightLines.flat().at(text.curveAngle > 0 ? -1 : 0)?.y ?? 0;
   // The radius is negative for a downward curve, whose center is above the text.
   const innerRadius = Math.max(straightBounds.width, drawnSize) / convertToRadians(text.curveAngle);
@@ -44,7 +44,9 @@ export function curveLines(
       const halfAdvance = (cluster.advance * drawnSize) / 2;
       const radius = center.y - (y - axisHeight);
       const rotation = convertToDegrees((x + halfAdvance - centerX) / radius);
-      const apexOrigin = { x: centerX - halfAdvance, y };
+      // A joined letter has its ends on the arc, so that neighbors of different widths still meet.
+      const sagitta = cluster.isJoined ? radius * (1 - Math.cos(halfAdvance / radius)) : 0;
+      const apexOrigin = { x: centerX - halfAdvance, y: y + sagitta };
       return { cluster, ...transformPoint(apexOrigin, createRotation(rotation, center)), rotation };
     }),
   );
@@ -52,7 +54,9 @@ export function curveLines(
 }
 
 /** Returns the height above the baseline where bending keeps distances: where letters connect. */
-function getAxisHeightEm(content: string): number {
+function getAxisHeightEm({ content, curveAngle }: TextProps): number {
   if (ARABIC_PATTERN.test(content)) return 0.05;
-  return DEVANAGARI_PATTERN.test(content) ? 0.6 : 0.3;
+  if (!DEVANAGARI_PATTERN.test(content)) return 0.3;
+  // Gaps open on the outer side of the axis, so it follows the outer edge of the headline.
+  return curveAngle > 0 ? 0.63 : 0.52;
 }

@@ -3,6 +3,7 @@ import { parsePriceEntry } from './priceParsing';
 test.each([
   ['Flat white 4.20', 'Flat white', '4.20'],
   ['Tea $3', 'Tea', '$3'],
+  ['Tea \u200E$3\u200B', 'Tea', '$3'],
   ['Tea $ 3 ', 'Tea', '$ 3'],
   ['Cake 4,50 €', 'Cake', '4,50 €'],
   ['Total $1,250.00', 'Total', '$1,250.00'],

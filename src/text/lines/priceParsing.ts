@@ -1,3 +1,5 @@
+import { removeFormatCharacters } from '../formatCharacters';
+
 const DIGIT = '[0-9\\u0660-\\u0669\\u06F0-\\u06F9\\u0966-\\u096F]';
 const SPACE = '[ \\u00A0\\u202F]';
 const CURRENCY_SIGN = '[$¢£¤¥\\u0E3F\\u20A0-\\u20C0]';
@@ -29,7 +31,7 @@ export interface PriceEntry {
 
 /** Splits a paragraph that ends in a price. Returns null unless it has both a name and a price. */
 export function parsePriceEntry(paragraph: string): PriceEntry | null {
-  const entry = paragraph.trimEnd();
+  const entry = removeFormatCharacters(paragraph).trimEnd();
   const price = PRICE_PATTERN.exec(entry.slice(-MAX_PRICE_LENGTH))?.[1];
   if (!price || price.length === MAX_PRICE_LENGTH) return null;
   const name = trimSeparators(entry.slice(0, -price.length));

@@ -1,7 +1,8 @@
 import { getGlyphs, getRunOffsets, layoutText, MONOSPACE } from '../../../test/support/layoutText';
 import { containsBounds, expandBounds } from '../../geometry/bounds';
+import { invertMatrix, transformPoint } from '../../geometry/matrix';
 import { getSubpathsBounds } from '../../geometry/pathBounds';
-import { getGlyphRunOutline } from '../glyphOutlines';
+import { getGlyphMatrix, getGlyphRunOutline } from '../glyphOutlines';
 
 const getRoundedValues = (layout, key) =>
   getGlyphs(layout).map((glyph) => Math.round(glyph[key]) + 0);
@@ -91,6 +92,23 @@ describe('curve', () => {
 
     expect(getGlyphs(layout)[1]).toMatchObject({ x: expect.closeTo(60), y: expect.closeTo(97.5) });
   });
+
+  test.each([
+    [180, 'top', -62],
+    [-180, 'bottom', -55],
+  ])(
+    'at %i°, joins the %s of the headline of a narrow and a wide syllable',
+    async (curveAngle, _edge, y) => {
+      const { runs } = await layoutText('रस्ते कमल', { fontId: 'noto-sans', curveAngle });
+      const [narrow, wide] = runs[0].clusters;
+
+      const start = transformPoint({ x: 0, y }, getGlyphMatrix(wide, 1));
+      const startInNarrow = transformPoint(start, invertMatrix(getGlyphMatrix(narrow, 1)));
+
+      expect(startInNarrow.x).toBeLessThan(narrow.width);
+      expect(Math.abs(startInNarrow.y - y)).toBeLessThan(2);
+    },
+  );
 
   test('has square bounds for a full circle', async () => {
     const { bounds } = await layoutText('a'.repeat(40), { ...MONOSPACE, curveAngle: 360 });

@@ -73,6 +73,29 @@ test('mirrors brackets in right-to-left text', async () => {
   expect(getGlyphTexts(await layoutText('(אב)'))).toEqual(['(', 'ב', 'א', ')']);
 });
 
+test('puts an emoji that starts right-to-left text at its right end', async () => {
+  const { runs, emoji } = await layoutText('🎉 مرحبا');
+
+  expect(emoji[0].matrix.e).toBeGreaterThan(runs.at(-1).glyphs.at(-1).x);
+});
+
+test('draws common poster symbols from the bundled fonts', async () => {
+  const layout = await layoutText('★☆●○✓✗→⇒►♡❖①Ⅳ', { fontId: 'pacifico' });
+
+  expect(layout).toMatchObject({ missingCharacters: [], emoji: [] });
+});
+
+test('draws a lone surrogate as the replacement character', async () => {
+  expect(getGlyphTexts(await layoutText('a\uD83Cb'))).toEqual(['a', '\uFFFD', 'b']);
+});
+
+test.each(['\u3000', '\u2800', '\u3164'])(
+  'draws the blank character %j as a space',
+  async (blank) => {
+    expect(getRunTexts(await layoutText(`a${blank}b`))).toEqual(['a b']);
+  },
+);
+
 test('falls back for one Latin letter and keeps the font for the rest', async () => {
   const layout = await layoutText('Nguyễn', { fontId: 'caveat' });
 
@@ -108,11 +131,14 @@ test('draws a missing character as a box, also in a font whose own box is empty'
 });
 
 test.each(['\u200B', '\u200E', '\u2066', '\uFEFF', '\u00AD', '\u0007', '\uFE0F'])(
-  'gives the invisible character %j no width and no box',
+  'gives the invisible character %j no width, spacing or box',
   async (character) => {
-    const layout = await layoutText(`H${character}H`, { fontId: 'ibm-plex-mono' });
+    const layout = await layoutText(`H${character}H`, {
+      fontId: 'ibm-plex-mono',
+      letterSpacing: 0.5,
+    });
 
-    expect(layout).toMatchObject({ missingCharacters: [], bounds: { width: 120 } });
+    expect(layout).toMatchObject({ missingCharacters: [], bounds: { width: expect.closeTo(170) } });
   },
 );
 
@@ -136,6 +162,10 @@ describe('emoji', () => {
     const layout = await layoutText('©®™ 1 # *');
 
     expect(layout).toMatchObject({ runs: [{ text: '©®™ 1 # *' }], emoji: [] });
+  });
+
+  test('draws an emoji that a zero-width non-joiner follows', async () => {
+    expect((await layoutText('👍\u200C')).emoji).toHaveLength(1);
   });
 
   test('draws an unknown joined sequence as its components', async () => {

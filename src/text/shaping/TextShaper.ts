@@ -1,6 +1,7 @@
 import { LineBreaker } from 'linebreak';
 
 import { type TextProps } from '../../document/textProps';
+import { removeFormatCharacters } from '../formatCharacters';
 import { type AssetRequest, type TextAssets } from '../TextAssets';
 import { type TextCache } from '../TextCache';
 import { getBidiLevels } from './bidi';
@@ -11,6 +12,7 @@ import { shapeItem } from './shapeItem';
 /** Shaping time grows faster than a word's length, so a longer word is shaped in parts. */
 const MAX_WORD_LENGTH = 200;
 const MAX_BMP_CODE_POINT = 0xffff;
+const SOFT_HYPHEN = '\u00AD';
 
 export interface ShapedParagraph {
   baseLevel: number;
@@ -47,7 +49,9 @@ export class TextShaper {
         for (const cluster of this.shapeWord(word, levels?.[wordStart] ?? 0)) segment.push(cluster);
         wordStart = wordEnd;
       }
-      segments.push(segment);
+      const isHyphenated =
+        paragraph[segmentEnd - 1] === SOFT_HYPHEN && segmentEnd < paragraph.length;
+      segments.push(isHyphenated ? this.attachHyphen(segment) : segment);
     }
     return { baseLevel, segments };
   }
@@ -57,12 +61,19 @@ export class TextShaper {
     const key = `${this.styleKey} ${level} ${word}`;
     const cachedClusters = this.wordCache.get(key);
     if (cachedClusters) return cachedClusters;
-    const items = itemizeWord(word, this.text, this.assets);
+    const items = itemizeWord(removeFormatCharacters(word), this.text, this.assets);
     const clusters = items.flatMap((item) => shapeItem(item, level, this.hasLetterSpacing));
     const pendingItems = items.filter((item) => item.kind === 'pending');
     for (const { request } of pendingItems) this.pendingRequests.push(request);
     if (pendingItems.length === 0) this.wordCache.set(key, clusters);
     return clusters;
+  }
+
+  private attachHyphen(segment: Cluster[]): Cluster[] {
+    const lastCluster = segment.at(-1);
+    if (!lastCluster) return segment;
+    const [hyphen] = this.shapeWord('-', lastCluster.level);
+    return [...segment.slice(0, -1), { ...lastCluster, hyphen }];
   }
 }
 

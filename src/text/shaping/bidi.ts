@@ -8,6 +8,14 @@ const bidi = createBidi();
 const RTL_PATTERN =
   /[\u0590-\u08FF\u200F\u202B\u202E\u2067\uFB1D-\uFDFF\uFE70-\uFEFC\u{1E800}-\u{1EFFF}]/u;
 
+/** Two BMP characters for each strong bidi class. */
+const STRONG_SUBSTITUTES: Record<string, string> = {
+  L: 'aa',
+  R: '\u05D0\u05D0',
+  AL: '\u0627\u0627',
+};
+const NEUTRAL_SUBSTITUTE = '!!';
+
 export interface BidiLevels {
   /** The level of the paragraph, from its first strong character. */
   baseLevel: number;
@@ -17,8 +25,16 @@ export interface BidiLevels {
 
 export function getBidiLevels(paragraph: string): BidiLevels {
   if (!RTL_PATTERN.test(paragraph)) return { baseLevel: 0, levels: null };
-  const { levels, paragraphs } = bidi.getEmbeddingLevels(paragraph);
+  const { levels, paragraphs } = bidi.getEmbeddingLevels(replaceSurrogatePairs(paragraph));
   return { baseLevel: paragraphs[0]?.level ?? 0, levels };
+}
+
+/** bidi-js classifies UTF-16 code units, so it would take an emoji for left-to-right text. */
+function replaceSurrogatePairs(text: string): string {
+  return text.replace(
+    /[\u{10000}-\u{10FFFF}]/gu,
+    (character) => STRONG_SUBSTITUTES[bidi.getBidiCharTypeName(character)] ?? NEUTRAL_SUBSTITUTE,
+  );
 }
 
 /** Swaps characters such as parentheses, which face the other way in right-to-left text. */

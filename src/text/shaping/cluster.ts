@@ -24,6 +24,8 @@ export interface Cluster {
   isJoined: boolean;
   /** True when no bundled font has the character. */
   isMissing: boolean;
+  /** Set before a soft hyphen. It is drawn when the line ends after this cluster. */
+  hyphen?: Cluster;
 }
 
 export function createGapCluster(advance: number, level: number): Cluster {
@@ -63,8 +65,4 @@ export function measureClusters(clusters: readonly Cluster[], letterSpacing: num
     previous = cluster;
   }
   return width;
-}
-
-export function trimTrailingWhitespace(clusters: readonly Cluster[]): Cluster[] {
-  return clusters.slice(0, clusters.findLastIndex(({ isWhitespace }) => !isWhitespace) + 1);
 }

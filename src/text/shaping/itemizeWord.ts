@@ -2,8 +2,8 @@ import { isEmojiPresentation, isExtendedPictographic } from 'unicode-segmenter/e
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { type Artwork } from '../../document/artwork';
-import { resolveFace, type FontStyle } from '../fonts/fontCatalog';
-import { ARABIC_PATTERN, listCandidateFonts, MISSING_GLYPH_FONT_ID } from '../fonts/fontFallback';
+import { type FaceDescriptor, type FontStyle, resolveFace } from '../fonts/fontCatalog';
+import { ARABIC_PATTERN, listFallbackFaces, MISSING_GLYPH_FACE } from '../fonts/fontFallback';
 import { type OpenTypeFace } from '../fonts/OpenTypeFace';
 import { type AssetRequest, type TextAssets } from '../TextAssets';
 
@@ -25,13 +25,12 @@ const WHOLE_WORD_SCRIPT_PATTERNS = [
   /[\u0590-\u05FF]/, // Hebrew
 ];
 
-/** Joiners, direction controls and variation selectors, which need no glyph. */
-const IGNORABLE_PATTERN =
-  /[\uFE00-\uFE0F\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFEFF]/;
+/** Variation selectors and joiners, which affect shaping and need no glyph. */
+const IGNORABLE_PATTERN = /[\uFE00-\uFE0F]|\u034F|\u200C|\u200D/;
 /** The emoji variation selector, the keycap and the skin tones. */
 const EMOJI_MODIFIER_PATTERN = /\uFE0F|\u20E3|[\u{1F3FB}-\u{1F3FF}]/u;
 const TEXT_VARIATION_SELECTOR = '\uFE0E';
-const ZERO_WIDTH_JOINER = '\u200D';
+const JOIN_CONTROL_PATTERN = /\u200C|\u200D/;
 
 export function itemizeWord(word: string, style: FontStyle, assets: TextAssets): TextItem[] {
   return splitByScript(word).flatMap(({ scriptIndex, graphemes }) => {
@@ -63,7 +62,7 @@ function itemizeGrapheme(grapheme: string, style: FontStyle, assets: TextAssets)
     (isExtendedPictographic(codePoint) ? findEmojiItem(grapheme, assets) : null);
   if (item) return [item];
   // A joined sequence that is newer than the artwork is drawn as its components.
-  const components = grapheme.split(ZERO_WIDTH_JOINER);
+  const components = grapheme.split(JOIN_CONTROL_PATTERN);
   if (components.length === 1) return [createMissingItem(grapheme, assets)];
   return components
     .filter((component) => component !== '')
@@ -80,19 +79,23 @@ function findEmojiItem(grapheme: string, assets: TextAssets): TextItem | null {
 
 function findFontItem(text: string, style: FontStyle, assets: TextAssets): TextItem | null {
   const characters = Array.from(text).filter((character) => !IGNORABLE_PATTERN.test(character));
-  for (const fontId of listCandidateFonts(text, style.fontId)) {
-    const descriptor = resolveFace({ fontId, weight: style.weight, italic: style.italic });
+  const tryFace = (descriptor: FaceDescriptor): TextItem | null => {
     const face = assets.getFace(descriptor);
     if (!face) return { kind: 'pending', text, request: { kind: 'face', descriptor } };
-    if (characters.every((character) => face.hasCharacter(character))) {
-      return { kind: 'glyphs', text, face };
-    }
+    const hasCharacters = characters.every((character) => face.hasCharacter(character));
+    return hasCharacters ? { kind: 'glyphs', text, face } : null;
+  };
+  const ownItem = tryFace(resolveFace(style));
+  if (ownItem) return ownItem;
+  for (const descriptor of listFallbackFaces(text, style)) {
+    const item = tryFace(descriptor);
+    if (item) return item;
   }
   return null;
 }
 
 function createMissingItem(text: string, assets: TextAssets): TextItem {
-  const descriptor = resolveFace({ fontId: MISSING_GLYPH_FONT_ID, weight: 400, italic: false });
+  const descriptor = MISSING_GLYPH_FACE;
   const face = assets.getFace(descriptor);
   return face
     ? { kind: 'missing', text, face }
