@@ -1,7 +1,6 @@
 // Renderers that share no code with the app's writers: resvg for SVG and PDFium for PDF.
 import { join } from 'node:path';
 
-import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import { Resvg } from '@resvg/resvg-js';
 import { strFromU8 } from 'fflate';
 
@@ -10,11 +9,10 @@ import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
 import { AlphaType } from '../../src/services/skia';
 import { type BundledFontId, FONT_FAMILIES, resolveFace } from '../../src/text/fonts/fontCatalog';
 import { readRgbaImage, type RgbaImage } from './pixels';
+import { readPdf } from './readPdf';
 import { getSkia } from './skia';
 
 const FONT_FACE_PATTERN = /@font-face\{font-family:'(.+?)';font-weight:(\d+);font-style:(\w+)/g;
-
-let pdfium: Promise<PDFiumLibrary> | undefined;
 
 /** Stretches the SVG to `size`, over white. */
 export function renderSvg(bytes: Uint8Array, { width, height }: Size): RgbaImage {
@@ -56,11 +54,6 @@ export async function renderSupersampledPdf(bytes: Uint8Array, size: Size): Prom
   return result;
 }
 
-/** Returns the text of each page. */
-export function extractPdfTexts(bytes: Uint8Array): Promise<string[]> {
-  return readPdf(bytes, async (document) => Array.from(document.pages(), (page) => page.getText()));
-}
-
 /** Returns the width and height of one box of each page, in user units, to two decimals. */
 export function getPdfBoxSizes(
   bytes: Uint8Array,
@@ -72,13 +65,4 @@ export function getPdfBoxSizes(
       Number(length.toFixed(2)),
     ),
   );
-}
-
-async function readPdf<Result>(
-  bytes: Uint8Array,
-  readDocument: (document: PDFiumDocument) => Promise<Result>,
-): Promise<Result> {
-  pdfium ??= PDFiumLibrary.init();
-  const document = await (await pdfium).loadDocument(bytes);
-  return readDocument(document).finally(() => document.destroy());
 }

@@ -10,7 +10,8 @@ import {
   exportResources,
 } from '../../../test/support/outputs';
 import { computeMeanError, getPixel } from '../../../test/support/pixels';
-import { extractPdfTexts, getPdfBoxSizes, renderPdfPage } from '../../../test/support/viewers';
+import { extractPdfTexts } from '../../../test/support/readPdf';
+import { getPdfBoxSizes, renderPdfPage } from '../../../test/support/viewers';
 import { createGroup, createRect, createText } from '../../catalog/templates/nodeBuilder';
 import { createLinearGradient, createStroke } from '../../catalog/templates/paintBuilder';
 import { NO_PAINT } from '../../document/paint';
