@@ -28,6 +28,7 @@ const MIN_BACKDROP_RATIO = 0.5;
 export const END_ZONE_RATIO = 0.35;
 /** A path with more subpaths is a pattern, such as a grid or a row of dots. */
 const MAX_SHAPE_SUBPATH_COUNT = 8;
+const MAX_STRIP_COPY_COUNT = 16;
 
 /**
  * How a part follows the page:
@@ -79,10 +80,10 @@ function collectRootParts(nodeId: NodeId, context: LayoutContext): Part[] {
   const root = createPart(getNode(design, nodeId), context);
   if (!fillsPage(root, MIN_BORDER_RATIO, growth)) return splitPart(root, context);
   const leaves = getLeafNodes(design, [nodeId]).map((leaf) => createPart(leaf, context));
+  if (leaves.some(isReadable)) return splitPart(root, context);
   const fullPageLeaves = leaves.filter((leaf) => isFullPageArtwork(leaf, context));
   if (fullPageLeaves.length > leaves.length / 2) return [{ ...root, role: 'cover' }];
-  const hasText = leaves.some(({ node }) => node.type === 'text');
-  if (!hasText && leaves.some((leaf) => isBorder(leaf, context))) {
+  if (leaves.some((leaf) => isBorder(leaf, context))) {
     return leaves.map((leaf) => ({ ...leaf, role: 'border' }));
   }
   return splitPart(root, context);
@@ -105,7 +106,7 @@ function splitPart(part: Part, context: LayoutContext): Part[] {
 }
 
 function getEdgeLeafRole(part: Part, context: LayoutContext): Role {
-  const { axis, length } = context.growth;
+  const { axis, length, extraLength } = context.growth;
   const interval = getInterval(part.bounds, axis);
   if (canExtendPart(part, context)) return 'extend';
   if (!spansPage(interval, length) || isReadable(part)) return 'move';
@@ -113,7 +114,7 @@ function getEdgeLeafRole(part: Part, context: LayoutContext): Role {
   if (isFullPageArtwork(part, context)) return 'cover';
   const overshoot = Math.max(-interval.start, interval.end - length);
   const isStrip = part.node.type === 'path' && overshoot <= MAX_STRIP_OVERSHOOT_RATIO * length;
-  return isStrip ? 'repeat' : 'cover';
+  return isStrip && extraLength <= MAX_STRIP_COPY_COUNT * length ? 'repeat' : 'cover';
 }
 
 function isRowOfShapes({ node, bounds, role }: Part, { axis, length }: Growth): boolean {

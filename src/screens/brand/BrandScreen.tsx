@@ -19,7 +19,8 @@ export function BrandScreen() {
       <KeyboardAwareScrollView
         // Leaves room for the buttons beneath the hex field.
         bottomOffset={TOUCH_TARGET_SIZE + SPACING.xxl}
-        keyboardShouldPersistTaps="handled"
+        // The hex field applies a three-digit color on blur, which must come before Save.
+        keyboardShouldPersistTaps="never"
         contentContainerStyle={[columnStyle, styles.content]}
       >
         <Text color="textMuted">

@@ -41,14 +41,16 @@ export const SettingsScreen = observer(function SettingsScreen() {
         <Section title="Theme">
           <ThemePicker themeId={theme} onChange={(value) => updateSettings({ theme: value })} />
         </Section>
-        <Card divided>
-          <ListRow
-            label="My brand"
-            description="Your colors, fonts and logos"
-            icon={SwatchBook}
-            onPress={() => router.navigate('/brand')}
-          />
-        </Card>
+        <Section title="Designs">
+          <Card divided>
+            <ListRow
+              label="My brand"
+              description="Your colors, fonts and logos"
+              icon={SwatchBook}
+              onPress={() => router.navigate('/brand')}
+            />
+          </Card>
+        </Section>
         <Section title="Saving">
           <Card divided>
             <SwitchRow

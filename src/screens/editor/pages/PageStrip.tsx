@@ -134,7 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  list: { flexShrink: 1 },
+  list: { flexShrink: 1, marginRight: SPACING.xs },
   listContent: { paddingLeft: LIST_PADDING, paddingRight: TILE_INSET, paddingVertical: 6 },
   addButton: {
     alignItems: 'center',

@@ -118,7 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     position: 'absolute',
     bottom: TILE_INSET + 3,
-    alignSelf: 'center',
+    left: TILE_INSET + 3,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
