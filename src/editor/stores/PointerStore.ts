@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef } from 'mobx';
+import { action, compareShallow, computed, makeObservable, observableRef, reaction } from 'mobx';
 
 import { getDistance } from '../../geometry/point';
 import { type Editor } from '../editor';
@@ -12,7 +12,7 @@ const DOUBLE_TAP_TOLERANCE_SCREEN_PX = 24;
 
 type PointerState =
   | { phase: 'idle' }
-  | { phase: 'pressed'; press: Press; isDoubleTap: boolean }
+  | { phase: 'pressed'; press: Press; event: ToolPointerEvent; isDoubleTap: boolean }
   | { phase: 'dragging'; drag: Drag; overlay: OverlayItem[] };
 
 const IDLE_STATE: PointerState = { phase: 'idle' };
@@ -23,7 +23,7 @@ export class PointerStore {
   private previousTap: ToolPointerEvent | null = null;
 
   constructor(private readonly editor: Editor) {
-    makeObservable<this, 'state'>(this, {
+    makeObservable<this, 'state' | 'recreatePress'>(this, {
       state: observableRef,
       isDragging: computed,
       dragOverlay: computed,
@@ -32,7 +32,20 @@ export class PointerStore {
       handlePointerUp: action,
       handleLongPress: action,
       cancelPointer: action,
+      recreatePress: action,
     });
+
+    // Another finger can undo, delete or change the page, which invalidates what a tool captured.
+    const { document, selection } = editor;
+    reaction(
+      () => [document.design, selection.pageId],
+      () => (this.isDragging ? this.cancelPointer() : this.recreatePress()),
+      { equals: compareShallow },
+    );
+    reaction(
+      () => selection.nodeIds,
+      () => this.recreatePress(),
+    );
   }
 
   get isDragging(): boolean {
@@ -45,12 +58,10 @@ export class PointerStore {
 
   /** Returns what a drag from this point does. */
   handlePointerDown(event: ToolPointerEvent): GestureMode {
-    const { editor } = this;
     const isDoubleTap = this.followsPreviousTap(event);
     this.cancelPointer();
-    const press =
-      createRulerPress(editor, event) ?? editor.tools.activeTool.handlePointerDown(event);
-    this.state = { phase: 'pressed', press, isDoubleTap };
+    const press = this.createPress(event);
+    this.state = { phase: 'pressed', press, event, isDoubleTap };
     if (!press.startDrag) return 'pan';
     if (press.skipsDragThreshold) {
       this.handlePointerMove(event);
@@ -91,6 +102,16 @@ export class PointerStore {
     this.state = IDLE_STATE;
     this.previousTap = null;
     if (state.phase === 'dragging') state.drag.cancel?.();
+  }
+
+  private createPress(event: ToolPointerEvent): Press {
+    const { editor } = this;
+    return createRulerPress(editor, event) ?? editor.tools.activeTool.handlePointerDown(event);
+  }
+
+  private recreatePress(): void {
+    const { state } = this;
+    if (state.phase === 'pressed') this.state = { ...state, press: this.createPress(state.event) };
   }
 
   private followsPreviousTap({ screenPoint, timestampMs }: ToolPointerEvent): boolean {

@@ -76,3 +76,13 @@ test('does not wrap text that already ran past the page edge', async () => {
 
   expect(editor.getNode(nodeId).sizing).toBe('auto');
 });
+
+test('a keystroke that arrives after an undo removed the text changes nothing', async () => {
+  const editor = createTestEditor();
+  const textId = await editor.addText();
+  editor.document.undo();
+
+  typeText(editor, textId, 'Late');
+
+  expect(editor.document.design.nodes).toEqual({});
+});

@@ -6,6 +6,8 @@ import { setTextContent } from './textCommands';
 
 /** Every call up to `finishTyping` is part of one undo step. */
 export function typeText(editor: Editor, nodeId: NodeId, content: string): void {
+  // A keystroke can arrive after an undo has removed the node.
+  if (!editor.document.design.nodes[nodeId]) return;
   runTypingCommand(editor, nodeId, (draft) =>
     setTextContent(draft, nodeId, content, editor.resources.textEngine),
   );
