@@ -226,3 +226,19 @@ describe('locks', () => {
     expect(editor.getNode(groupId).locked).toBe(false);
   });
 });
+
+test('ungrouping keeps the direction of the group shadow on a rotated child', () => {
+  const editor = createTestEditor();
+  const childId = editor.addRect({ rotation: 90 });
+  const groupId = editor.addGroup([childId]);
+  const shadow = { color: '#000000', alpha: 1, offsetX: 0, offsetY: 10, blur: 0 };
+  editor.document.runTransaction('Shadow', (draft) => updateNodes(draft, [groupId], { shadow }));
+  editor.selection.selectNodes([groupId]);
+
+  ungroupSelection(editor);
+
+  expect(editor.getNode(childId).shadow).toMatchObject({
+    offsetX: expect.closeTo(10),
+    offsetY: expect.closeTo(0),
+  });
+});

@@ -4,6 +4,7 @@ import { type Design } from '../../document/design';
 import { type DesignNode, type GroupNode, type NodeId } from '../../document/node';
 import { NODE_DEFAULTS } from '../../document/nodeData';
 import { transformNode } from '../../document/nodeTransform';
+import { type Shadow } from '../../document/paint';
 import { convertToMatrix } from '../../document/transform';
 import {
   getNode,
@@ -12,7 +13,12 @@ import {
   getParentMatrix,
   sortInPaintOrder,
 } from '../../document/tree';
-import { IDENTITY_MATRIX, invertMatrix, multiplyMatrices } from '../../geometry/matrix';
+import {
+  IDENTITY_MATRIX,
+  invertMatrix,
+  multiplyMatrices,
+  transformVector,
+} from '../../geometry/matrix';
 import { getBaseDesign } from './command';
 import { rewriteSiblingLists, type Container } from './siblings';
 
@@ -100,8 +106,14 @@ function getInheritedFields(child: DesignNode, group: GroupNode): Partial<Design
     transform: transformNode(child, convertToMatrix(group.transform)).node.transform,
     opacity: child.opacity * group.opacity,
     blendMode: child.blendMode === 'normal' ? group.blendMode : child.blendMode,
-    shadow: child.shadow ?? group.shadow,
+    shadow: child.shadow ?? (group.shadow && convertShadowToChildSpace(group.shadow, child)),
     locked: child.locked || group.locked,
     hidden: child.hidden || group.hidden,
   };
+}
+
+function convertShadowToChildSpace(shadow: Shadow, child: DesignNode): Shadow {
+  const groupToChild = invertMatrix(convertToMatrix(child.transform));
+  const { x, y } = transformVector({ x: shadow.offsetX, y: shadow.offsetY }, groupToChild);
+  return { ...shadow, offsetX: x, offsetY: y };
 }

@@ -15,6 +15,8 @@ import { getLocalBounds, getUnitedPageBounds } from '../../render/nodeBounds';
 import { type TextEngine } from '../../text/textLayout';
 import { type Editor } from '../editor';
 
+const LENGTH_TOLERANCE_PX = 1e-6;
+
 /** An oriented box in page space. */
 export interface Frame extends Size {
   center: Point;
@@ -38,15 +40,21 @@ export function getNodesFrame(
   const [nodeId] = nodeIds;
   if (nodeId === undefined || nodeIds.length > 1) {
     const bounds = getUnitedPageBounds(design, nodeIds, textEngine);
-    const { width, height } = bounds;
-    return { center: getBoundsCenter(bounds), width, height, rotation: 0 };
+    return { center: getBoundsCenter(bounds), ...getFrameSize(bounds), rotation: 0 };
   }
   const bounds = getLocalBounds(design, nodeId, textEngine);
   return {
     center: transformPoint(getBoundsCenter(bounds), getPageMatrix(design, nodeId)),
-    width: bounds.width,
-    height: bounds.height,
+    ...getFrameSize(bounds),
     rotation: getPageRotation(design, nodeId),
+  };
+}
+
+/** Treats rounding error as zero, so that a rotated line has no thickness to stretch. */
+function getFrameSize({ width, height }: Bounds): Size {
+  return {
+    width: width < LENGTH_TOLERANCE_PX ? 0 : width,
+    height: height < LENGTH_TOLERANCE_PX ? 0 : height,
   };
 }
 

@@ -67,3 +67,21 @@ test('getSelectionFrame follows a drag before it commits', () => {
 
   expect(getSelectionFrame(editor).center).toEqual({ x: 700, y: 250 });
 });
+
+test('setFrameLength limits the other side when it keeps the aspect ratio', () => {
+  const editor = createTestEditor();
+  editor.selection.selectNodes([editor.addRect({ width: 500, height: 0.01 })]);
+
+  runCommand(editor, setFrameLength, { axis: 'y', length: 300, keepsAspectRatio: true });
+
+  expect(getSelectionFrame(editor).width).toBe(100_000);
+});
+
+test('a group around a line that was turned by 180° has a height of exactly 0', () => {
+  const editor = createTestEditor();
+  const lineId = editor.addRect({ x: 600, width: 500, height: 0, rotation: 180 });
+
+  editor.selection.selectNodes([editor.addGroup([lineId])]);
+
+  expect(getSelectionFrame(editor).height).toBe(0);
+});

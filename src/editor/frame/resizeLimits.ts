@@ -1,17 +1,18 @@
 import { type Design } from '../../document/design';
 import { type NodeId } from '../../document/node';
-import { getPixelsPerTypographicUnit } from '../../document/pageSize';
+import { getPixelsPerTypographicUnit, MAX_PAGE_SIDE_PX } from '../../document/pageSize';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '../../document/textProps';
 import { getLeafNodes, getPageMatrix, getSubtreeNodes } from '../../document/tree';
 import { type Axis } from '../commands/alignment';
 import { rotateWithFrame, type Frame } from './frame';
 
 export const MIN_FRAME_LENGTH_PX = 1;
+export const MAX_FRAME_LENGTH_PX = 5 * MAX_PAGE_SIDE_PX;
 const PARALLEL_TOLERANCE = 1e-9;
 
 /**
- * Returns the uniform scales that keep the frame visible and every text size in its displayed
- * range. The range always includes 1, so a size that is already outside it never jumps.
+ * Returns the uniform scales that keep the frame's longer side and every text size within their
+ * limits. The range always includes 1, so a size that is already outside it never jumps.
  */
 export function getScaleRange(
   design: Design,
@@ -19,8 +20,9 @@ export function getScaleRange(
   frame: Frame,
 ): { min: number; max: number } {
   const pixelsPerUnit = getPixelsPerTypographicUnit(design);
-  let min = MIN_FRAME_LENGTH_PX / Math.max(frame.width, frame.height);
-  let max = Infinity;
+  const longLength = Math.max(frame.width, frame.height);
+  let min = MIN_FRAME_LENGTH_PX / longLength;
+  let max = MAX_FRAME_LENGTH_PX / longLength;
   for (const leaf of getLeafNodes(design, nodeIds)) {
     if (leaf.type !== 'text') continue;
     min = Math.max(min, (MIN_TEXT_SIZE * pixelsPerUnit) / leaf.size);

@@ -77,7 +77,8 @@ function getResizeLocations(
   const sides = [...stretchAxes.map((axis) => ({ ...ORIGIN, [axis]: -1 })), ...farSides];
   const shortLength = Math.min(frame.width, frame.height) * zoom;
   const longLength = Math.max(frame.width, frame.height) * zoom;
-  if (shortLength === 0) return sides;
+  if (longLength === 0) return [];
+  if (shortLength === 0 && sides.length > 0) return sides;
   if (shortLength >= MIN_FULL_SIDE_SCREEN_PX) return [...sides, ...CORNERS];
   if (longLength >= MIN_FULL_SIDE_SCREEN_PX && farSides.length > 0) return [...farSides, TOP_LEFT];
   return [TOP_LEFT, BOTTOM_RIGHT];

@@ -1,11 +1,11 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 
-import { getPixelsPerUnit, MAX_PAGE_SIDE_PX, type Unit } from '../../../document/pageSize';
+import { getPixelsPerUnit, type Unit } from '../../../document/pageSize';
+import { MAX_FRAME_LENGTH_PX } from '../../../editor/frame/resizeLimits';
 import { NumberField } from '../../../ui/components/inputs/NumberField';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 
-const MAX_LENGTH_PX = 5 * MAX_PAGE_SIDE_PX;
 const DECIMAL_COUNTS: Record<Unit, number> = { px: 1, mm: 1, in: 3 };
 
 interface LengthFieldProps {
@@ -20,7 +20,7 @@ interface LengthFieldProps {
 export const LengthField = observer(function LengthField({
   label,
   lengthPx,
-  minPx = -MAX_LENGTH_PX,
+  minPx = -MAX_FRAME_LENGTH_PX,
   disabled,
   onChange,
 }: LengthFieldProps) {
@@ -33,7 +33,7 @@ export const LengthField = observer(function LengthField({
       label={label}
       value={lengthPx / pixelsPerUnit}
       min={Math.ceil((minPx / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
-      max={Math.floor((MAX_LENGTH_PX / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
+      max={Math.floor((MAX_FRAME_LENGTH_PX / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
       decimalCount={decimalCount}
       unit={design.unit}
       disabled={disabled}
