@@ -1,8 +1,9 @@
 import { type Draft } from 'immer';
 
 import { getPage, type Background, type Design, type PageId } from '../../document/design';
-import { type DesignNode, type LeafNode, type NodeId } from '../../document/node';
+import { type DesignNode, type NodeId } from '../../document/node';
 import { getColorSchemeNodes, mapNodeColors, mapPaintColors } from '../../document/nodeColors';
+import { type PageSize } from '../../document/pageSize';
 import { BLACK, createSolidPaint, type Color, type Paint, type Stroke } from '../../document/paint';
 import { getLeafNodes, getNode, getSubtreeNodes } from '../../document/tree';
 import { getBaseDesign } from './command';
@@ -32,17 +33,18 @@ export function updateStroke(
   for (const node of getLeafNodes(design, nodeIds)) {
     const stroke = { ...node.stroke, ...fields };
     if (fields.paint && stroke.paint.kind !== 'none' && stroke.width === 0) {
-      stroke.width = getDefaultStrokeWidth(design, node);
+      stroke.width =
+        node.type === 'text'
+          ? node.size * DEFAULT_OUTLINE_WIDTH_RATIO
+          : getDefaultStrokeWidth(design);
     }
     if (fields.width && stroke.paint.kind === 'none') stroke.paint = createSolidPaint(BLACK);
     Object.assign(getNode(draft, node.id), { stroke });
   }
 }
 
-function getDefaultStrokeWidth({ widthPx, heightPx }: Design, node: LeafNode): number {
-  return node.type === 'text'
-    ? node.size * DEFAULT_OUTLINE_WIDTH_RATIO
-    : Math.min(widthPx, heightPx) * DEFAULT_STROKE_WIDTH_RATIO;
+export function getDefaultStrokeWidth({ widthPx, heightPx }: PageSize): number {
+  return Math.min(widthPx, heightPx) * DEFAULT_STROKE_WIDTH_RATIO;
 }
 
 /** Sets the paint that gives each leaf its color: the stroke of an icon or line, otherwise the fill. */

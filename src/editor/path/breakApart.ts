@@ -9,7 +9,7 @@ import { getPathPaintBounds } from '../../render/pathItems';
 import { ungroupNodes } from '../commands/grouping';
 import { replaceNode } from '../commands/nodes';
 import { type Editor } from '../editor';
-import { createGroupData, createPathData } from './pathConversion';
+import { createGroupData, createPathData } from './pathNodeData';
 
 const CONTAINMENT_PRECISION_PX = 1;
 
@@ -23,15 +23,11 @@ export function breakApartSelection({ document, selection, generateId }: Editor)
   const { subpaths, fillRule } = getNodeGeometry(node);
   const shapes = groupNestedSubpaths(subpaths);
   const parts = shapes.length > 1 ? shapes : subpaths.map((subpath) => [subpath]);
-  const { strokeAlignment } = node;
-  const children = parts.map((partSubpaths) => ({
-    ...createPathData(
-      { ...node, ...NODE_DEFAULTS },
-      { subpaths: partSubpaths, fillRule },
-      getPathPaintBounds(node),
-    ),
-    ...(strokeAlignment && { strokeAlignment }),
-  }));
+  const partStyle = { ...node, ...NODE_DEFAULTS };
+  const children = parts.map((partSubpaths) =>
+    createPathData(partStyle, { subpaths: partSubpaths, fillRule }, getPathPaintBounds(node)),
+  );
+
   let partIds: NodeId[] = [];
   const isAccepted = document.runTransaction(
     'Break apart',

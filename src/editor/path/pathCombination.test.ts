@@ -71,3 +71,33 @@ test('subtracting a line removes the area of its stroke', () => {
 
   expect(readColors(editor, [30, 50, 70])).toEqual([RED, WHITE, RED]);
 });
+
+test('a hidden node in the selection is neither combined nor deleted', () => {
+  const editor = selectTwoSquares();
+  const hiddenId = editor.addRect({ x: 500, hidden: true });
+  editor.selection.toggleNode(hiddenId);
+
+  combineSelection(editor, 'union');
+
+  expect(editor.selection.nodes.map(({ type }) => type)).toEqual(['path', 'rect']);
+});
+
+test('the result does not inherit the lock of a leaf inside a group', () => {
+  const editor = createTestEditor();
+  const groupId = editor.addGroup([editor.addRect({ locked: true })]);
+  editor.selection.selectNodes([groupId, editor.addRect({ x: 50 })]);
+
+  combineSelection(editor, 'union');
+
+  expect(editor.selection.singleNode.locked).toBe(false);
+});
+
+test('the outline of backmost text stays outside the result', async () => {
+  const editor = createTestEditor();
+  const textId = await editor.addText({ stroke: createStroke(RED, 8) });
+  editor.selection.selectNodes([textId, editor.addRect({ x: 50 })]);
+
+  combineSelection(editor, 'union');
+
+  expect(editor.selection.singleNode.strokeAlignment).toBe('outside');
+});

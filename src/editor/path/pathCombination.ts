@@ -1,5 +1,5 @@
 import { type Design } from '../../document/design';
-import { type NodeId } from '../../document/node';
+import { type LeafNode, type NodeId } from '../../document/node';
 import { getLeafData, type LeafData } from '../../document/nodeData';
 import { isStrokeVisible, NO_STROKE } from '../../document/paint';
 import { convertToMatrix, IDENTITY_TRANSFORM } from '../../document/transform';
@@ -7,6 +7,7 @@ import {
   getLeafNodes,
   getParentMatrix,
   getVisibleLeafNodes,
+  isNodeHidden,
   sortInPaintOrder,
 } from '../../document/tree';
 import { invertMatrix, multiplyMatrices, type Matrix } from '../../geometry/matrix';
@@ -21,15 +22,15 @@ import {
 import { deleteNodes, replaceNode } from '../commands/nodes';
 import { isStrokeOnly } from '../commands/style';
 import { type Editor } from '../editor';
-import { convertLeafToPaths, createPathData } from './pathConversion';
+import { convertLeafToPaths } from './pathConversion';
+import { createPathData } from './pathNodeData';
 
 const EMPTY_GEOMETRY: PathGeometry = { subpaths: [], fillRule: 'nonzero' };
 
-export function canCombineNodes(design: Design, nodeIds: readonly NodeId[]): boolean {
-  return (
-    nodeIds.length > 1 &&
-    getLeafNodes(design, nodeIds).every(({ type }) => type !== 'image' && type !== 'qr')
-  );
+export function canCombineSelection(editor: Editor): boolean {
+  const nodeIds = getOperandIds(editor);
+  const leaves = getLeafNodes(editor.document.design, nodeIds);
+  return nodeIds.length > 1 && leaves.every(({ type }) => type !== 'image' && type !== 'qr');
 }
 
 /**
@@ -39,7 +40,7 @@ export function canCombineNodes(design: Design, nodeIds: readonly NodeId[]): boo
 export function combineSelection(editor: Editor, operation: BooleanOperation): boolean {
   const { document, selection, resources, generateId } = editor;
   const { design } = document;
-  const nodeIds = sortInPaintOrder(design, selection.unlockedNodeIds);
+  const nodeIds = sortInPaintOrder(design, getOperandIds(editor));
   const [backmostId, ...otherIds] = nodeIds;
   const [styleLeaf] = getVisibleLeafNodes(design, nodeIds);
   if (backmostId === undefined || !styleLeaf) return false;
@@ -48,12 +49,8 @@ export function combineSelection(editor: Editor, operation: BooleanOperation): b
     .reduce((result, geometry) => combineGeometries(resources.skia, result, geometry, operation));
   if (pageGeometry.subpaths.length === 0) return false;
 
-  const paints = isStrokeOnly(styleLeaf) ? { fill: styleLeaf.stroke.paint, stroke: NO_STROKE } : {};
-  const data = createPathData(
-    { ...styleLeaf, ...paints, name: '', transform: IDENTITY_TRANSFORM },
-    transformGeometry(pageGeometry, invertMatrix(getParentMatrix(design, backmostId))),
-  );
-  if (styleLeaf.type === 'emoji') data.fill = styleLeaf.artwork.layers[0]?.fill ?? data.fill;
+  const pageToParent = invertMatrix(getParentMatrix(design, backmostId));
+  const data = createResultData(styleLeaf, transformGeometry(pageGeometry, pageToParent));
   document.runTransaction(
     'Combine',
     (draft) => replaceNode(draft, backmostId, data, generateId),
@@ -61,6 +58,20 @@ export function combineSelection(editor: Editor, operation: BooleanOperation): b
   );
   selection.setMultiSelecting(false);
   return true;
+}
+
+function getOperandIds({ document: { design }, selection }: Editor): NodeId[] {
+  return selection.unlockedNodeIds.filter((nodeId) => !isNodeHidden(design, nodeId));
+}
+
+function createResultData(styleLeaf: LeafNode, geometry: PathGeometry): LeafData<'path'> {
+  const style = { ...styleLeaf, name: '', transform: IDENTITY_TRANSFORM, locked: false };
+  const data = createPathData(style, geometry);
+  if (isStrokeOnly(styleLeaf)) return { ...data, fill: data.stroke.paint, stroke: NO_STROKE };
+  if (styleLeaf.type === 'emoji') {
+    return { ...data, fill: styleLeaf.artwork.layers[0]?.fill ?? data.fill };
+  }
+  return styleLeaf.type === 'text' ? { ...data, strokeAlignment: 'outside' } : data;
 }
 
 /** Returns the area that the node covers. An icon or a line counts with the area of its stroke. */

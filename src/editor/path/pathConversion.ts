@@ -3,38 +3,22 @@ import { type Draft } from 'immer';
 import { type Artwork } from '../../document/artwork';
 import { type Design } from '../../document/design';
 import { type GenerateId } from '../../document/id';
-import { MAX_NAME_LENGTH, type LeafNode, type NodeId, type TextNode } from '../../document/node';
-import {
-  LEAF_DEFAULTS,
-  NODE_DEFAULTS,
-  type GroupData,
-  type LeafData,
-  type NodeData,
-} from '../../document/nodeData';
+import { type LeafNode, type NodeId, type TextNode } from '../../document/node';
 import { mapPaintColors } from '../../document/nodeColors';
+import { LEAF_DEFAULTS, NODE_DEFAULTS, type NodeData } from '../../document/nodeData';
 import { transformNodeData } from '../../document/nodeTransform';
 import { type Color } from '../../document/paint';
-import { createPathFields } from '../../document/pathNode';
 import { getLeafNodes } from '../../document/tree';
-import {
-  createBounds,
-  createStretchMatrix,
-  transformBounds,
-  type Bounds,
-  type Size,
-} from '../../geometry/bounds';
-import { transformSubpaths, type PathGeometry } from '../../geometry/path';
-import { getSubpathsBounds } from '../../geometry/pathBounds';
+import { createBounds, createStretchMatrix, type Size } from '../../geometry/bounds';
+import { transformSubpaths } from '../../geometry/path';
 import { getNodeGeometry } from '../../render/nodeGeometry';
 import { createQrArtwork } from '../../render/qrArtwork';
 import { type LayoutResources } from '../../render/resources';
 import { uniteGlyphRuns } from '../../render/skia/glyphUnion';
 import { getBaseDesign } from '../commands/command';
 import { replaceNode } from '../commands/nodes';
-
-const UNIT_SQUARE = createBounds({ width: 1, height: 1 });
-
-type PathStyle = Pick<LeafData, keyof typeof LEAF_DEFAULTS>;
+import { getLayerName } from '../layers/layerName';
+import { createGroupData, createPathData, type PathStyle } from './pathNodeData';
 
 /** Returns the leaves of the nodes that are neither photos nor paths already. */
 export function getConvertibleLeaves(design: Design, nodeIds: readonly NodeId[]): LeafNode[] {
@@ -68,40 +52,15 @@ export function convertLeafToPaths(node: LeafNode, resources: LayoutResources): 
   }
 }
 
-/** `geometry` and `paintBounds`, which a gradient spans, are in the local space of `style`. */
-export function createPathData(
-  style: PathStyle,
-  geometry: PathGeometry,
-  paintBounds?: Bounds,
-): LeafData<'path'> {
-  const { fill, stroke } = style;
-  const data: LeafData<'path'> = {
-    ...getSharedFields(style),
-    ...createPathFields(geometry.subpaths, style.transform),
-    type: 'path',
-    fillRule: geometry.fillRule,
-    fill,
-    stroke,
-  };
-  if (!paintBounds || !('stops' in fill || 'stops' in stroke.paint)) return data;
-  const localToFractions = createStretchMatrix(getSubpathsBounds(geometry.subpaths), UNIT_SQUARE);
-  return { ...data, gradientRect: transformBounds(paintBounds, localToFractions) };
-}
-
 function convertText(node: TextNode, { skia, textEngine }: LayoutResources): NodeData | null {
   const layout = textEngine.layoutText(node);
-  const name = node.name || node.content.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH);
+  const name = getLayerName(node);
   const subpaths = uniteGlyphRuns(skia, layout.runs);
-  const createLetters = (style: PathStyle): NodeData[] =>
-    subpaths.length === 0
-      ? []
-      : [
-          {
-            ...createPathData(style, { subpaths, fillRule: 'evenodd' }, layout.bounds),
-            name,
-            strokeAlignment: 'outside',
-          },
-        ];
+  const createLetters = (style: PathStyle): NodeData[] => {
+    if (subpaths.length === 0) return [];
+    const letterStyle: PathStyle = { ...style, name, strokeAlignment: 'outside' };
+    return [createPathData(letterStyle, { subpaths, fillRule: 'evenodd' }, layout.bounds)];
+  };
   if (layout.emoji.length === 0) return createLetters(node)[0] ?? null;
   const emojiPaths = layout.emoji.flatMap(({ artwork, size, matrix }) =>
     createArtworkPaths(artwork, { width: size, height: size }).map((data) =>
@@ -126,20 +85,4 @@ function createArtworkPaths(
       { subpaths: transformSubpaths(subpaths, matrix), fillRule },
     ),
   );
-}
-
-export function createGroupData(style: PathStyle, children: NodeData[]): GroupData {
-  return { ...getSharedFields(style), type: 'group', children };
-}
-
-function getSharedFields({
-  name,
-  transform,
-  opacity,
-  blendMode,
-  shadow,
-  locked,
-  hidden,
-}: PathStyle) {
-  return { name, transform, opacity, blendMode, shadow, locked, hidden };
 }

@@ -25,6 +25,11 @@ export interface PointIndex {
   pointIndex: number;
 }
 
+export interface IndexedPoint {
+  index: PointIndex;
+  point: PathPoint;
+}
+
 export function getPathPoint(
   subpaths: readonly Subpath[],
   index: PointIndex,
@@ -32,9 +37,7 @@ export function getPathPoint(
   return subpaths[index.subpathIndex]?.points[index.pointIndex];
 }
 
-export function listPathPoints(
-  subpaths: readonly Subpath[],
-): { index: PointIndex; point: PathPoint }[] {
+export function listPathPoints(subpaths: readonly Subpath[]): IndexedPoint[] {
   return subpaths.flatMap(({ points }, subpathIndex) =>
     points.map((point, pointIndex) => ({ index: { subpathIndex, pointIndex }, point })),
   );

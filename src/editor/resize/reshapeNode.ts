@@ -12,7 +12,7 @@ import { getNodeGeometry } from '../../render/nodeGeometry';
 import { getBaseDesign } from '../commands/command';
 import { transformNodes } from '../commands/transform';
 import { setPageSubpaths } from '../path/pageSubpaths';
-import { createPathData } from '../path/pathConversion';
+import { createPathData } from '../path/pathNodeData';
 
 const AXIS_ALIGNED_TOLERANCE = 1e-6;
 

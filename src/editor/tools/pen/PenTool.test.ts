@@ -1,6 +1,7 @@
 import { createTestEditor } from '../../../../test/support/createTestEditor';
 import { createPath } from '../../../catalog/templates/nodeBuilder';
 import { formatPathData } from '../../../geometry/pathData';
+import { deleteSelection, setNodesHidden, setNodesLocked } from '../../actions/arrangement';
 import { getPageSubpaths } from '../../path/pageSubpaths';
 
 const CORNERS = [
@@ -91,4 +92,52 @@ test.each([
   editor.tapPointer({ x: 700, y: 700 });
 
   expect(getPathData(editor)).toBe(expectedPathData);
+});
+
+test('a second tap on the last point adds no point', () => {
+  const editor = createPenEditor(CORNERS);
+
+  editor.tapPointer({ x: 222, y: 301 });
+
+  expect(getPathData(editor)).toBe('M100 100L300 120L220 300');
+});
+
+test('a drag from the last point gives that point handles', () => {
+  const editor = createPenEditor(CORNERS.slice(0, 2));
+
+  editor.dragPointer({ from: CORNERS[1], to: { x: 340, y: 160 } });
+
+  expect(getPathData(editor)).toBe('M100 100C100 100 260 80 300 120');
+});
+
+test('a double tap on an empty page adds nothing to the design', () => {
+  const editor = createPenEditor();
+
+  editor.doubleTapPointer(CORNERS[0]);
+
+  expect(editor.document.history.entries).toEqual([]);
+});
+
+test('a point that is undone while a finger is down stays removed', () => {
+  const editor = createPenEditor(CORNERS);
+  editor.pressPointer({ x: 700, y: 700 });
+
+  editor.document.undo();
+  editor.releasePointer();
+
+  expect(getPathData(editor)).toBe('M100 100L300 120L700 700');
+});
+
+test.each([
+  ['deleted', deleteSelection],
+  ['hidden', (editor) => setNodesHidden(editor, editor.selection.nodeIds, true)],
+  ['locked', (editor) => setNodesLocked(editor, editor.selection.nodeIds, true)],
+])('the pen starts a new path after its path is %s', (_description, runAction) => {
+  const editor = createPenEditor(CORNERS);
+  runAction(editor);
+
+  editor.tapPointer({ x: 700, y: 700 });
+  editor.tapPointer({ x: 800, y: 800 });
+
+  expect(getPathData(editor)).toBe('M700 700L800 800');
 });

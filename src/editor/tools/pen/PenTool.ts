@@ -1,14 +1,17 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 
+import { isNodeHidden } from '../../../document/tree';
 import { createCornerPoint, type PathPoint, type Subpath } from '../../../geometry/path';
-import { addPoints, subtractPoints, type Point } from '../../../geometry/point';
+import { addPoints, getDistance, subtractPoints, type Point } from '../../../geometry/point';
 import { type Editor } from '../../editor';
 import { Snapper } from '../../snapping/Snapper';
 import { createOutline, type OverlayItem } from '../overlay';
 import { createHandleMarkers, createPointMarker, findNearestCandidate } from '../pathOverlay';
-import { type Press, type Tool, type ToolPointerEvent } from '../tool';
+import { type Drag, type Press, type Tool, type ToolPointerEvent } from '../tool';
 import { getPointsToward, listOpenEnds, type OpenEnd } from './openEnds';
 import { insertPath, replaceSubpath } from './penEdits';
+
+const SAME_POINT_TOLERANCE_SCREEN_PX = 8;
 
 /** Draws a path point by point. Each point after the first is one undo step. */
 export class PenTool implements Tool {
@@ -30,10 +33,16 @@ export class PenTool implements Tool {
   /** The points of the subpath being drawn, in page space and in drawing order. */
   get points(): PathPoint[] {
     const { document, selection } = this.editor;
+    const { design } = document;
     const { end, firstPoint } = this;
-    if (!end || !document.design.nodes[end.nodeId]) return firstPoint ? [firstPoint] : [];
-    const isEditable = selection.unlockedNodeIds.includes(end.nodeId);
-    return (isEditable && getPointsToward(document.design, end)) || [];
+    const pendingPoints = firstPoint ? [firstPoint] : [];
+    if (!end) return pendingPoints;
+    // Undoing the second point removes the node and leaves the first point. Deleting leaves none.
+    if (!design.nodes[end.nodeId]) return document.canRedo ? pendingPoints : [];
+
+    const isEditable =
+      selection.unlockedNodeIds.includes(end.nodeId) && !isNodeHidden(design, end.nodeId);
+    return isEditable ? getPointsToward(design, end) : [];
   }
 
   /** Two corners enclose no area. */
@@ -55,6 +64,15 @@ export class PenTool implements Tool {
         (point) => ({ closed: true, points: [point, ...points.slice(1)] }),
       );
     }
+    const lastPoint = points.at(-1);
+    if (lastPoint && isOnPoint(event, lastPoint)) {
+      const replaceLastPoint = (point: PathPoint) => ({
+        closed: false,
+        points: [...points.slice(0, -1), point],
+      });
+      return { startDrag: () => this.startHandleDrag(lastPoint, replaceLastPoint) };
+    }
+
     const openEnd = startPoint ? null : findNearestCandidate(listOpenEnds(editor), event);
     if (openEnd) return { onTap: () => this.continuePath(openEnd.end) };
     const excludedIds = this.end ? [this.end.nodeId] : [];
@@ -93,26 +111,30 @@ export class PenTool implements Tool {
   ): Press {
     return {
       onTap: () => this.commitSubpath(createSubpath(getAnchor())),
-      startDrag: () => {
-        let point = getAnchor();
-        return {
-          update: (event) => {
-            point = createSymmetricPoint(point, event.point);
-            return createSubpathOverlay(createSubpath(point), point);
-          },
-          commit: () => this.commitSubpath(createSubpath(point)),
-        };
+      startDrag: () => this.startHandleDrag(getAnchor(), createSubpath),
+    };
+  }
+
+  private startHandleDrag(anchor: PathPoint, createSubpath: (point: PathPoint) => Subpath): Drag {
+    let subpath = createSubpath(anchor);
+    return {
+      update(event) {
+        const point = createSymmetricPoint(anchor, event.point);
+        subpath = createSubpath(point);
+        return createSubpathOverlay(subpath, point);
       },
+      commit: () => this.commitSubpath(subpath),
     };
   }
 
   private continuePath(end: OpenEnd): void {
+    this.firstPoint = null;
     this.end = end;
     this.editor.selection.selectNodes([end.nodeId]);
   }
 
   private commitSubpath(subpath: Subpath): void {
-    if (this.points.length === 0) {
+    if (subpath.points.length === 1) {
       this.firstPoint = subpath.points[0] ?? null;
       this.end = null;
       this.editor.selection.clearSelection();
@@ -123,6 +145,10 @@ export class PenTool implements Tool {
     }
     if (subpath.closed) this.editor.tools.activateTool('select');
   }
+}
+
+function isOnPoint(event: ToolPointerEvent, point: Point): boolean {
+  return getDistance(event.point, point) * event.zoom <= SAME_POINT_TOLERANCE_SCREEN_PX;
 }
 
 function createSymmetricPoint(anchor: Point, outHandle: Point): PathPoint {

@@ -13,11 +13,11 @@ export interface OpenEnd {
   isStart: boolean;
 }
 
-/** Returns the subpath's page-space points, ending at `end`, or null if it is no longer open. */
-export function getPointsToward(design: Design, end: OpenEnd): PathPoint[] | null {
+/** Returns the subpath's page-space points, ending at `end`, or none if it is no longer open. */
+export function getPointsToward(design: Design, end: OpenEnd): PathPoint[] {
   const node = design.nodes[end.nodeId];
   const subpath = node?.type === 'path' ? getPageSubpaths(design, node)[end.subpathIndex] : null;
-  if (!subpath || subpath.closed) return null;
+  if (!subpath || subpath.closed) return [];
   return end.isStart ? reversePoints(subpath.points) : subpath.points;
 }
 

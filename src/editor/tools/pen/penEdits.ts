@@ -4,22 +4,18 @@ import { getNode } from '../../../document/tree';
 import { type Subpath } from '../../../geometry/path';
 import { insertAndSelectNodes } from '../../actions/insertion';
 import { chooseVisibleColor, FILL_COLORS } from '../../color/visibleColor';
-import { setFill } from '../../commands/style';
+import { getDefaultStrokeWidth, setFill } from '../../commands/style';
 import { type Editor } from '../../editor';
 import { getPageSubpaths, setPageSubpaths } from '../../path/pageSubpaths';
-import { createPathData } from '../../path/pathConversion';
+import { createPathData } from '../../path/pathNodeData';
 import { mapSubpath, reversePoints } from '../../path/subpathEditing';
 import { type OpenEnd } from './openEnds';
 
-/** As a fraction of the shorter page side. */
-const STROKE_WIDTH_RATIO = 0.008;
-
 /** Adds a stroked path. Returns its last end, or null when the edit is rejected. */
 export function insertPath(editor: Editor, subpath: Subpath): OpenEnd | null {
-  const { widthPx, heightPx } = editor.document.design;
   const stroke: Stroke = {
     paint: createSolidPaint(chooseVisibleColor(editor, FILL_COLORS, subpath.points.slice(0, 1))),
-    width: Math.min(widthPx, heightPx) * STROKE_WIDTH_RATIO,
+    width: getDefaultStrokeWidth(editor.document.design),
     lineCap: 'round',
     lineJoin: 'round',
     dashPattern: null,

@@ -1,10 +1,20 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 
 import { type NodeId, type PathNode } from '../../../document/node';
+import { containsPoint } from '../../../geometry/bounds';
 import { type PathPoint, type Subpath } from '../../../geometry/path';
 import { type Editor } from '../../editor';
 import { getPageSubpaths, setPageSubpaths } from '../../path/pageSubpaths';
-import { getPathPoint, getPointKey, type PointIndex } from '../../path/pointEditing';
+import {
+  getPathPoint,
+  getPointKey,
+  listPathPoints,
+  type IndexedPoint,
+  type PointIndex,
+} from '../../path/pointEditing';
+
+/** More markers than this would hide the path. Zooming in brings them back. */
+export const MAX_MARKER_COUNT = 400;
 
 /** The path whose points are edited, and the selected points of that path. */
 export class PointSelection {
@@ -18,6 +28,7 @@ export class PointSelection {
       request: observableRef,
       node: computed,
       subpaths: computed,
+      pointsInView: computed,
       indexes: computed,
       points: computed,
       selectPoints: action,
@@ -39,6 +50,18 @@ export class PointSelection {
     return this.node ? getPageSubpaths(this.editor.document.design, this.node) : [];
   }
 
+  get pointsInView(): IndexedPoint[] {
+    const bounds = this.editor.viewport.uncoveredPageBounds;
+    return listPathPoints(this.subpaths).filter(
+      ({ point }) => !bounds || containsPoint(bounds, point),
+    );
+  }
+
+  /** While true, the points have no markers and take no touches. */
+  get hasTooManyPointsInView(): boolean {
+    return this.pointsInView.length > MAX_MARKER_COUNT;
+  }
+
   /** Leaves out the points that an undo has removed. */
   get indexes(): readonly PointIndex[] {
     const { request, node, subpaths } = this;
@@ -49,6 +72,10 @@ export class PointSelection {
   get points(): PathPoint[] {
     const { subpaths } = this;
     return this.indexes.flatMap((index) => getPathPoint(subpaths, index) ?? []);
+  }
+
+  get hasHandles(): boolean {
+    return this.points.some(({ inHandle, outHandle }) => inHandle || outHandle);
   }
 
   includesPoint(index: PointIndex): boolean {

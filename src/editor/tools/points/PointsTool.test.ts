@@ -3,6 +3,7 @@ import { createPath } from '../../../catalog/templates/nodeBuilder';
 import { createRotation, createScale } from '../../../geometry/matrix';
 import { formatPathData } from '../../../geometry/pathData';
 import { transformNodes } from '../../commands/transform';
+import { deleteSelectedPoints, setPointsPosition } from './pointActions';
 
 function editPath(pathData = 'M100 100L300 100L300 300L100 300Z') {
   const editor = createTestEditor();
@@ -88,8 +89,34 @@ test('dragging a handle of a symmetric point mirrors the other handle', () => {
 
 test('deleting every point deletes the node', () => {
   const { editor, pointSelection } = editPath();
+  pointSelection.selectPoints(pointSelection.pointsInView.map(({ index }) => index));
 
-  pointSelection.commitSubpaths('Delete points', []);
+  deleteSelectedPoints(pointSelection);
 
   expect(editor.document.design.nodes).toEqual({});
+});
+
+test.each([
+  ['drag', (editor) => editor.dragPointer({ from: { x: 200, y: 100 }, to: { x: 200, y: 40 } })],
+  ['tap', (editor) => editor.tapPointer({ x: 200, y: 200 })],
+])('a %s does not edit a path whose points are too many to show', (_description, touchPath) => {
+  const zigzag = Array.from(
+    { length: 500 },
+    (_, index) => `${100 + index} ${100 + (index % 2) * 200}`,
+  );
+  const { editor } = editPath(`M${zigzag.join('L')}`);
+
+  touchPath(editor);
+
+  expect(editor.document.history.appliedCount).toBe(1);
+});
+
+test('a typed coordinate reaches its own path after another path is selected', () => {
+  const { editor, nodeId } = editPath();
+  const otherId = editor.addNode(createPath({ name: 'Other', pathData: 'M500 500L600 600' }));
+  editor.selection.selectNodes([otherId]);
+
+  setPointsPosition(editor, nodeId, [{ subpathIndex: 0, pointIndex: 0 }], { x: 40 });
+
+  expect([nodeId, otherId].map((id) => editor.getNodeBounds(id).x)).toEqual([40, 500]);
 });

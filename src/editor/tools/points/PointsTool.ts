@@ -4,18 +4,17 @@ import { findSelectablePath } from '../../input/hitTest';
 import {
   getPathPoint,
   HANDLE_SIDES,
-  listPathPoints,
-  removeHandles,
-  setPointKind,
+  type IndexedPoint,
   type PointIndex,
 } from '../../path/pointEditing';
 import { findNearestSegmentPosition, splitSegment } from '../../path/subpathEditing';
-import { type OverlayItem } from '../overlay';
-import { findNearestCandidate } from '../pathOverlay';
+import { createOutline, type OverlayItem } from '../overlay';
+import { createPointMarker, findNearestCandidate } from '../pathOverlay';
 import { type Press, type Tool, type ToolPointerEvent } from '../tool';
+import { removeSelectedHandles, setSelectedPointKind } from './pointActions';
 import { startPointDrag, startPointMarquee, type DragTarget } from './pointGestures';
 import { PointSelection } from './PointSelection';
-import { createPathOverlay, createSelectedPointsOverlay } from './pointsOverlay';
+import { createSelectedPointsOverlay } from './pointsOverlay';
 
 const SEGMENT_TOLERANCE_SCREEN_PX = 12;
 
@@ -44,16 +43,16 @@ export class PointsTool implements Tool {
   }
 
   getOverlay(): OverlayItem[] {
-    const { document, viewport, tools } = this.editor;
+    const { document, tools } = this.editor;
     const { node, subpaths, indexes } = this.pointSelection;
     if (document.preview) return [];
-    if (!node)
-      return tools
-        .getTool('select')
-        .getOverlay()
-        .filter(({ kind }) => kind === 'outline');
+    if (!node) {
+      const selectionOverlay = tools.getTool('select').getOverlay();
+      return selectionOverlay.filter(({ kind }) => kind === 'outline');
+    }
     return [
-      ...createPathOverlay(subpaths, viewport.uncoveredPageBounds),
+      createOutline(subpaths),
+      ...this.listMarkedPoints().map(({ point }) => createPointMarker(point, false)),
       ...createSelectedPointsOverlay(subpaths, indexes),
     ];
   }
@@ -61,6 +60,11 @@ export class PointsTool implements Tool {
   deactivate(): void {
     this.pointSelection.selectPoints([]);
     this.pointSelection.setMultiSelecting(false);
+  }
+
+  private listMarkedPoints(): IndexedPoint[] {
+    const { pointsInView, hasTooManyPointsInView } = this.pointSelection;
+    return hasTooManyPointsInView ? [] : pointsInView;
   }
 
   private listDragTargets(): DragTarget[] {
@@ -71,7 +75,7 @@ export class PointsTool implements Tool {
         return point ? [{ index, point, side }] : [];
       }),
     );
-    return [...listPathPoints(subpaths), ...handleTargets];
+    return [...this.listMarkedPoints(), ...handleTargets];
   }
 
   private createTargetPress(node: PathNode, target: DragTarget, event: ToolPointerEvent): Press {
@@ -85,8 +89,7 @@ export class PointsTool implements Tool {
       onTap: ({ isDoubleTap }) => {
         if (target.side) return;
         const isSamePoint = pointSelection.includesPoint(target.index);
-        if (isDoubleTap && isSamePoint && !pointSelection.isMultiSelecting)
-          this.toggleCurve(target.index);
+        if (isDoubleTap && isSamePoint && !pointSelection.isMultiSelecting) this.toggleCurve();
         else this.choosePoint(target.index);
       },
     };
@@ -98,14 +101,10 @@ export class PointsTool implements Tool {
     else pointSelection.selectPoints([index]);
   }
 
-  private toggleCurve(index: PointIndex): void {
-    const { subpaths } = this.pointSelection;
-    const point = getPathPoint(subpaths, index);
-    const hasHandles = point?.inHandle || point?.outHandle;
-    const newSubpaths = hasHandles
-      ? removeHandles(subpaths, [index])
-      : setPointKind(subpaths, [index], 'smooth');
-    this.pointSelection.commitSubpaths('Point type', newSubpaths);
+  private toggleCurve(): void {
+    const { pointSelection } = this;
+    if (pointSelection.hasHandles) removeSelectedHandles(pointSelection);
+    else setSelectedPointKind(pointSelection, 'smooth');
   }
 
   /** Adds a point on a segment. Elsewhere it deselects the points, or selects another leaf. */
@@ -117,7 +116,7 @@ export class PointsTool implements Tool {
       event.point,
       SEGMENT_TOLERANCE_SCREEN_PX / event.zoom,
     );
-    if (position) {
+    if (position && !pointSelection.hasTooManyPointsInView) {
       const newIndex = { subpathIndex: position.subpathIndex, pointIndex: position.pointIndex + 1 };
       pointSelection.commitSubpaths('Add point', splitSegment(subpaths, position), [newIndex]);
       return;

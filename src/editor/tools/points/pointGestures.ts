@@ -16,7 +16,7 @@ import { Snapper } from '../../snapping/Snapper';
 import { formatLengths } from '../overlay';
 import { type Drag } from '../tool';
 import { type PointSelection } from './PointSelection';
-import { createSelectedPointsOverlay, listPointsInView } from './pointsOverlay';
+import { createSelectedPointsOverlay } from './pointsOverlay';
 
 /** With more targets than this, every position would snap. */
 const MAX_SNAP_POINT_COUNT = 24;
@@ -36,10 +36,10 @@ export function startPointDrag(
   target: DragTarget,
   pressPoint: Point,
 ): Drag {
-  const { document, viewport } = editor;
+  const { document } = editor;
   const { subpaths, indexes } = pointSelection;
   const movedKeys = new Set(target.side ? [] : indexes.map(getPointKey));
-  const fixedPoints = listPointsInView(subpaths, viewport.uncoveredPageBounds)
+  const fixedPoints = pointSelection.pointsInView
     .filter(({ index }) => !movedKeys.has(getPointKey(index)))
     .map(({ point }) => point);
   const extraPoints = fixedPoints.length > MAX_SNAP_POINT_COUNT ? [] : fixedPoints;

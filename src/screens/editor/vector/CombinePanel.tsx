@@ -6,7 +6,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { canCombineNodes, combineSelection } from '../../../editor/path/pathCombination';
+import { canCombineSelection, combineSelection } from '../../../editor/path/pathCombination';
 import { PathOperationError, type BooleanOperation } from '../../../render/skia/pathOperations';
 import { Icon } from '../../../ui/components/Icon';
 import { Notice } from '../../../ui/components/Notice';
@@ -27,7 +27,7 @@ export const CombinePanel = observer(function CombinePanel() {
   const editor = useEditor();
   const styles = useStyles();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  const canCombine = canCombineNodes(editor.document.design, editor.selection.unlockedNodeIds);
+  const canCombine = canCombineSelection(editor);
 
   function applyOperation(operation: BooleanOperation) {
     try {

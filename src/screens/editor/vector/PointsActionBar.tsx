@@ -2,8 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
 
-import { movePoints, setPointKind } from '../../../editor/path/pointEditing';
-import { type Point } from '../../../geometry/point';
+import {
+  nudgeSelectedPoints,
+  setPointsPosition,
+  setSelectedPointKind,
+} from '../../../editor/tools/points/pointActions';
 import { Button } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
@@ -22,11 +25,12 @@ const KIND_OPTIONS = [
 ] as const;
 
 export const PointsActionBar = observer(function PointsActionBar() {
-  const { tools } = useEditor();
+  const editor = useEditor();
+  const { tools } = editor;
   const { isTablet } = useLayout();
   const { isAvailable: canConvert, ...convertAction } = useConvertToPath();
   const { pointSelection } = tools.getTool('points');
-  const { node, subpaths, indexes, points } = pointSelection;
+  const { node, indexes, points } = pointSelection;
   const [firstPoint] = points;
   const doneButton = !isTablet && (
     <IconButton
@@ -36,8 +40,6 @@ export const PointsActionBar = observer(function PointsActionBar() {
       onPress={() => tools.activateTool('select')}
     />
   );
-  const moveSelectedPoints = (offset: Point) =>
-    pointSelection.commitSubpaths('Move points', movePoints(subpaths, indexes, offset));
 
   if (!node) {
     return (
@@ -65,9 +67,7 @@ export const PointsActionBar = observer(function PointsActionBar() {
               : null
           }
           disabled={!firstPoint}
-          onChange={(kind) =>
-            pointSelection.commitSubpaths('Point type', setPointKind(subpaths, indexes, kind))
-          }
+          onChange={(kind) => setSelectedPointKind(pointSelection, kind)}
           style={styles.fill}
         />
         {doneButton}
@@ -77,18 +77,21 @@ export const PointsActionBar = observer(function PointsActionBar() {
           <LengthField
             label="X"
             lengthPx={firstPoint.x}
-            onChange={(x) => moveSelectedPoints({ x: x - firstPoint.x, y: 0 })}
+            onChange={(x) => setPointsPosition(editor, node.id, indexes, { x })}
           />
           <LengthField
             label="Y"
             lengthPx={firstPoint.y}
-            onChange={(y) => moveSelectedPoints({ x: 0, y: y - firstPoint.y })}
+            onChange={(y) => setPointsPosition(editor, node.id, indexes, { y })}
           />
         </View>
       )}
       <View style={isTablet ? styles.rows : styles.row}>
         <PointButtons pointSelection={pointSelection} />
-        <NudgeButtons disabled={!firstPoint} onNudge={moveSelectedPoints} />
+        <NudgeButtons
+          disabled={!firstPoint}
+          onNudge={(offset) => nudgeSelectedPoints(pointSelection, offset)}
+        />
       </View>
     </View>
   );

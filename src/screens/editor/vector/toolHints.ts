@@ -1,6 +1,5 @@
 import { type Editor } from '../../../editor/editor';
 import { getConvertibleLeaves } from '../../../editor/path/pathConversion';
-import { listPointsInView, MAX_MARKER_COUNT } from '../../../editor/tools/points/pointsOverlay';
 
 export function getPenHint({ tools }: Editor): string {
   return tools.getTool('pen').canClosePath
@@ -8,16 +7,15 @@ export function getPenHint({ tools }: Editor): string {
     : 'Tap for a corner, drag for a curve';
 }
 
-export function getPointsHint({ document, selection, tools, viewport }: Editor): string {
-  const { node, subpaths, isMultiSelecting } = tools.getTool('points').pointSelection;
+export function getPointsHint({ document, selection, tools }: Editor): string {
+  const { node, hasTooManyPointsInView, isMultiSelecting } = tools.getTool('points').pointSelection;
   if (!node) {
     const canConvert = getConvertibleLeaves(document.design, selection.unlockedNodeIds).length > 0;
     return canConvert
       ? 'Convert this to a path to edit its points'
       : 'Tap a shape to edit its points';
   }
-  if (listPointsInView(subpaths, viewport.uncoveredPageBounds).length > MAX_MARKER_COUNT)
-    return 'Zoom in to see the points';
+  if (hasTooManyPointsInView) return 'Zoom in to see the points';
   return isMultiSelecting
     ? 'Tap points, or drag around them'
     : 'Drag a point, or tap the line to add one';
