@@ -20,9 +20,14 @@ export async function openTemplate(page: Page, templateName: string): Promise<Po
 }
 
 /** Exports the open design in `format`, returns to the editor and returns the file. */
-export async function exportFile(page: Page, format: string): Promise<Buffer> {
+export async function exportFile(
+  page: Page,
+  format: string,
+  switchNames: readonly string[] = [],
+): Promise<Buffer> {
   await getButton(page, 'Export').tap();
   await page.getByRole('radio', { name: format, exact: true }).tap();
+  for (const name of switchNames) await page.getByRole('switch', { name, exact: true }).tap();
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, 'Share').tap();
   const download = await downloadEvent;
