@@ -34,6 +34,12 @@ const REACT_IMPORTS = {
   message: 'Modules below src/ui/ run in plain Node, without React or React Native.',
 };
 
+const WORKLET_DEFAULT_PARAMETER = {
+  selector:
+    ':function[body.body.0.directive="worklet"] > .params:matches(AssignmentPattern, :has(AssignmentPattern))',
+  message: 'On the UI thread, captured values do not exist yet when a default is evaluated.',
+};
+
 function restrictImports(...patterns) {
   return { 'no-restricted-imports': ['error', { patterns }] };
 }
@@ -117,9 +123,18 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
-        { object: 'Intl', property: 'Segmenter', message: 'Hermes lacks it.' },
+        ...[
+          'DisplayNames',
+          'ListFormat',
+          'Locale',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'Segmenter',
+        ].map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' })),
         { property: 'toSorted', message: 'Hermes lacks it.' },
+        { property: 'throwIfAborted', message: "React Native's AbortSignal lacks it." },
       ],
+      'no-restricted-syntax': ['error', WORKLET_DEFAULT_PARAMETER],
     },
   },
   {
@@ -138,6 +153,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        WORKLET_DEFAULT_PARAMETER,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\()/i]',
           message: 'Screens use theme tokens, not color literals.',

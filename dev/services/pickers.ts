@@ -39,11 +39,11 @@ export const imagePicker: ImagePicker = {
 };
 
 export const imageConverter: ImageConverter = {
-  async convertToJpeg(bytes) {
+  async convertImage(bytes) {
     const bitmap = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
     const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
-    const jpeg = await canvas.convertToBlob({ type: 'image/jpeg' });
-    return new Uint8Array(await jpeg.arrayBuffer());
+    const png = await canvas.convertToBlob({ type: 'image/png' });
+    return new Uint8Array(await png.arrayBuffer());
   },
 };

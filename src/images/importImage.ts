@@ -60,7 +60,7 @@ export async function decodeImageFile(
     file,
     async () =>
       openEncodedImage(skia, bytes) ??
-      openEncodedImage(skia, await imageConverter.convertToJpeg(bytes)),
+      openEncodedImage(skia, await imageConverter.convertImage(bytes)),
   );
   let rasterImage: SkImage | undefined;
   try {

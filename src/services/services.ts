@@ -57,8 +57,8 @@ export interface ImagePicker {
 }
 
 export interface ImageConverter {
-  /** Converts a format that Skia cannot decode, such as HEIC, to an upright JPEG. */
-  convertToJpeg(bytes: Uint8Array): Promise<Uint8Array>;
+  /** Converts a format that Skia cannot decode, such as HEIC, to an upright JPEG or PNG. */
+  convertImage(bytes: Uint8Array): Promise<Uint8Array>;
 }
 
 export interface MediaLibrary {

@@ -18,17 +18,16 @@ test.each(TEMPLATES)('the PDF of template $id is under 500 KB', async (template)
   expect(pdf.length).toBeLessThan(500_000);
 });
 
-test.each(['png', 'svg', 'pdf'])(
-  'a %s export releases every surface and snapshot',
-  async (output) => {
-    const design = await createFeatureDesign();
-    const { getLiveCount } = trackSkiaObjects();
+test.each(['png', 'svg', 'pdf'])('a %s export leaks no Skia object', async (output) => {
+  const design = await createFeatureDesign();
+  // The first export fills the glyph caches.
+  await renderOutput(design, output, SMALL_SIZE);
+  const { listLiveObjects } = trackSkiaObjects();
 
-    await renderOutput(design, output, SMALL_SIZE);
+  await renderOutput(design, output, SMALL_SIZE);
 
-    expect(getLiveCount()).toBe(0);
-  },
-);
+  expect(listLiveObjects()).toEqual([]);
+});
 
 test.each([
   ['SVG', exportSvg],

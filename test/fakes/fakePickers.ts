@@ -66,7 +66,7 @@ export class FakeImageConverter implements ImageConverter {
   /** The result of every conversion. While it is undefined, conversions fail. */
   jpegBytes: Uint8Array | undefined;
 
-  async convertToJpeg(bytes: Uint8Array): Promise<Uint8Array> {
+  async convertImage(bytes: Uint8Array): Promise<Uint8Array> {
     if (!this.jpegBytes) throw new Error(`cannot convert ${bytes.length} bytes to JPEG`);
     return this.jpegBytes;
   }

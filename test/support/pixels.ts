@@ -19,7 +19,9 @@ export function readRgbaImage(image: SkImage): RgbaImage {
 /** Decodes a PNG, JPEG, WebP or GIF file. */
 export function decodeImage(bytes: Uint8Array): RgbaImage {
   const skia = getSkia();
-  const image = skia.Image.MakeImageFromEncoded(skia.Data.fromBytes(bytes));
+  const data = skia.Data.fromBytes(bytes);
+  const image = skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
   if (!image) throw new Error(`${bytes.length} bytes are not a supported image`);
   const rgbaImage = readRgbaImage(image);
   image.dispose();

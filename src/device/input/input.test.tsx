@@ -14,7 +14,7 @@ jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').random
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('react-native-image-crop-picker', () => ({
@@ -161,13 +161,26 @@ describe('imageConverter', () => {
   test('returns the bytes of the saved JPEG', async () => {
     mockManipulator(async () => createNativeFile('file:///mock/cache/result.jpg', BYTES));
 
-    expect(await imageConverter.convertToJpeg(Uint8Array.of(9))).toEqual(BYTES);
+    expect(await imageConverter.convertImage(Uint8Array.of(9))).toEqual(BYTES);
+  });
+
+  test.each([
+    ['a HEIC photo with a depth map', 'auxC urn:mpeg:hevc:2015:auxid:2', 'jpeg'],
+    ['a HEIC cutout', 'auxC urn:mpeg:hevc:2015:auxid:1', 'png'],
+    ['an AVIF logo', 'auxC urn:mpeg:mpegB:cicp:systems:auxiliary:alpha', 'png'],
+  ])('converts %s to a format that keeps its channels', async (_label, header, format) => {
+    const saveAsync = jest.fn(async () => createNativeFile('file:///mock/cache/result', BYTES));
+    mockManipulator(saveAsync);
+
+    await imageConverter.convertImage(Uint8Array.from(Buffer.from(header)));
+
+    expect(saveAsync.mock.lastCall[0].format).toBe(format);
   });
 
   test('releases the native bitmap when saving fails', async () => {
     const image = mockManipulator(() => Promise.reject(new Error('write failed')));
 
-    await expect(imageConverter.convertToJpeg(BYTES)).rejects.toThrow('write failed');
+    await expect(imageConverter.convertImage(BYTES)).rejects.toThrow('write failed');
 
     expect(image.release).toHaveBeenCalledTimes(1);
   });

@@ -236,7 +236,7 @@ describe('the picture cache', () => {
       recordArtwork(editor).dispose();
     }
 
-    expect(skiaObjects.getLiveCount()).toBeLessThan(50);
+    expect(skiaObjects.listLiveObjects().length).toBeLessThan(50);
   });
 
   test('draws a photo that loads after the page was recorded', () => {
@@ -265,7 +265,7 @@ describe('the picture cache', () => {
 
     editor.artworkRenderer.disposePictures();
 
-    expect(skiaObjects.getLiveCount()).toBe(0);
+    expect(skiaObjects.listLiveObjects()).toEqual([]);
   });
 });
 

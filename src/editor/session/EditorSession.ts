@@ -6,6 +6,7 @@ import { type MergeList } from '../../document/mergeList';
 import { type InvalidDesignError } from '../../document/validation';
 import { ImageCache } from '../../images/ImageCache';
 import { type ImageStore } from '../../images/imageStore';
+import { disposeGlyphRunPaths } from '../../render/skia/glyphPaths';
 import { type Services } from '../../services/services';
 import { type DesignRepository } from '../../storage/database/DesignRepository';
 import { type DesignState } from '../../storage/designState';
@@ -88,6 +89,7 @@ export class EditorSession {
       reaction(getUndoLimit, () => this.editor.document.applyUndoLimit()),
       () => this.editor.artworkRenderer.disposePictures(),
       () => imageCache.dispose(),
+      disposeGlyphRunPaths,
     );
   }
 

@@ -55,7 +55,9 @@ export function drawInGroup(
     const layerPaint = createLayerPaint(skia, group);
     // The native saveLayer reads freed memory when its bounds are a plain object and not an SkRect.
     const { x, y, width, height } = group.localBounds;
-    canvas.saveLayer(layerPaint, skia.XYWHRect(x, y, width, height));
+    const layerRect = skia.XYWHRect(x, y, width, height);
+    canvas.saveLayer(layerPaint, layerRect);
+    layerRect.dispose();
     layerPaint.dispose();
   }
   if (group.clip) {

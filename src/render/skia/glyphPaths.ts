@@ -20,7 +20,7 @@ let cachedRunGlyphCount = 0;
 export function getGlyphRunPath(skia: Skia, run: GlyphRun): SkPath {
   const cachedPath = pathsByRun.get(run);
   if (cachedPath) return cachedPath;
-  if (cachedRunGlyphCount + run.glyphs.length > MAX_CACHED_RUN_GLYPH_COUNT) clearRunPaths();
+  if (cachedRunGlyphCount + run.glyphs.length > MAX_CACHED_RUN_GLYPH_COUNT) disposeGlyphRunPaths();
   const path = buildRunPath(skia, run);
   pathsByRun.set(run, path);
   cachedRunGlyphCount += run.glyphs.length;
@@ -36,7 +36,7 @@ export function combineGlyphRunPaths(skia: Skia, runs: readonly GlyphRun[]): SkP
   return path;
 }
 
-function clearRunPaths(): void {
+export function disposeGlyphRunPaths(): void {
   for (const path of pathsByRun.values()) path.dispose();
   pathsByRun.clear();
   cachedRunGlyphCount = 0;

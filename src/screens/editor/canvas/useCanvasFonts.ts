@@ -29,7 +29,9 @@ export function useCanvasFonts(): SharedValue<CanvasFonts | null> {
 
 async function loadFonts({ skia, assetLoader }: Services): Promise<CanvasFonts> {
   const bytes = await assetLoader.loadAsset(FONT_ASSET_PATH);
-  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(skia.Data.fromBytes(bytes));
+  const data = skia.Data.fromBytes(bytes);
+  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(data);
+  data.dispose();
   if (!typeface) throw new Error(`${FONT_ASSET_PATH} is not a readable font`);
   loadedFonts = {
     ruler: skia.Font(typeface, RULER_FONT_SIZE),

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { formatColor } from '../../../document/color';
@@ -43,12 +44,28 @@ export function CustomColorPicker({ color, edit }: CustomColorPickerProps) {
         onCompleteJS={commitColor}
         style={styles.picker}
       >
-        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.area} />
-        <HueSlider accessibilityLabel="Hue" style={styles.hueSlider} />
+        <Panel1
+          gestures={[createScrollBlocker()]}
+          accessibilityLabel="Saturation and brightness"
+          style={styles.area}
+        />
+        <HueSlider
+          gestures={[createScrollBlocker()]}
+          accessibilityLabel="Hue"
+          style={styles.hueSlider}
+        />
       </ColorPicker>
       <HexField color={color} onChange={edit.onChange} />
     </>
   );
+}
+
+/**
+ * The picker previews a color on touch down, and never reports the end of a touch that the enclosing
+ * scroll view takes. This gesture activates on the first movement, before the scroll view can.
+ */
+function createScrollBlocker() {
+  return Gesture.Pan().minDistance(0);
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import {
   configureStroke,
   drawInPageSpace,
   drawPathData,
+  parseSkiaPath,
   type Painter,
 } from './painter';
 
@@ -40,7 +41,7 @@ function drawOutline(painter: Painter, pathData: string, style: OutlineStyle): v
 function drawDimming(painter: Painter, pathData: string): void {
   'worklet';
   const { skia, canvas } = painter;
-  const path = skia.Path.MakeFromSVGString(pathData);
+  const path = parseSkiaPath(skia, pathData);
   if (!path) return;
   drawInPageSpace(painter, () => {
     canvas.clipPath(path, ClipOp.Difference, true);

@@ -9,6 +9,7 @@ import {
   type SkFont,
   type Skia,
   type SkPaint,
+  type SkPath,
   type SkPicture,
 } from '../../../../services/skia';
 import { type ThemeColors } from '../../../../ui/theme/themes';
@@ -89,9 +90,19 @@ export function drawShadow(painter: Painter, bounds: Bounds, radius: number, spr
   }
 }
 
+/** For invalid data CanvasKit returns null, but native Skia throws, which would end the app. */
+export function parseSkiaPath(skia: Skia, pathData: string): SkPath | null {
+  'worklet';
+  try {
+    return skia.Path.MakeFromSVGString(pathData);
+  } catch {
+    return null;
+  }
+}
+
 export function drawPathData({ skia, canvas }: Painter, pathData: string, paint: SkPaint): void {
   'worklet';
-  const path = skia.Path.MakeFromSVGString(pathData);
+  const path = parseSkiaPath(skia, pathData);
   if (!path) return;
   canvas.drawPath(path, paint);
   path.dispose();
