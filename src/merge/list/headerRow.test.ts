@@ -14,6 +14,7 @@ test.each(['Name', 'NAME', 'full_name', 'Student Name:', 'Nombre', 'Students'])(
 test.each([
   ['plain names', ['Ana', 'Ben']],
   ['names that are also words', ['Price', 'Grade', 'Ben']],
+  ['surnames, the first of them a column name,', ['Child,Julia', 'Lee,Ana']],
   ['a role that is also a column name', ['Ana,Teacher', 'Ben,Student']],
   ['roles in the first column', ['Student,Ana', 'Student,Ben']],
   ['a surname that is also a column name', ['Adams,Ana', 'Child,Julia', 'Last,James']],

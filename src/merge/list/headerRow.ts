@@ -2,6 +2,8 @@ import { getColumnKind, getLabelKey, isNameLabel } from './columnKind';
 
 /** The header is one of this many first rows. */
 export const HEADER_SEARCH_ROW_COUNT = 10;
+/** These column names are also surnames, so one of them alone makes no header. */
+const SURNAME_KEYS = ['child', 'first', 'last', 'schuler'];
 
 /**
  * Returns the row with the most known column names. Position and cell types are no evidence,
@@ -40,8 +42,9 @@ function countLabels(cells: string[], nodeKeys: ReadonlySet<string>): number {
   const labelCount = cells.filter(
     (cell) => getColumnKind(cell) !== null || isNameLabel(cell) || nodeKeys.has(getLabelKey(cell)),
   ).length;
+  const [firstCell = ''] = cells;
   const isHeader =
-    isNameLabel(cells[0] ?? '') ||
+    (isNameLabel(firstCell) && !SURNAME_KEYS.includes(getLabelKey(firstCell))) ||
     cells.some(isCertainLabel) ||
     (labelCount >= 2 && labelCount === cells.length);
   return isHeader ? labelCount : 0;

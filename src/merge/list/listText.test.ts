@@ -30,6 +30,7 @@ test.each([
 
 test.each([
   ['every name has a comma', ['Moreno, Isabella', 'Chen, Oliver']],
+  ['the first surname is a column name', ['Schuler, Anna', 'Chen, Oliver']],
   ['one name has a suffix', ['Martin King, Jr.', 'Ana', 'Ben']],
   ['the header has no comma', ['Name', 'Moreno, Isabella', 'King, Jr., Martin', 'Chen, Oliver']],
 ])('lines stay whole when %s', (_, lines) => {

@@ -1,5 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
+import { type GestureResponderEvent, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { getPressAnchor, useMenu } from '../../overlays/useMenu';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -49,7 +49,9 @@ export function SelectButton<Value>({
       <Text variant="label" numberOfLines={1} style={styles.label}>
         {selectedOption?.label ?? label}
       </Text>
-      <Icon icon={ChevronDown} size={18} />
+      <View>
+        <Icon icon={ChevronDown} size={18} />
+      </View>
     </Touchable>
   );
 }
