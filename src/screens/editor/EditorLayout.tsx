@@ -17,7 +17,8 @@ import { PageStrip } from './pages/PageStrip';
 import { PanelDock } from './panels/PanelDock';
 import { PanelSheet } from './panels/PanelSheet';
 import { useDockState } from './panels/useDockState';
-import { SaveControls } from './saving/SaveControls';
+import { SaveButton } from './saving/SaveButton';
+import { SaveErrorNotice } from './saving/SaveErrorNotice';
 import { SavingDialogs } from './saving/SavingDialogs';
 import { useContextMenu } from './useContextMenu';
 
@@ -60,13 +61,16 @@ export const EditorLayout = observer(function EditorLayout({
         />
         <View style={styles.workspace}>
           <View style={styles.column}>
-            <EditorCanvas
-              coveredHeight={coveredHeight}
-              onLongPress={showContextMenu}
-              quickActions={QUICK_ACTIONS}
-            />
-            <CanvasHint />
-            <SaveControls session={session} />
+            <View style={styles.column}>
+              <EditorCanvas
+                coveredHeight={coveredHeight}
+                onLongPress={showContextMenu}
+                quickActions={QUICK_ACTIONS}
+              />
+              <CanvasHint />
+              <SaveButton session={session} />
+            </View>
+            <SaveErrorNotice session={session} />
           </View>
           {isTablet && <PanelDock dock={dock} coveredHeight={coveredHeight} />}
         </View>

@@ -7,6 +7,8 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const CHIP_HEIGHT = 36;
+
 interface ChipProps {
   label: string;
   onPress: (event: GestureResponderEvent) => void;
@@ -67,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    minHeight: 36,
+    minHeight: CHIP_HEIGHT,
     paddingHorizontal: 14,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,

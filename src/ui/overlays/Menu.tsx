@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ELEVATION, RADIUS, SPACING } from '../theme/tokens';
@@ -19,8 +19,7 @@ export interface MenuRequest {
 
 export function Menu({ request, onClose }: { request: MenuRequest; onClose: () => void }) {
   const styles = useStyles();
-  const { insets, ...window } = useLayout();
-  const { fontScale } = useWindowDimensions();
+  const { insets, fontScale, ...window } = useLayout();
   const bottomInset = Math.max(insets.bottom, useKeyboardHeight());
   const [height, setHeight] = useState(0);
 
@@ -30,7 +29,7 @@ export function Menu({ request, onClose }: { request: MenuRequest; onClose: () =
     width: window.width - insets.left - insets.right - 2 * WINDOW_MARGIN,
     height: window.height - insets.top - bottomInset - 2 * WINDOW_MARGIN,
   };
-  const width = Math.min(MENU_WIDTH * Math.max(1, fontScale), area.width);
+  const width = Math.min(MENU_WIDTH * fontScale, area.width);
   const { x, y } = computeMenuPosition(request.anchor, { width, height }, area);
 
   function selectItem(item: MenuItem) {

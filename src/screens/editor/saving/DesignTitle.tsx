@@ -7,8 +7,15 @@ import { Touchable } from '../../../ui/components/Touchable';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useDialog } from '../../../ui/overlays/useDialog';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { promptDesignName } from '../../promptDesignName';
+
+/** The top bar's six buttons and its margin. */
+const RESERVED_WIDTH = 6 * TOUCH_TARGET_SIZE + SPACING.sm;
+const AVERAGE_CHARACTER_WIDTH = 9;
+/** Two lines of the name at this scale fill the bar. */
+const MAX_NAME_FONT_SCALE = 1.3;
 
 /** The design's name, with a dot while changes will not be saved unless the user acts. */
 export const DesignTitle = observer(function DesignTitle({ session }: { session: EditorSession }) {
@@ -17,6 +24,8 @@ export const DesignTitle = observer(function DesignTitle({ session }: { session:
   const { settings } = useApp();
   const { saver, editor } = session;
   const { name } = editor.document.design;
+  const { width, fontScale } = useLayout();
+  const fitsOneLine = name.length * AVERAGE_CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
   const isAutoSaveWorking = settings.value.autoSave && !saver.error;
   const hasDot = !isAutoSaveWorking && saver.hasUnsavedChanges;
 
@@ -31,7 +40,13 @@ export const DesignTitle = observer(function DesignTitle({ session }: { session:
       onPress={renameDesign}
       style={styles.title}
     >
-      <Text weight="semibold" numberOfLines={1} style={styles.name}>
+      <Text
+        variant={fitsOneLine ? 'body' : 'footnote'}
+        weight="semibold"
+        numberOfLines={2}
+        maxFontSizeMultiplier={fitsOneLine ? MAX_FONT_SCALE : MAX_NAME_FONT_SCALE}
+        style={styles.name}
+      >
         {name}
       </Text>
       {hasDot && <View style={styles.dot} />}

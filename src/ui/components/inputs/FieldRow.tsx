@@ -1,7 +1,8 @@
 import { type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import { Text } from '../Text';
 
 /** Fixed, so that the controls of consecutive rows line up. A longer label wraps. */
@@ -13,16 +14,16 @@ interface FieldRowProps {
   children: ReactNode;
 }
 
-/** A label column followed by its controls. */
+/** A label column followed by its controls. With large text the label has a line of its own. */
 export function FieldRow({ label, disabled, children }: FieldRowProps) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, hasLargeText } = useLayout();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrapping]}>
       <Text
         variant="label"
         weight="regular"
         color={disabled ? 'textMuted' : 'text'}
-        style={[styles.label, { width: LABEL_WIDTH * fontScale }]}
+        style={{ width: hasLargeText ? '100%' : LABEL_WIDTH * fontScale }}
       >
         {label}
       </Text>
@@ -33,5 +34,5 @@ export function FieldRow({ label, disabled, children }: FieldRowProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  label: { maxWidth: '35%' },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
 });

@@ -1,7 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { clampNumber } from '../../../geometry/scalar';
-import { MAX_FONT_SCALE } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import { FieldError } from './FieldError';
 import { FieldRow } from './FieldRow';
 import { Slider, type SliderProps } from './Slider';
@@ -19,7 +18,7 @@ interface SliderFieldProps extends SliderProps {
 /** A label, a slider and a number that can be typed. A typed number is one complete change. */
 export function SliderField({ decimalCount, style, ...sliderProps }: SliderFieldProps) {
   const { label, value, min, max, step = 1, unit, disabled } = sliderProps;
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const { inputProps, error } = useNumberInput({
     value,
     min,
@@ -44,7 +43,7 @@ export function SliderField({ decimalCount, style, ...sliderProps }: SliderField
           variant="compactNumber"
           isInvalid={error !== null}
           editable={!disabled}
-          containerStyle={{ width: NUMBER_WIDTH * clampNumber(fontScale, 1, MAX_FONT_SCALE) }}
+          containerStyle={{ width: NUMBER_WIDTH * fontScale }}
         />
       </FieldRow>
       {error !== null && <FieldError message={error} align="right" />}
