@@ -8,6 +8,7 @@ export const PAGE_FLOWS: Flow[] = [
       'pages-one': [pressControls('Little Fig', 'Got it', 'Pages')],
       'pages-menu': [pressControls('Page 1')],
       'pages-several': [pressControls('Duplicate page', 'Add page', 'Page 2')],
+      'pages-resize': [pressControls('Fold Pages', 'Resize')],
     },
   },
 ];

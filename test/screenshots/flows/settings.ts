@@ -1,4 +1,5 @@
-import { type Flow, pressControls } from '../support/steps';
+import { createPhoto } from '../support/sampleFiles';
+import { chooseFile, type Flow, pressControls, scrollToControl } from '../support/steps';
 
 const THEME_STATES = ['Light', 'Sand', 'Mint', 'Dark', 'Ocean', 'Plum'].map((label) => [
   `settings-theme-${label.toLowerCase()}`,
@@ -17,5 +18,19 @@ export const SETTINGS_FLOWS: Flow[] = [
       ...Object.fromEntries(THEME_STATES),
     },
   },
-  { url: '/settings', conditions: ['paidTier'], states: { 'settings-free-tier': [] } },
+  {
+    url: '/settings',
+    conditions: ['paidTier'],
+    states: {
+      'settings-free-tier': [],
+      'brand-empty': [pressControls('My brand')],
+      'brand-add-color': [pressControls('Add color')],
+      'brand-fonts': [pressControls('Save color', 'Heading font')],
+      'brand-filled': [
+        pressControls('Pacifico'),
+        chooseFile('Files', createPhoto),
+        scrollToControl('Logo 1'),
+      ],
+    },
+  },
 ];

@@ -5,14 +5,16 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS } from '../../../ui/theme/tokens';
 
+export interface IconAction {
+  label: string;
+  icon: IconComponent;
+  onPress: () => void;
+  selected?: boolean;
+  disabled?: boolean;
+}
+
 interface ButtonGroupProps {
-  buttons: readonly {
-    label: string;
-    icon: IconComponent;
-    onPress: () => void;
-    selected?: boolean;
-    disabled?: boolean;
-  }[];
+  buttons: readonly IconAction[];
   disabled?: boolean;
 }
 

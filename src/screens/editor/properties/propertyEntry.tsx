@@ -9,7 +9,7 @@ import { PaintDot } from '../color/PaintPreview';
 
 const PAINT_KIND_LABELS = { none: 'None', linear: 'Linear', radial: 'Radial' };
 
-/** A property or action of the selection: a chip on phones and a row on tablets. */
+/** A property or action of the selection: a chip, or on tablets a row if it opens a panel. */
 export interface PropertyEntry {
   label: string;
   icon?: IconComponent;
@@ -19,6 +19,8 @@ export interface PropertyEntry {
   isChipLabelHidden?: boolean;
   /** The current value in words. Only a row has room for it. */
   value?: string;
+  /** The panel that `onPress` opens. */
+  panelId?: PanelId;
   onPress: (event: GestureResponderEvent) => void;
 }
 
@@ -28,7 +30,7 @@ export function createPanelEntry(
   label: string,
   icon: IconComponent,
 ): PropertyEntry {
-  return { label, icon, onPress: () => panels.openPanel(panelId) };
+  return { label, icon, panelId, onPress: () => panels.openPanel(panelId) };
 }
 
 export function createPaintEntry(
@@ -39,6 +41,7 @@ export function createPaintEntry(
 ): PropertyEntry {
   return {
     label,
+    panelId,
     preview: <PaintDot paint={paint} size={20} />,
     value: paint.kind === 'solid' ? paint.color : PAINT_KIND_LABELS[paint.kind],
     onPress: () => panels.openPanel(panelId),

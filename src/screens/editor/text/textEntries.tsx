@@ -27,6 +27,7 @@ export function getTextStyleEntries(editor: Editor, node: TextNode): PropertyEnt
   return [
     {
       label: 'Font',
+      panelId: 'font',
       preview: <FontLabel fontId={node.fontId} height={28} />,
       isChipLabelHidden: true,
       onPress: () => editor.panels.openPanel('font'),

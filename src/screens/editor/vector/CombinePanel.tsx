@@ -4,17 +4,13 @@ import SquaresSubtract from 'lucide-react-native/icons/squares-subtract';
 import SquaresUnite from 'lucide-react-native/icons/squares-unite';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { canCombineSelection, combineSelection } from '../../../editor/path/pathCombination';
 import { PathOperationError, type BooleanOperation } from '../../../render/skia/pathOperations';
-import { Icon } from '../../../ui/components/Icon';
 import { Notice } from '../../../ui/components/Notice';
 import { Text } from '../../../ui/components/Text';
-import { Touchable } from '../../../ui/components/Touchable';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { ActionTiles } from './ActionTiles';
 
 const OPERATIONS = [
   { operation: 'union', label: 'Union', icon: SquaresUnite },
@@ -25,7 +21,6 @@ const OPERATIONS = [
 
 export const CombinePanel = observer(function CombinePanel() {
   const editor = useEditor();
-  const styles = useStyles();
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
   const canCombine = canCombineSelection(editor);
 
@@ -43,41 +38,22 @@ export const CombinePanel = observer(function CombinePanel() {
 
   return (
     <>
-      <View style={styles.row}>
-        {OPERATIONS.map(({ operation, label, icon }) => (
-          <Touchable
-            key={operation}
-            label={label}
-            disabled={!canCombine}
-            onPress={() => applyOperation(operation)}
-            style={styles.tile}
-          >
-            <Icon icon={icon} />
-            <Text variant="footnote">{label}</Text>
-          </Touchable>
-        ))}
-      </View>
+      <ActionTiles
+        actions={OPERATIONS.map(({ operation, ...action }) => ({
+          ...action,
+          disabled: !canCombine,
+          onPress: () => applyOperation(operation),
+        }))}
+      />
       {failureMessage ? (
         <Notice tone="warning" message={failureMessage} />
       ) : (
         <Text variant="caption" color="textMuted">
           {canCombine
-            ? 'The result looks like the back shape. Subtract cuts the others out of it.'
+            ? 'The result takes the colors of the back shape. Subtract cuts the others out of it.'
             : 'Needs 2 or more objects that are not photos or QR codes'}
         </Text>
       )}
     </>
   );
 });
-
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    paddingVertical: SPACING.md,
-    borderRadius: RADIUS.control,
-    backgroundColor: colors.surfaceMuted,
-  },
-}));

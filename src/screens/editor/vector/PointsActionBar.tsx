@@ -8,14 +8,17 @@ import {
   setSelectedPointKind,
 } from '../../../editor/tools/points/pointActions';
 import { Button } from '../../../ui/components/Button';
+import { Chip, CHIP_HEIGHT, ChipRow } from '../../../ui/components/Chip';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
+import { SelectButton } from '../../../ui/components/inputs/SelectButton';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { SPACING } from '../../../ui/theme/tokens';
+import { RADIUS, SPACING } from '../../../ui/theme/tokens';
 import { useLayout } from '../../../ui/theme/useLayout';
 import { LengthField } from '../arrange/LengthField';
 import { NudgeButtons } from '../arrange/NudgeButtons';
-import { PointButtons } from './PointButtons';
+import { ActionTiles } from './ActionTiles';
+import { getPointButtons } from './pointButtons';
 import { useConvertToPath } from './useConvertToPath';
 
 const KIND_OPTIONS = [
@@ -24,55 +27,75 @@ const KIND_OPTIONS = [
   { value: 'symmetric', label: 'Symmetric' },
 ] as const;
 
+/** On a phone this is one row, like the chips that it replaces, so that the page stays still. */
 export const PointsActionBar = observer(function PointsActionBar() {
-  const editor = useEditor();
-  const { tools } = editor;
+  const { tools } = useEditor();
   const { isTablet } = useLayout();
   const { isAvailable: canConvert, ...convertAction } = useConvertToPath();
   const { pointSelection } = tools.getTool('points');
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.controls}>
+        {pointSelection.node ? (
+          <PointControls />
+        ) : (
+          <Button {...convertAction} variant="secondary" size="compact" disabled={!canConvert()} />
+        )}
+      </View>
+      {!isTablet && (
+        <IconButton
+          label="Done"
+          icon={Check}
+          variant="accent"
+          onPress={() => tools.activateTool('select')}
+        />
+      )}
+    </View>
+  );
+});
+
+const PointControls = observer(function PointControls() {
+  const { isTablet } = useLayout();
+  const editor = useEditor();
+  const { pointSelection } = editor.tools.getTool('points');
   const { node, indexes, points } = pointSelection;
   const [firstPoint] = points;
-  const doneButton = !isTablet && (
-    <IconButton
-      label="Done"
-      icon={Check}
-      variant="accent"
-      onPress={() => tools.activateTool('select')}
+  const actions = getPointButtons(pointSelection);
+  const hasOneKind = firstPoint && points.every(({ kind }) => kind === firstPoint.kind);
+  const kindProps = {
+    label: 'Point type',
+    options: KIND_OPTIONS,
+    value: hasOneKind ? firstPoint.kind : null,
+    disabled: !firstPoint,
+    onChange: (kind: (typeof KIND_OPTIONS)[number]['value']) =>
+      setSelectedPointKind(pointSelection, kind),
+  };
+  const nudgeButtons = (
+    <NudgeButtons
+      disabled={!firstPoint}
+      onNudge={(offset) => nudgeSelectedPoints(pointSelection, offset)}
     />
   );
 
-  if (!node) {
+  if (!isTablet) {
     return (
-      <View style={styles.row}>
-        <Button
-          {...convertAction}
-          variant="secondary"
-          size="compact"
-          disabled={!canConvert()}
-          style={styles.fill}
-        />
-        {doneButton}
-      </View>
+      <ChipRow style={styles.chipRow} contentContainerStyle={[styles.row, styles.chips]}>
+        {firstPoint && <SelectButton {...kindProps} style={styles.kindChip} />}
+        {actions
+          .filter(({ disabled }) => !disabled)
+          .map((action) => (
+            <Chip key={action.label} {...action} />
+          ))}
+        {firstPoint && nudgeButtons}
+      </ChipRow>
     );
   }
+
   return (
-    <View style={styles.rows}>
-      <View style={styles.row}>
-        <SegmentedControl
-          label="Point type"
-          options={KIND_OPTIONS}
-          value={
-            points.every(({ kind }) => kind === firstPoint?.kind)
-              ? (firstPoint?.kind ?? null)
-              : null
-          }
-          disabled={!firstPoint}
-          onChange={(kind) => setSelectedPointKind(pointSelection, kind)}
-          style={styles.fill}
-        />
-        {doneButton}
-      </View>
-      {isTablet && firstPoint && (
+    <>
+      <SegmentedControl {...kindProps} />
+      {node && firstPoint && (
         <View style={styles.row}>
           <LengthField
             label="X"
@@ -86,19 +109,16 @@ export const PointsActionBar = observer(function PointsActionBar() {
           />
         </View>
       )}
-      <View style={isTablet ? styles.rows : styles.row}>
-        <PointButtons pointSelection={pointSelection} />
-        <NudgeButtons
-          disabled={!firstPoint}
-          onNudge={(offset) => nudgeSelectedPoints(pointSelection, offset)}
-        />
-      </View>
-    </View>
+      <ActionTiles actions={actions} />
+      {nudgeButtons}
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  rows: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  fill: { flex: 1 },
+  controls: { flex: 1, gap: SPACING.sm },
+  chipRow: { marginLeft: -SPACING.lg },
+  chips: { alignItems: 'center', paddingLeft: SPACING.lg },
+  kindChip: { minHeight: CHIP_HEIGHT, borderRadius: RADIUS.pill },
 });
