@@ -19,11 +19,12 @@ import { writeSvg } from '../../src/export/svg/writeSvg';
 import { type Size } from '../../src/geometry/bounds';
 import { ImageCache } from '../../src/images/ImageCache';
 import { ImageStore } from '../../src/images/imageStore';
-import { type SkCanvas } from '../../src/services/skia';
+import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
+import { AlphaType, type SkCanvas } from '../../src/services/skia';
 import { createTextEngine } from '../../src/text/createTextEngine';
 import { createFakeServices, createSequentialIds } from '../fakes/createFakeServices';
-import { decodeImage, type RgbaImage } from './pixels';
-import { renderSupersampledPdf, renderSvg } from './viewers';
+import { decodeImage, readRgbaImage, type RgbaImage } from './pixels';
+import { renderPdfPage, renderSvg } from './viewers';
 
 export const OUTPUTS = ['png', 'jpg', 'webp', 'svg', 'svg with live text', 'pdf'] as const;
 
@@ -101,4 +102,17 @@ export async function renderOutput(
       return decodeImage(await renderPageImage(design, pageId, options, exportResources));
     }
   }
+}
+
+/** PDFium snaps baselines and rectangles to whole pixels. Rendering at twice the size halves that. */
+async function renderSupersampledPdf(bytes: Uint8Array, size: Size): Promise<RgbaImage> {
+  const { skia } = services;
+  const doubledSize = { width: 2 * size.width, height: 2 * size.height };
+  const { pixels } = await renderPdfPage(bytes, doubledSize);
+  const image = createRgbaImage(skia, { ...doubledSize, rgbaBytes: pixels }, AlphaType.Opaque);
+  const halvedImage = resampleImage(skia, image, size);
+  const result = readRgbaImage(halvedImage);
+  halvedImage.dispose();
+  image.dispose();
+  return result;
 }

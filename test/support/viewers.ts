@@ -5,12 +5,9 @@ import { Resvg } from '@resvg/resvg-js';
 import { strFromU8 } from 'fflate';
 
 import { type Size } from '../../src/geometry/bounds';
-import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
-import { AlphaType } from '../../src/services/skia';
 import { type BundledFontId, FONT_FAMILIES, resolveFace } from '../../src/text/fonts/fontCatalog';
-import { readRgbaImage, type RgbaImage } from './pixels';
+import { type RgbaImage } from './pixels';
 import { readPdf } from './readPdf';
-import { getSkia } from './skia';
 
 const FONT_FACE_PATTERN = /@font-face\{font-family:'(.+?)';font-weight:(\d+);font-style:(\w+)/g;
 
@@ -39,19 +36,6 @@ export function renderPdfPage(bytes: Uint8Array, size: Size, pageIndex = 0): Pro
     const { data } = await document.getPage(pageIndex).render({ ...size, render: 'bitmap' });
     return { ...size, pixels: data };
   });
-}
-
-/** PDFium snaps baselines and rectangles to whole pixels. Rendering at twice the size halves that. */
-export async function renderSupersampledPdf(bytes: Uint8Array, size: Size): Promise<RgbaImage> {
-  const skia = getSkia();
-  const doubledSize = { width: 2 * size.width, height: 2 * size.height };
-  const { pixels } = await renderPdfPage(bytes, doubledSize);
-  const image = createRgbaImage(skia, { ...doubledSize, rgbaBytes: pixels }, AlphaType.Opaque);
-  const halvedImage = resampleImage(skia, image, size);
-  const result = readRgbaImage(halvedImage);
-  halvedImage.dispose();
-  image.dispose();
-  return result;
 }
 
 /** Returns the width and height of one box of each page, in user units, to two decimals. */
