@@ -1,4 +1,11 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -48,6 +55,22 @@ describe('NumberField', () => {
     fireEvent(input, 'blur');
 
     expect(onChange.mock.calls).toEqual([[-8.5]]);
+  });
+
+  test('commits when a press on a button begins, which blurs no field on a phone', async () => {
+    const events = [];
+    render(
+      <>
+        <NumberField label="X" value={5} min={0} max={10} onChange={(x) => events.push(x)} />
+        <Button label="Share" onPress={() => events.push('press')} />
+      </>,
+      { wrapper },
+    );
+    fireEvent.changeText(screen.getByLabelText('X'), '7');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Share' }));
+
+    expect(events).toEqual([7, 'press']);
   });
 
   test('commits when it unmounts', () => {

@@ -1,9 +1,9 @@
-import { type ReactNode, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { SPACING } from '../theme/tokens';
+import { useFocusedFieldReveal } from '../useFocusedFieldReveal';
 
 interface SheetScrollViewProps {
   onContentHeightChange: (height: number) => void;
@@ -11,17 +11,7 @@ interface SheetScrollViewProps {
 }
 
 export function SheetScrollView({ onContentHeightChange, children }: SheetScrollViewProps) {
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-
-  /** The sheet shrinks above the keyboard, which can push the focused field out of view. */
-  function revealFocusedField() {
-    if (!KeyboardController.isVisible() || !contentRef.current) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_x, y) => {
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, y - SPACING.xxl), animated: false });
-    });
-  }
-
+  const { scrollViewRef, contentRef, revealFocusedField } = useFocusedFieldReveal();
   return (
     <ScrollView
       ref={scrollViewRef}

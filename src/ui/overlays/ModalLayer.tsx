@@ -17,7 +17,7 @@ interface ModalLayerProps {
 
 /** Covers the window, and keeps touches and screen reader focus away from what lies beneath. */
 export function ModalLayer({ isDimmed, onDismiss, onBackdropPress, children }: ModalLayerProps) {
-  useBackHandler(true, onDismiss);
+  useBackHandler(true, onDismiss, { isModal: true });
 
   return (
     <Animated.View

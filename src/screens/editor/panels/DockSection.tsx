@@ -7,6 +7,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Text } from '../../../ui/components/Text';
 import { SPACING } from '../../../ui/theme/tokens';
+import { useFocusedFieldReveal } from '../../../ui/useFocusedFieldReveal';
 
 interface DockSectionProps {
   title: string;
@@ -63,13 +64,17 @@ export function DockHeader({ title, tabs, children }: DockHeaderProps) {
 
 /** Gives content the margins and gaps that it has in a sheet. */
 export function DockScrollView({ children }: { children: ReactNode }) {
+  const { scrollViewRef, contentRef, revealFocusedField } = useFocusedFieldReveal();
   return (
     <ScrollView
+      ref={scrollViewRef}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      onLayout={revealFocusedField}
     >
-      {children}
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        {children}
+      </View>
     </ScrollView>
   );
 }
