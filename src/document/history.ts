@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { patchSchema } from './patch';
 
-export const historyEntrySchema = z.object({
+const historyEntrySchema = z.object({
   /** Increases along `entries`. */
   seq: z.int().min(0),
   label: z.string().max(200),

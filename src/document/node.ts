@@ -111,5 +111,4 @@ export type PathNode = NodeOfType<'path'>;
 export type ImageNode = NodeOfType<'image'>;
 export type QrNode = NodeOfType<'qr'>;
 export type LeafNode = Exclude<DesignNode, GroupNode>;
-export type BoxNode = Exclude<LeafNode, TextNode>;
 export type NodeRecord = Record<NodeId, DesignNode>;

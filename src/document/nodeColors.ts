@@ -32,7 +32,7 @@ export function mapNodeColors(source: DesignNode, mapColor: MapColor): DesignNod
   return node;
 }
 
-export function listPaintColors(paint: Paint): Color[] {
+function listPaintColors(paint: Paint): Color[] {
   if (paint.kind === 'none') return [];
   return paint.kind === 'solid' ? [paint.color] : paint.stops.map(({ color }) => color);
 }

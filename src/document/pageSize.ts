@@ -8,7 +8,7 @@ export const MIN_DPI = 72;
 export const MAX_DPI = 600;
 export const DEFAULT_PRINT_DPI = 300;
 /** The density at which a page measured in px prints. */
-export const SCREEN_DPI = 96;
+const SCREEN_DPI = 96;
 export const MILLIMETERS_PER_INCH = 25.4;
 export const POINTS_PER_INCH = 72;
 export const UNITS = ['px', 'mm', 'in'] as const;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { unitIntervalSchema } from './paint';
 
 /** The SHA-256 of the stored image file, in hexadecimal. */
-export const imageIdSchema = z.string().regex(/^[0-9a-f]{64}$/);
+const imageIdSchema = z.string().regex(/^[0-9a-f]{64}$/);
 
 export const photoSchema = z.object({
   imageId: imageIdSchema,

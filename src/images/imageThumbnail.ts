@@ -1,7 +1,13 @@
 import { type ImageId } from '../document/photo';
 import { type Skia } from '../services/skia';
 import { openStoredImage, type ImageStore } from './imageStore';
-import { downscaleSize, getImageSize, resampleImage } from './rasterImage';
+import {
+  downscaleSize,
+  drawScaledImage,
+  encodePngDataUri,
+  getImageSize,
+  rasterizeDrawing,
+} from './rasterImage';
 
 /** Returns a reduced copy of a stored image as the data URI of a PNG. */
 export async function renderImageThumbnail(
@@ -14,10 +20,13 @@ export async function renderImageThumbnail(
   try {
     const size = getImageSize(image);
     const scale = longestSidePx / Math.max(size.width, size.height);
-    const thumbnail = resampleImage(skia, image, downscaleSize(size, scale));
-    const base64 = thumbnail.encodeToBase64();
-    thumbnail.dispose();
-    return `data:image/png;base64,${base64}`;
+    const thumbnailSize = downscaleSize(size, scale);
+    return rasterizeDrawing(
+      skia,
+      thumbnailSize,
+      (canvas) => drawScaledImage(canvas, image, thumbnailSize),
+      encodePngDataUri,
+    );
   } finally {
     image.dispose();
   }

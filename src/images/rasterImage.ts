@@ -57,6 +57,24 @@ export function renderImage(skia: Skia, size: Size, draw: (canvas: SkCanvas) => 
   }
 }
 
+/**
+ * Draws onto a transparent surface and passes its pixels to `readImage`. The surface is released
+ * before the function returns, so a sequence of calls holds one surface at a time.
+ */
+export function rasterizeDrawing<Result>(
+  skia: Skia,
+  sizePx: Size,
+  drawContent: (canvas: SkCanvas) => void,
+  readImage: (image: SkImage) => Result,
+): Result {
+  const image = renderImage(skia, sizePx, drawContent);
+  try {
+    return readImage(image);
+  } finally {
+    image.dispose();
+  }
+}
+
 /** Returns a copy of `sourceRect`, in pixels, scaled to `size`. The caller disposes the copy. */
 export function resampleImage(
   skia: Skia,
@@ -114,6 +132,10 @@ export function drawImageRegion(
   canvas.scale(scaleX, scaleY);
   canvas.drawRect(sourceRect, paint);
   canvas.restore();
+}
+
+export function encodePngDataUri(image: SkImage): string {
+  return `data:image/png;base64,${image.encodeToBase64()}`;
 }
 
 export function readImagePixels(image: SkImage): ImagePixels {

@@ -5,6 +5,7 @@ import { renderPageImage } from '../export/raster/renderPageImage';
 import { ImageCache } from '../images/ImageCache';
 import { type ImageStore } from '../images/imageStore';
 import { type AppPath, type Services } from '../services/services';
+import { yieldToEventLoop } from '../services/yieldToEventLoop';
 import { type TextEngine } from '../text/textLayout';
 import { TaskQueue } from './TaskQueue';
 
@@ -48,7 +49,7 @@ export class TemplateThumbnailStore {
   /** Runs tasks one at a time, each in its own turn of the event loop, so that taps get through. */
   private runInTurn<Result>(signal: AbortSignal | undefined, task: () => Promise<Result>) {
     return this.renderQueue.runTask(async () => {
-      await new Promise<void>((resolve) => this.dependencies.services.clock.startTimer(resolve, 0));
+      await yieldToEventLoop(this.dependencies.services.clock);
       if (signal?.aborted) throw new Error('signal is aborted');
       return task();
     });

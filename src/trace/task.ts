@@ -1,4 +1,5 @@
 import { type Clock } from '../services/services';
+import { yieldToEventLoop } from '../services/yieldToEventLoop';
 
 /** Half of the 50 ms that the interface may wait, which leaves time for the step in progress. */
 const TIME_SLICE_MS = 25;
@@ -35,7 +36,7 @@ export async function runTask<Result>(
   let progress = 0;
   for (;;) {
     onProgress(progress);
-    await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+    await yieldToEventLoop(clock);
     if (signal.aborted) return null;
     const deadlineMs = clock.getNow().getTime() + TIME_SLICE_MS;
     do {

@@ -5,20 +5,15 @@ import {
 } from '../../src/catalog/templates/nodeBuilder';
 import { type LeafData } from '../../src/document/nodeData';
 import { type PageSizeInput } from '../../src/document/pageSize';
-import { createSolidPaint, type Stroke } from '../../src/document/paint';
+import { type Stroke } from '../../src/document/paint';
 import { type Photo } from '../../src/document/photo';
 import { IDENTITY_TRANSFORM } from '../../src/document/transform';
 import { type Bounds, type Size } from '../../src/geometry/bounds';
-import { createFillPaint } from '../../src/render/skia/skiaPaint';
+import { createColorPaint } from '../support/imageFiles';
 import { storePhoto } from '../support/outputs';
-import { getSkia } from '../support/skia';
 
 export const A5: PageSizeInput = { width: 148, height: 210, unit: 'mm' };
 export const BADGE: PageSizeInput = { width: 90, height: 55, unit: 'mm' };
-
-function createColorPaint(color: string) {
-  return createFillPaint(getSkia(), createSolidPaint(color));
-}
 
 /** A JPEG whose left half is red and whose right half is blue. */
 export function storeTwoColorPhoto(size: Size = { width: 160, height: 96 }): Promise<Photo> {

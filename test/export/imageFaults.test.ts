@@ -1,5 +1,6 @@
 import { importImage } from '../../src/images/importImage';
 import { createFakeServices } from '../fakes/createFakeServices';
+import { addExif } from '../support/imageFiles';
 import { createDesignWithNodes, exportImageStore, OUTPUTS, renderOutput } from '../support/outputs';
 import { getPixel } from '../support/pixels';
 import { createImage, storeTransparentLogo, storeTwoColorPhoto } from './fixtures';
@@ -66,20 +67,11 @@ async function importOrientedPhotos() {
     [1, 2, 3, 4, 5, 6, 7, 8].map(async (orientation) => {
       const uri = services.filePicker.registerFile(
         `${orientation}.jpg`,
-        addExifOrientation(jpeg, orientation),
+        addExif(jpeg, orientation),
       );
       return importImage(await services.filePicker.openFile(uri), services, exportImageStore);
     }),
   );
-}
-
-function addExifOrientation(jpeg, orientation) {
-  const segment = `ffe10022 457869660000 4d4d002a00000008 0001 0112000300000001000${orientation}0000 00000000`;
-  return new Uint8Array([
-    ...jpeg.subarray(0, 2),
-    ...Buffer.from(segment.replaceAll(' ', ''), 'hex'),
-    ...jpeg.subarray(2),
-  ]);
 }
 
 function findRedSide(image, left) {

@@ -1,7 +1,8 @@
 import { crc32, deflateSync } from 'node:zlib';
 
-import { encodeImage, rasterizeDrawing } from '../../src/export/raster/rasterize';
+import { encodeImage } from '../../src/export/raster/encodeImage';
 import { type Size } from '../../src/geometry/bounds';
+import { rasterizeDrawing } from '../../src/images/rasterImage';
 import { type ExternalFile } from '../../src/services/services';
 import { type SkCanvas, type SkPaint } from '../../src/services/skia';
 import { getSkia } from './skia';

@@ -5,7 +5,7 @@ import { nodeAssetLoader } from '../fakes/nodeServices';
 
 type TextFields = Partial<LeafData<'text'>>;
 
-export const textEngine = createTextEngine(nodeAssetLoader);
+const textEngine = createTextEngine(nodeAssetLoader);
 
 /** Every character of this style is 60 px wide. */
 export const MONOSPACE: TextFields = { fontId: 'ibm-plex-mono' };

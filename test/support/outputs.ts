@@ -12,7 +12,6 @@ import { FULL_CROP_RECT, type Photo } from '../../src/document/photo';
 import { createSingleDesignSequence } from '../../src/export/designSequence';
 import { type PrintOptions } from '../../src/export/imposition/layOutSheets';
 import { writePdf } from '../../src/export/pdf/writePdf';
-import { encodeImage, rasterizeDrawing } from '../../src/export/raster/rasterize';
 import { getScaledSize } from '../../src/export/raster/rasterSize';
 import { renderPageImage } from '../../src/export/raster/renderPageImage';
 import { writeSvg } from '../../src/export/svg/writeSvg';
@@ -23,6 +22,7 @@ import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
 import { AlphaType, type SkCanvas } from '../../src/services/skia';
 import { createTextEngine } from '../../src/text/createTextEngine';
 import { createFakeServices, createSequentialIds } from '../fakes/createFakeServices';
+import { encodeDrawing } from './imageFiles';
 import { decodeImage, readRgbaImage, type RgbaImage } from './pixels';
 import { renderPdfPage, renderSvg } from './viewers';
 
@@ -68,10 +68,7 @@ export async function storePhoto(
   size: Size,
   drawContent: (canvas: SkCanvas) => void,
 ): Promise<Photo> {
-  const bytes = rasterizeDrawing(services.skia, size, drawContent, (image) =>
-    encodeImage(image, format),
-  );
-  const imageId = await exportImageStore.writeImage(bytes);
+  const imageId = await exportImageStore.writeImage(encodeDrawing(format, size, drawContent));
   return { imageId, widthPx: size.width, heightPx: size.height, cropRect: FULL_CROP_RECT };
 }
 

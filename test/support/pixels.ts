@@ -1,4 +1,5 @@
-import { AlphaType, ColorType, type SkCanvas, type SkImage } from '../../src/services/skia';
+import { openEncodedImage, rasterizeDrawing, readImagePixels } from '../../src/images/rasterImage';
+import { type SkCanvas, type SkImage } from '../../src/services/skia';
 import { getSkia } from './skia';
 
 /** Unpremultiplied RGBA, four bytes a pixel, in row-major order. */
@@ -9,19 +10,13 @@ export interface RgbaImage {
 }
 
 export function readRgbaImage(image: SkImage): RgbaImage {
-  const size = { width: image.width(), height: image.height() };
-  const format = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
-  const pixels = image.readPixels(0, 0, { ...size, ...format });
-  if (!pixels) throw new Error(`readPixels failed for a ${size.width} × ${size.height} image`);
-  return { ...size, pixels: new Uint8Array(pixels) };
+  const { rgbaBytes, ...size } = readImagePixels(image);
+  return { ...size, pixels: rgbaBytes };
 }
 
 /** Decodes a PNG, JPEG, WebP or GIF file. */
 export function decodeImage(bytes: Uint8Array): RgbaImage {
-  const skia = getSkia();
-  const data = skia.Data.fromBytes(bytes);
-  const image = skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
+  const image = openEncodedImage(getSkia(), bytes);
   if (!image) throw new Error(`${bytes.length} bytes are not a supported image`);
   const rgbaImage = readRgbaImage(image);
   image.dispose();
@@ -34,15 +29,7 @@ export function rasterize(
   height: number,
   draw: (canvas: SkCanvas) => void,
 ): RgbaImage {
-  const surface = getSkia().Surface.Make(width, height);
-  if (!surface) throw new Error(`cannot allocate a ${width} × ${height} surface`);
-  surface.getCanvas().clear(getSkia().Color('transparent'));
-  draw(surface.getCanvas());
-  const image = surface.makeImageSnapshot();
-  const rgbaImage = readRgbaImage(image);
-  image.dispose();
-  surface.dispose();
-  return rgbaImage;
+  return rasterizeDrawing(getSkia(), { width, height }, draw, readRgbaImage);
 }
 
 /** Returns `[red, green, blue, alpha]`, each from 0 to 255. */

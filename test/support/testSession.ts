@@ -13,7 +13,6 @@ import { FULL_CROP_RECT, type Photo } from '../../src/document/photo';
 import { deleteNodes, insertNodes } from '../../src/editor/commands/nodes';
 import { createAppStores, type AppStores } from '../../src/editor/session/appStores';
 import { type EditorSession } from '../../src/editor/session/EditorSession';
-import { renderImage } from '../../src/images/rasterImage';
 import { type ExternalFile } from '../../src/services/services';
 import {
   writeDesignFile,
@@ -21,6 +20,7 @@ import {
 } from '../../src/storage/designFile/writeDesignFile';
 import { type DesignState } from '../../src/storage/designState';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { createColorPaint, encodeDrawing } from './imageFiles';
 
 const PAGE_SIZE = { width: 100, height: 100 };
 
@@ -93,12 +93,10 @@ export class TestSession {
 
   /** Stores a PNG of one color. Decoders ignore the `paddingByteCount` zeros that follow it. */
   async storePhoto(color: Color = '#0000FF', paddingByteCount = 0): Promise<Photo> {
-    const { skia } = this.services;
-    const image = renderImage(skia, { width: 4, height: 4 }, (canvas) =>
-      canvas.clear(skia.Color(color)),
+    const png = encodeDrawing('png', { width: 4, height: 4 }, (canvas) =>
+      canvas.drawPaint(createColorPaint(color)),
     );
-    const bytes = Buffer.concat([image.encodeToBytes(), new Uint8Array(paddingByteCount)]);
-    image.dispose();
+    const bytes = Buffer.concat([png, new Uint8Array(paddingByteCount)]);
     const imageId = await this.app.imageStore.writeImage(bytes);
     return { imageId, widthPx: 4, heightPx: 4, cropRect: FULL_CROP_RECT };
   }

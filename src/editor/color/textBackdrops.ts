@@ -1,16 +1,19 @@
 import { formatColor } from '../../document/color';
 import { type Design, type Page } from '../../document/design';
 import { type NodeId } from '../../document/node';
+import { getPageRect } from '../../document/pageSize';
 import { WHITE, type Color } from '../../document/paint';
 import { getPageMatrix, getVisibleLeafNodes } from '../../document/tree';
 import { getBoundsCenter, transformBounds } from '../../geometry/bounds';
 import { clampNumber } from '../../geometry/scalar';
+import { rasterizeDrawing, readImagePixels } from '../../images/rasterImage';
 import { buildDisplayList } from '../../render/buildDisplayList';
 import { getPageItems } from '../../render/displayList';
 import { type RenderResources } from '../../render/resources';
 import { drawItems } from '../../render/skia/drawItems';
+import { fitCanvas } from '../../render/skia/fitCanvas';
 import { createSkiaColor } from '../../render/skia/skiaPaint';
-import { AlphaType, ColorType } from '../../services/skia';
+import { type SkCanvas } from '../../services/skia';
 import { applyCommands } from '../commands/command';
 import { updateNodes } from '../commands/nodes';
 
@@ -51,24 +54,12 @@ function samplePageBackdrops(
 }
 
 /** Returns the RGBA pixels of the page on white, stretched to a square. */
-function rasterizePage(
-  design: Design,
-  page: Page,
-  resources: RenderResources,
-): Uint8Array | Float32Array {
-  const surface = resources.skia.Surface.Make(RASTER_SIDE_PX, RASTER_SIDE_PX);
-  if (!surface) throw new Error(`cannot allocate a surface of ${RASTER_SIDE_PX} px per side`);
-  const canvas = surface.getCanvas();
-  canvas.clear(createSkiaColor(WHITE));
-  canvas.scale(RASTER_SIDE_PX / design.widthPx, RASTER_SIDE_PX / design.heightPx);
-  drawItems(canvas, getPageItems(buildDisplayList(design, page.id, resources)), resources);
-  const pixels = canvas.readPixels(0, 0, {
-    width: RASTER_SIDE_PX,
-    height: RASTER_SIDE_PX,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
-  surface.dispose();
-  if (!pixels) throw new Error(`cannot read the pixels of page ${page.id}`);
-  return pixels;
+function rasterizePage(design: Design, page: Page, resources: RenderResources): Uint8Array {
+  const sizePx = { width: RASTER_SIDE_PX, height: RASTER_SIDE_PX };
+  const drawPage = (canvas: SkCanvas) => {
+    canvas.clear(createSkiaColor(WHITE));
+    fitCanvas(canvas, getPageRect(design), sizePx);
+    drawItems(canvas, getPageItems(buildDisplayList(design, page.id, resources)), resources);
+  };
+  return rasterizeDrawing(resources.skia, sizePx, drawPage, readImagePixels).rgbaBytes;
 }

@@ -1,15 +1,9 @@
 import { type Design } from '../../document/design';
 import { type DesignNode } from '../../document/node';
 import { type Color } from '../../document/paint';
-import { rasterizeDrawing } from '../../export/raster/rasterize';
-import {
-  createBounds,
-  createStretchMatrix,
-  expandBounds,
-  fitSize,
-  type Bounds,
-} from '../../geometry/bounds';
+import { expandBounds, fitSize, type Bounds } from '../../geometry/bounds';
 import { type Matrix } from '../../geometry/matrix';
+import { encodePngDataUri, rasterizeDrawing } from '../../images/rasterImage';
 import { buildGroupItem, buildLeafItem } from '../../render/buildDisplayList';
 import { createGroupItem } from '../../render/displayItems';
 import {
@@ -21,7 +15,7 @@ import {
 } from '../../render/displayList';
 import { type RenderResources } from '../../render/resources';
 import { drawItems } from '../../render/skia/drawItems';
-import { convertToSkiaMatrix } from '../../render/skia/skiaPath';
+import { fitCanvas } from '../../render/skia/fitCanvas';
 
 const RASTER_SIZE_PX = { width: 84, height: 84 };
 /** Drawing cost is counted in path points. Every item and glyph adds a fixed number of them. */
@@ -94,12 +88,10 @@ function renderDataUri(item: GroupItem, viewBox: Bounds, resources: RenderResour
     resources.skia,
     RASTER_SIZE_PX,
     (canvas) => {
-      canvas.concat(
-        convertToSkiaMatrix(createStretchMatrix(viewBox, createBounds(RASTER_SIZE_PX))),
-      );
+      fitCanvas(canvas, viewBox, RASTER_SIZE_PX);
       drawItems(canvas, [item], resources);
     },
-    (image) => `data:image/png;base64,${image.encodeToBase64()}`,
+    encodePngDataUri,
   );
 }
 

@@ -3,13 +3,14 @@ import { compareShallow, observable, reaction, runInAction } from 'mobx';
 import { type PageId } from '../../document/design';
 import { getSubtreeNodes } from '../../document/tree';
 import { loadDisplayList } from '../../export/designSequence';
-import { rasterizeDrawing } from '../../export/raster/rasterize';
 import { getSizeForLongestSide } from '../../export/raster/rasterSize';
 import { ImageCache } from '../../images/ImageCache';
 import { type ImageStore } from '../../images/imageStore';
+import { encodePngDataUri, rasterizeDrawing } from '../../images/rasterImage';
 import { getPageItems } from '../../render/displayList';
 import { drawItems } from '../../render/skia/drawItems';
 import { type Clock } from '../../services/services';
+import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { TaskQueue } from '../../storage/TaskQueue';
 import { type Editor } from '../editor';
 
@@ -46,7 +47,7 @@ export class PageThumbnailStore {
     const queueUpdate = () => {
       const update = this.renderQueue.runTask(async () => {
         // Lets touches through between two pages.
-        await new Promise<void>((resolve) => this.clock.startTimer(resolve, 0));
+        await yieldToEventLoop(this.clock);
         if (isWatched) await this.updateThumbnail(pageId);
       });
       // After a failure the previous image stays, and the next edit tries again.
@@ -101,7 +102,7 @@ export class PageThumbnailStore {
           canvas.scale(sizePx.width / design.widthPx, sizePx.height / design.heightPx);
           drawItems(canvas, items, resources);
         },
-        (image) => `data:image/png;base64,${image.encodeToBase64()}`,
+        encodePngDataUri,
       );
     } finally {
       imageSource.dispose();

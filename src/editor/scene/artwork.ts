@@ -1,21 +1,15 @@
-import { colord } from 'colord';
-
+import { formatColor } from '../../document/color';
 import { getPageRect } from '../../document/pageSize';
 import { type Color } from '../../document/paint';
 import { containsPoint } from '../../geometry/bounds';
 import { type Point } from '../../geometry/point';
-import { renderImage } from '../../images/rasterImage';
+import { rasterizeDrawing, readImagePixels } from '../../images/rasterImage';
 import { drawItems } from '../../render/skia/drawItems';
 import { recordPicture, UNLIMITED_BOUNDS } from '../../render/skia/recordPicture';
-import { AlphaType, ColorType, type SkPicture } from '../../services/skia';
+import { type SkCanvas, type SkPicture } from '../../services/skia';
 import { type Editor } from '../editor';
 
-const SAMPLE_FORMAT = {
-  width: 1,
-  height: 1,
-  colorType: ColorType.RGBA_8888,
-  alphaType: AlphaType.Unpremul,
-};
+const SAMPLE_SIZE_PX = { width: 1, height: 1 };
 
 /** Records the current page with any preview, in page space. The caller disposes the picture. */
 export function recordArtwork(editor: Editor): SkPicture {
@@ -44,14 +38,19 @@ export function readArtworkColor(
   if (!containsPoint(getPageRect(editor.document.design), pagePoint)) return null;
   // The sample is no larger than a page px or a screen px, so that thin strokes keep their color.
   const scale = Math.max(1, editor.viewport.zoom);
-  const image = renderImage(editor.resources.skia, SAMPLE_FORMAT, (canvas) => {
+  const drawSample = (canvas: SkCanvas) => {
     canvas.scale(scale, scale);
     canvas.translate(-pagePoint.x, -pagePoint.y);
     editor.artworkRenderer.drawPage(canvas, getPageState(editor));
-  });
-  const [r = 0, g = 0, b = 0, a = 0] = image.readPixels(0, 0, SAMPLE_FORMAT) ?? [];
-  image.dispose();
-  return a === 0 ? null : { color: colord({ r, g, b }).toHex().toUpperCase(), alpha: a / 255 };
+  };
+  const sample = rasterizeDrawing(
+    editor.resources.skia,
+    SAMPLE_SIZE_PX,
+    drawSample,
+    readImagePixels,
+  );
+  const [r = 0, g = 0, b = 0, a = 0] = sample.rgbaBytes;
+  return a === 0 ? null : { color: formatColor({ r, g, b }), alpha: a / 255 };
 }
 
 function getPageState({ document, selection, resourceRevision }: Editor) {

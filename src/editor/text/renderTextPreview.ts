@@ -1,10 +1,10 @@
 import { type LeafData } from '../../document/nodeData';
-import { rasterizeDrawing } from '../../export/raster/rasterize';
-import { createBounds, createStretchMatrix, fitSize, type Size } from '../../geometry/bounds';
+import { fitSize, type Size } from '../../geometry/bounds';
+import { encodePngDataUri, rasterizeDrawing } from '../../images/rasterImage';
 import { buildLeafItem } from '../../render/buildDisplayList';
 import { type RenderResources } from '../../render/resources';
 import { drawItems } from '../../render/skia/drawItems';
-import { convertToSkiaMatrix } from '../../render/skia/skiaPath';
+import { fitCanvas } from '../../render/skia/fitCanvas';
 
 /** Returns the data URI of a transparent PNG that `text` is fitted into. */
 export async function renderTextPreview(
@@ -15,14 +15,14 @@ export async function renderTextPreview(
   const node = { ...text, id: 'preview' };
   await resources.textEngine.loadTexts([node]);
   const item = buildLeafItem(node, resources);
-  const fittedBounds = fitSize(item.bounds, createBounds(sizePx), 'contain');
+  const viewBox = fitSize(sizePx, item.bounds, 'cover');
   return rasterizeDrawing(
     resources.skia,
     sizePx,
     (canvas) => {
-      canvas.concat(convertToSkiaMatrix(createStretchMatrix(item.bounds, fittedBounds)));
+      fitCanvas(canvas, viewBox, sizePx);
       drawItems(canvas, [item], resources);
     },
-    (image) => `data:image/png;base64,${image.encodeToBase64()}`,
+    encodePngDataUri,
   );
 }

@@ -1,3 +1,4 @@
+import { getPageIndex } from '../../document/design';
 import { type RenderResources } from '../../render/resources';
 import { type Codec } from '../../services/services';
 import {
@@ -8,7 +9,7 @@ import {
   type SequencePage,
 } from '../designSequence';
 import { type PrintOptions } from '../imposition/layOutSheets';
-import { RASTER_MIME_TYPES, type RasterFormat } from '../raster/rasterize';
+import { RASTER_MIME_TYPES, type RasterFormat } from '../raster/encodeImage';
 import { getScaledSize } from '../raster/rasterSize';
 import { renderPageImage } from '../raster/renderPageImage';
 import { writeSvg } from '../svg/writeSvg';
@@ -83,5 +84,5 @@ async function createPageFile(
 function getPageFileName({ design, pageId }: SequencePage): string {
   const name = sanitizeFileName(design.name);
   if (design.pages.length === 1) return name;
-  return `${name} - page ${design.pages.findIndex(({ id }) => id === pageId) + 1}`;
+  return `${name} - page ${getPageIndex(design, pageId) + 1}`;
 }

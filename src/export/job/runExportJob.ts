@@ -4,6 +4,7 @@ import {
   type OutputFile,
   type Services,
 } from '../../services/services';
+import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { type ReportProgress } from '../designSequence';
 import { createUniqueNamer } from './fileNames';
 import { type CreateFile } from './planFiles';
@@ -94,7 +95,7 @@ function createProgressReporter(job: ExportJob, { clock }: JobServices): ReportP
   return async (completedCount, totalCount) => {
     if (clock.getNow().getTime() - lastYieldTimeMs >= YIELD_INTERVAL_MS) {
       job.onProgress({ completedCount, totalCount });
-      await new Promise<void>((resolve) => clock.startTimer(resolve, 0));
+      await yieldToEventLoop(clock);
       lastYieldTimeMs = clock.getNow().getTime();
     }
     if (job.signal.aborted) throw new JobCancelledError();

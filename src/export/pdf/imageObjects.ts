@@ -4,7 +4,7 @@ import { type Bounds } from '../../geometry/bounds';
 import { createRgbaImage, readImagePixels } from '../../images/rasterImage';
 import { AlphaType, type Skia, type SkImage } from '../../services/skia';
 import { concatenateBytes } from '../concatenateBytes';
-import { encodeImage } from '../raster/rasterize';
+import { encodeImage } from '../raster/encodeImage';
 import { type ContentStream } from './ContentStream';
 import { type PdfDictionary, type PdfFile, type PdfReference } from './PdfFile';
 

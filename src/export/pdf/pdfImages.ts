@@ -6,11 +6,13 @@ import {
   downscaleSize,
   getImageSize,
   premultiplyImage,
+  rasterizeDrawing,
   resampleImage,
 } from '../../images/rasterImage';
 import { createGroupItem } from '../../render/displayItems';
 import { type GroupItem, type ImageItem } from '../../render/displayList';
 import { drawItems } from '../../render/skia/drawItems';
+import { fitCanvas } from '../../render/skia/fitCanvas';
 import { createSkiaColor } from '../../render/skia/skiaPaint';
 import {
   FilterMode,
@@ -19,13 +21,11 @@ import {
   type Skia,
   type SkImage,
 } from '../../services/skia';
-import { rasterizeDrawing } from '../raster/rasterize';
 import {
-  fitCanvasToRegion,
   getVisibleRegion,
   isImageOpaque,
   rasterizeImageRegion,
-  type RasterRegion,
+  type ImageRegion,
 } from '../vector/imageRegion';
 import { type VectorResources } from '../vector/vectorResources';
 import { clipBounds } from '../vector/visibleBounds';
@@ -140,7 +140,7 @@ export function drawRasterShadow(
 
   const drawCoverage = (canvas: SkCanvas) => {
     canvas.clear(createSkiaColor(BLACK));
-    fitCanvasToRegion(canvas, region);
+    fitCanvas(canvas, region.bounds, region.sizePx);
     beginShadowLayer(canvas, shadow, skia);
     drawItems(canvas, [createGroupItem(children, { clip })], resources);
     canvas.restore();
@@ -157,7 +157,7 @@ export function drawRasterShadow(
   });
 }
 
-function getShadowRegion(bounds: Bounds, blur: number, maxImageScale: number): RasterRegion {
+function getShadowRegion(bounds: Bounds, blur: number, maxImageScale: number): ImageRegion {
   const minScale = maxImageScale * MIN_SHADOW_RESOLUTION_RATIO;
   const scale = Math.min(
     clampNumber(SHADOW_PIXELS_PER_BLUR_RADIUS / blur, minScale, maxImageScale),

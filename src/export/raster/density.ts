@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
-import { type RasterFormat } from './rasterize';
+import { concatenateBytes } from '../concatenateBytes';
+import { type RasterFormat } from './encodeImage';
 
 const INCHES_PER_METER = 1 / 0.0254;
 /** The PNG signature and the IHDR chunk, which must come first. */
@@ -25,11 +26,11 @@ export function addDensity(bytes: Uint8Array, format: RasterFormat, dpi: number)
 
 function addPngDensity(bytes: Uint8Array, dpi: number): Uint8Array {
   const chunk = createDensityChunk(Math.round(dpi * INCHES_PER_METER));
-  const result = new Uint8Array(bytes.length + chunk.length);
-  result.set(bytes.subarray(0, PNG_HEADER_BYTE_COUNT));
-  result.set(chunk, PNG_HEADER_BYTE_COUNT);
-  result.set(bytes.subarray(PNG_HEADER_BYTE_COUNT), PNG_HEADER_BYTE_COUNT + chunk.length);
-  return result;
+  return concatenateBytes([
+    bytes.subarray(0, PNG_HEADER_BYTE_COUNT),
+    chunk,
+    bytes.subarray(PNG_HEADER_BYTE_COUNT),
+  ]);
 }
 
 /** A chunk is its data length, its type, its data, and a checksum of the type and the data. */

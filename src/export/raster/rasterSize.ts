@@ -1,6 +1,6 @@
 import { type PageSize } from '../../document/pageSize';
 import { type Size } from '../../geometry/bounds';
-import { type RasterFormat } from './rasterize';
+import { type RasterFormat } from './encodeImage';
 
 type PixelSize = Pick<PageSize, 'widthPx' | 'heightPx'>;
 

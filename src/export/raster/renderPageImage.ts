@@ -1,6 +1,7 @@
 import { type Design, type PageId } from '../../document/design';
 import { WHITE } from '../../document/paint';
 import { type Size } from '../../geometry/bounds';
+import { rasterizeDrawing } from '../../images/rasterImage';
 import { getPageItems } from '../../render/displayList';
 import { type RenderResources } from '../../render/resources';
 import { drawItems } from '../../render/skia/drawItems';
@@ -8,7 +9,7 @@ import { createSkiaColor } from '../../render/skia/skiaPaint';
 import { BlendMode, type SkCanvas } from '../../services/skia';
 import { loadDisplayList } from '../designSequence';
 import { addDensity } from './density';
-import { encodeImage, rasterizeDrawing, type RasterFormat } from './rasterize';
+import { encodeImage, type RasterFormat } from './encodeImage';
 
 interface PageImageOptions {
   format: RasterFormat;

@@ -1,5 +1,6 @@
 import { BLACK, createSolidPaint, NO_STROKE } from '../../document/paint';
 import { createBounds } from '../../geometry/bounds';
+import { encodePngDataUri, rasterizeDrawing } from '../../images/rasterImage';
 import { createPathItem } from '../../render/displayItems';
 import { getPageItems, type PathItem } from '../../render/displayList';
 import { type RenderResources } from '../../render/resources';
@@ -9,7 +10,6 @@ import { ClipOp, type SkCanvas } from '../../services/skia';
 import { getSequencePage, loadDisplayList, type DesignSequence } from '../designSequence';
 import { getPlacementMatrix, getPrintedBounds } from '../imposition/layOutSheets';
 import { type Sheet } from '../imposition/sheet';
-import { rasterizeDrawing } from './rasterize';
 import { getSizeForLongestSide } from './rasterSize';
 
 const LONGEST_SIDE_PX = 1000;
@@ -49,10 +49,7 @@ export async function renderSheetPreview(
     }
     drawItems(canvas, [createMarksItem(sheet, (MARK_WIDTH_PX * width) / sizePx.width)], resources);
   };
-  const base64 = rasterizeDrawing(resources.skia, sizePx, drawSheet, (image) =>
-    image.encodeToBase64(),
-  );
-  return `data:image/png;base64,${base64}`;
+  return rasterizeDrawing(resources.skia, sizePx, drawSheet, encodePngDataUri);
 }
 
 function createMarksItem({ marks, size }: Sheet, width: number): PathItem {

@@ -15,7 +15,7 @@ import {
   type ImageItem,
   type PathItem,
 } from '../../render/displayList';
-import { encodeImage, RASTER_MIME_TYPES } from '../raster/rasterize';
+import { encodeImage, RASTER_MIME_TYPES } from '../raster/encodeImage';
 import { getVisibleRegion, isImageOpaque, rasterizeImageRegion } from '../vector/imageRegion';
 import { formatMatrix } from '../vector/numberFormat';
 import { createSharpShadowItem } from '../vector/sharpShadow';

@@ -1,6 +1,5 @@
 import { FULL_CROP_RECT } from '../../document/photo';
 import {
-  createBounds,
   createStretchMatrix,
   transformBounds,
   type Bounds,
@@ -12,13 +11,13 @@ import { type ImageSource } from '../../images/imageSource';
 import { downscaleSize, premultiplyImage, renderImage } from '../../images/rasterImage';
 import { type ImageItem } from '../../render/displayList';
 import { drawItems, type DrawResources } from '../../render/skia/drawItems';
-import { convertToSkiaMatrix } from '../../render/skia/skiaPath';
+import { fitCanvas } from '../../render/skia/fitCanvas';
 import { AlphaType, type SkCanvas, type SkImage } from '../../services/skia';
 import { type VectorResources } from './vectorResources';
 import { clipBounds } from './visibleBounds';
 
 /** A rectangle of local space and the size of the bitmap that a vector file stores for it. */
-export interface RasterRegion {
+export interface ImageRegion {
   bounds: Bounds;
   sizePx: Size;
 }
@@ -33,7 +32,7 @@ export function getVisibleRegion(
   item: ImageItem,
   visibleBounds: Bounds,
   { imageSource, maxImageScale }: VectorResources,
-): RasterRegion | null {
+): ImageRegion | null {
   const image = imageSource.getImage(item.imageId);
   const clippedBounds = clipBounds(item.bounds, visibleBounds);
   if (!image || !clippedBounds) return null;
@@ -52,14 +51,14 @@ export function getVisibleRegion(
 /** Passes the region's pixels, with the item's adjustments applied, to `readImage`. */
 export function rasterizeImageRegion<Result>(
   item: ImageItem,
-  region: RasterRegion,
+  region: ImageRegion,
   resources: DrawResources,
   readImage: (image: SkImage) => Result,
 ): Result {
   // The region may exceed the crop by part of a pixel, which must not be left transparent.
   const bounds = transformBounds(FULL_CROP_RECT, createStretchMatrix(item.sourceRect, item.bounds));
   const drawContent = (canvas: SkCanvas) => {
-    fitCanvasToRegion(canvas, region);
+    fitCanvas(canvas, region.bounds, region.sizePx);
     drawItems(canvas, [{ ...item, sourceRect: FULL_CROP_RECT, bounds }], resources);
   };
   const { skia } = resources;
@@ -69,10 +68,6 @@ export function rasterizeImageRegion<Result>(
   } finally {
     image.dispose();
   }
-}
-
-export function fitCanvasToRegion(canvas: SkCanvas, { bounds, sizePx }: RasterRegion): void {
-  canvas.concat(convertToSkiaMatrix(createStretchMatrix(bounds, createBounds(sizePx))));
 }
 
 /** Ignores rounding error, which would add an empty row or column at the edge of the image. */

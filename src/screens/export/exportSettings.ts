@@ -13,7 +13,7 @@ import {
   DEFAULT_QUALITY,
   RASTER_MIME_TYPES,
   type RasterFormat,
-} from '../../export/raster/rasterize';
+} from '../../export/raster/encodeImage';
 import { findExceededLimit, getLargestScale, RASTER_SCALES } from '../../export/raster/rasterSize';
 
 export type ExportFormat = FileOptions['format'] | 'design';

@@ -1,5 +1,5 @@
 import { type PageSize } from '../../document/pageSize';
-import { type RasterFormat } from '../../export/raster/rasterize';
+import { type RasterFormat } from '../../export/raster/encodeImage';
 import {
   findExceededLimit,
   getScaledSize,

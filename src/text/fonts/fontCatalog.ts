@@ -9,7 +9,7 @@ export const WEIGHT_NAMES = {
   900: 'Black',
 } as const;
 
-export type FontWeight = keyof typeof WEIGHT_NAMES;
+type FontWeight = keyof typeof WEIGHT_NAMES;
 /** Inter is the interface font. A design cannot choose it, and takes only symbols from it. */
 export type BundledFontId = FontId | 'inter';
 export type FontStyle = Pick<TextProps, 'fontId' | 'weight' | 'italic'>;

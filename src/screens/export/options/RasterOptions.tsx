@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { type RasterFormat } from '../../../export/raster/rasterize';
+import { type RasterFormat } from '../../../export/raster/encodeImage';
 import { findExceededLimit, RASTER_SCALES } from '../../../export/raster/rasterSize';
 import { Card } from '../../../ui/components/Card';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';

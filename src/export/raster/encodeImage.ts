@@ -1,7 +1,6 @@
-import { type Size } from '../../geometry/bounds';
 import { AllocationError } from '../../images/errors';
-import { getImageSize, renderImage } from '../../images/rasterImage';
-import { ImageFormat, type SkCanvas, type Skia, type SkImage } from '../../services/skia';
+import { getImageSize } from '../../images/rasterImage';
+import { ImageFormat, type SkImage } from '../../services/skia';
 
 export type RasterFormat = 'png' | 'jpg' | 'webp';
 
@@ -18,24 +17,6 @@ export const RASTER_MIME_TYPES: Record<RasterFormat, string> = {
 };
 
 export const DEFAULT_QUALITY = 90;
-
-/**
- * Draws onto a transparent surface and passes its pixels to `readImage`. The surface is released
- * before the function returns, so a sequence of calls holds one surface at a time.
- */
-export function rasterizeDrawing<Result>(
-  skia: Skia,
-  sizePx: Size,
-  drawContent: (canvas: SkCanvas) => void,
-  readImage: (image: SkImage) => Result,
-): Result {
-  const image = renderImage(skia, sizePx, drawContent);
-  try {
-    return readImage(image);
-  } finally {
-    image.dispose();
-  }
-}
 
 /** `quality` is 1 to 100. PNG ignores it, and WebP is lossless at 100. */
 export function encodeImage(
