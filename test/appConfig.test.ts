@@ -75,6 +75,12 @@ test('the development Android manifest keeps INTERNET for Metro', () => {
   expect(getPermissionNames(development.manifest, { isRemoved: false })).toContain('INTERNET');
 });
 
+test('turns off the Reanimated feature that resets an open sheet after a stall', () => {
+  const { staticFeatureFlags } = require('../package.json').reanimated;
+
+  expect(staticFeatureFlags.FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS).toBe(false);
+});
+
 describe('release Info.plist', () => {
   test.each([
     ['NSCameraUsageDescription', /^Take a photo/],

@@ -24,7 +24,7 @@ const FIRST_USE_TIPS = [
   },
   {
     id: 'guides',
-    message: 'Drag from a ruler to add a guide',
+    message: 'Drag or double-tap a ruler for a guide',
     isRelevant: ({ document }: Editor) =>
       document.history.entries.length >= GUIDE_TIP_MIN_EDIT_COUNT,
   },
