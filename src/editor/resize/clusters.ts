@@ -1,7 +1,10 @@
-import { getLeafNodes } from '../../document/tree';
+import { type LeafNode } from '../../document/node';
+import { getLeafNodes, getPageMatrix } from '../../document/tree';
 import { uniteBounds, type Bounds } from '../../geometry/bounds';
+import { transformSubpaths, type Subpath } from '../../geometry/path';
 import { getSubpathsBounds } from '../../geometry/pathBounds';
 import { clampNumber } from '../../geometry/scalar';
+import { getGlyphRunOutline } from '../../text/glyphOutlines';
 import { findRoot, uniteSets } from '../../trace/regions/unionFind';
 import { getCrossAxis, getInterval, type Growth, type Interval } from './growth';
 import { createPart, type LayoutContext, type Part } from './parts';
@@ -41,11 +44,23 @@ export function findClusters(parts: readonly Part[], context: LayoutContext): Cl
 
 /** Returns the bounds of each leaf and subpath, because scattered artwork has mostly empty bounds. */
 function getShapeBounds({ node }: Part, context: LayoutContext): Bounds[] {
-  return getLeafNodes(context.design, [node.id]).flatMap((leaf) =>
-    leaf.type === 'path' && leaf.subpaths.length > 1
-      ? getPageOutline(context.design, leaf).map((subpath) => getSubpathsBounds([subpath]))
-      : createPart(leaf, context).bounds,
-  );
+  return getLeafNodes(context.design, [node.id]).flatMap((leaf) => {
+    const subpaths = getScatteredSubpaths(leaf, context);
+    return (
+      subpaths?.map((subpath) => getSubpathsBounds([subpath])) ?? createPart(leaf, context).bounds
+    );
+  });
+}
+
+/** Returns the page-space subpaths of a compound path or of curved text, and otherwise null. */
+function getScatteredSubpaths(
+  leaf: LeafNode,
+  { design, textEngine }: LayoutContext,
+): Subpath[] | null {
+  if (leaf.type === 'path' && leaf.subpaths.length > 1) return getPageOutline(design, leaf);
+  if (leaf.type !== 'text' || leaf.curveAngle === 0) return null;
+  const outlines = textEngine.layoutText(leaf).runs.flatMap(getGlyphRunOutline);
+  return transformSubpaths(outlines, getPageMatrix(design, leaf.id));
 }
 
 function visitCells(bounds: Bounds, growth: Growth, visitCell: (cellIndex: number) => void): void {

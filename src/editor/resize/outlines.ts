@@ -27,7 +27,7 @@ const PARALLEL_TOLERANCE_PX = 0.5;
 /** A slanted line shorter than this fraction of the page is a detail, such as the side of a flag. */
 const MIN_LONG_LINE_RATIO = 0.2;
 /** A subpath of a border that is shorter than this fraction of the page is an ornament. */
-const MAX_ORNAMENT_RATIO = 0.5;
+const MAX_ORNAMENT_RATIO = 0.75;
 
 /** True when the outline leaves the page only along lines that can be continued. */
 export function canExtendOutline(subpaths: readonly Subpath[], growth: Growth): boolean {

@@ -10,6 +10,7 @@ import {
   getCrossAxis,
   getInterval,
   getLength,
+  getMidpoint,
   reachesEdge,
   spansPage,
   type Growth,
@@ -18,8 +19,8 @@ import { canExtendOutline, hasLongParallelLine } from './outlines';
 import { getPageOutline } from './reshapeNode';
 
 // Each ratio is a fraction of the page length.
-/** Artwork that ends within this distance past both edges was drawn as a strip across the page. */
-const MAX_STRIP_OVERSHOOT_RATIO = 0.12;
+/** A path across the page is a strip when it is this thin, or ends this close to both edges. */
+const STRIP_RATIO = 0.15;
 /** A path this long that is grouped with a strip belongs to it, like the flags on a cord. */
 const MIN_STRIP_DETAIL_RATIO = 0.7;
 const MIN_BORDER_RATIO = 0.8;
@@ -112,9 +113,15 @@ function getEdgeLeafRole(part: Part, context: LayoutContext): Role {
   if (!spansPage(interval, length) || isReadable(part)) return 'move';
   if (liesOnlyAtEnds(part, context)) return 'border';
   if (isFullPageArtwork(part, context)) return 'cover';
-  const overshoot = Math.max(-interval.start, interval.end - length);
-  const isStrip = part.node.type === 'path' && overshoot <= MAX_STRIP_OVERSHOOT_RATIO * length;
-  return isStrip && extraLength <= MAX_STRIP_COPY_COUNT * length ? 'repeat' : 'cover';
+  const canRepeat = isStrip(part, context.growth) && extraLength <= MAX_STRIP_COPY_COUNT * length;
+  return canRepeat ? 'repeat' : 'cover';
+}
+
+function isStrip({ node, bounds }: Part, { axis, length }: Growth): boolean {
+  const { start, end } = getInterval(bounds, axis);
+  const overshoot = Math.max(-start, end - length);
+  const thickness = getLength(getInterval(bounds, getCrossAxis(axis)));
+  return node.type === 'path' && Math.min(overshoot, thickness) <= STRIP_RATIO * length;
 }
 
 function isRowOfShapes({ node, bounds, role }: Part, { axis, length }: Growth): boolean {
@@ -139,8 +146,8 @@ function liesOnlyAtEnds({ node }: Part, { design, growth }: LayoutContext): bool
   return (
     node.type === 'path' &&
     getPageOutline(design, node).every((subpath) => {
-      const { start, end } = getInterval(getSubpathsBounds([subpath]), axis);
-      return Math.min(end, length - start) < END_ZONE_RATIO * length;
+      const midpoint = getMidpoint(getInterval(getSubpathsBounds([subpath]), axis));
+      return Math.min(midpoint, length - midpoint) < END_ZONE_RATIO * length;
     })
   );
 }

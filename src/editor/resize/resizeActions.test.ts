@@ -121,6 +121,30 @@ test('overlapping nodes keep their arrangement while separate ones move apart', 
   expect(nodeIds.map((nodeId) => getEdges(editor, nodeId)[1])).toEqual([300, 350, 1550]);
 });
 
+test('artwork across the end of a band stays there', async () => {
+  const editor = createTestEditor();
+  const disc = { name: '', x: 600, y: -50, width: 400, height: 400, fill: '#000000' };
+  const nodeIds = [
+    editor.addRect({ width: 1000, height: 300 }),
+    editor.addNode(createEllipse(disc)),
+  ];
+  editor.addRect({ x: 400, y: 600 });
+
+  await resizeTo(editor, 1000, 1800);
+
+  expect(nodeIds.map((nodeId) => getEdges(editor, nodeId)[3])).toEqual([300, 350]);
+});
+
+test('the corner ornaments of one path move apart and keep their size', async () => {
+  const editor = createTestEditor();
+  const nodeId = addPath(editor, 'M0 0H100Q100 100 0 100ZM1000 1000H900Q900 900 1000 900Z');
+
+  await resizeTo(editor, 2000, 1000);
+
+  const subpaths = getPageSubpaths(editor.document.design, editor.getNode(nodeId));
+  expect(subpaths.map(({ points }) => Math.round(points[1].x))).toEqual([100, 1900]);
+});
+
 test('a slanted band keeps its slope', async () => {
   const editor = createTestEditor();
   const nodeId = addPath(editor, 'M0 400L1000 300V500L0 600Z');

@@ -1,10 +1,11 @@
-import { containsBounds } from '../../geometry/bounds';
+import { containsBounds, intersectsBounds } from '../../geometry/bounds';
 import { findClusters, type Cluster } from './clusters';
 import { findGaps, sumValues, widenGaps } from './gaps';
 import {
   getInterval,
   getLength,
   getMidpoint,
+  getPageSide,
   reachesEdge,
   type GetOffset,
   type Growth,
@@ -14,12 +15,12 @@ import { getDetailIntervals } from './outlines';
 import { isBackdrop, isReadable, type LayoutContext, type Part } from './parts';
 import { getPageOutline } from './reshapeNode';
 
-// Each ratio is a fraction of the page length.
-/** A cluster that is this near to one edge, and no longer than the next ratio, decorates that edge. */
+/** A short cluster near one edge decorates that edge. Both limits are fractions of the page length. */
 const EDGE_ZONE_RATIO = 0.055;
 const MAX_DECORATION_RATIO = 0.55;
 /** Artwork at an edge leaves its cluster when the gaps would otherwise gain more than this multiple. */
 const MAX_GAP_GROWTH = 5;
+const MIN_INLAY_AREA_RATIO = 0.3;
 
 interface Spacing {
   getOffset: GetOffset;
@@ -37,9 +38,10 @@ export function planSpacing(parts: readonly Part[], context: LayoutContext): Spa
   };
   const getContent = () =>
     parts.filter((part) => part.role === 'move' && !anchoredOffsets.has(part));
-  const detailIntervals = parts
-    .filter(({ role }) => role === 'extend')
-    .flatMap(({ node }) => getDetailIntervals(getPageOutline(context.design, node), growth));
+  const bands = parts.filter(({ role }) => role === 'extend');
+  const detailIntervals = bands.flatMap(({ node }) =>
+    getDetailIntervals(getPageOutline(context.design, node), growth),
+  );
   const findContentGaps = () => {
     const intervals = getContent().map(({ bounds }) => getInterval(bounds, growth.axis));
     return findGaps([...intervals, ...detailIntervals], growth.length);
@@ -49,7 +51,7 @@ export function planSpacing(parts: readonly Part[], context: LayoutContext): Spa
     (part) => runsOffPage(part, growth) && isBackdrop(part, context),
   );
   anchorParts(backdrops.map((part) => [part, getEdgeOffset(part, growth)]));
-  anchorParts(anchorDecorations(getContent(), context));
+  anchorParts(anchorDecorations(getContent(), bands, context));
   if (sumValues(findContentGaps(), getLength) * MAX_GAP_GROWTH < growth.extraLength) {
     anchorParts(detachEdgeArtwork(getContent(), context));
   }
@@ -61,25 +63,42 @@ export function planSpacing(parts: readonly Part[], context: LayoutContext): Spa
   };
 }
 
-function anchorDecorations(parts: readonly Part[], context: LayoutContext): OffsetEntry[] {
+function anchorDecorations(
+  parts: readonly Part[],
+  bands: readonly Part[],
+  context: LayoutContext,
+): OffsetEntry[] {
   return findClusters(parts, context)
     .filter((cluster) => isDecoration(cluster, context.growth))
+    .filter((cluster) => !bands.some((band) => straddlesBandEnd(cluster, band, context.growth)))
     .flatMap((cluster) => assignOffset(cluster, getEdgeOffset(cluster, context.growth)));
 }
 
-/** Anchors each part that runs off the page, with the clusters that lie entirely on it. */
+/** Anchors each part that runs off the page, with its inlays and the clusters that lie on it. */
 function detachEdgeArtwork(parts: readonly Part[], context: LayoutContext): OffsetEntry[] {
   const { growth } = context;
   const edgeParts = parts.filter((part) => runsOffPage(part, growth));
   if (edgeParts.length === 0) return [];
-  const innerParts = parts.filter((part) => !runsOffPage(part, growth));
-  return [
-    ...edgeParts.map((part): OffsetEntry => [part, getEdgeOffset(part, growth)]),
-    ...findClusters(innerParts, context).flatMap((cluster) => {
-      const container = edgeParts.find(({ bounds }) => containsBounds(bounds, cluster.bounds));
-      return container ? assignOffset(cluster, getEdgeOffset(container, growth)) : [];
-    }),
-  ];
+  const entries: OffsetEntry[] = [];
+  const otherParts: Part[] = [];
+  for (const part of parts) {
+    const anchor = runsOffPage(part, growth)
+      ? part
+      : edgeParts.find((edgePart) => isInlay(part, edgePart));
+    if (anchor) entries.push([part, getEdgeOffset(anchor, growth)]);
+    else otherParts.push(part);
+  }
+  const clusterEntries = findClusters(otherParts, context).flatMap((cluster) => {
+    const anchor = edgeParts.find(({ bounds }) => containsBounds(bounds, cluster.bounds));
+    return anchor ? assignOffset(cluster, getEdgeOffset(anchor, growth)) : [];
+  });
+  return [...entries, ...clusterEntries];
+}
+
+/** True when `inner` covers much of `outer`, like a photo in its frame. */
+function isInlay({ bounds: inner }: Part, { bounds: outer }: Part): boolean {
+  const areaRatio = (inner.width * inner.height) / (outer.width * outer.height);
+  return areaRatio >= MIN_INLAY_AREA_RATIO && containsBounds(outer, inner);
 }
 
 function assignOffset({ parts }: Cluster, offset: number): OffsetEntry[] {
@@ -100,6 +119,18 @@ function isDecoration({ parts, bounds }: Cluster, { axis, length }: Growth): boo
     Math.min(...getMargins(interval, length)) < EDGE_ZONE_RATIO * length &&
     getLength(interval) <= MAX_DECORATION_RATIO * length &&
     (reachesEdge(interval, length) || !parts.some(isReadable))
+  );
+}
+
+/** Such a cluster must move with the visible end of the band, not with the page edge. */
+function straddlesBandEnd(cluster: Cluster, band: Part, { axis, length }: Growth): boolean {
+  const { start, end } = getInterval(cluster.bounds, axis);
+  const isStraddled = (position: number) =>
+    getPageSide(position, length) === 0 && position >= start && position <= end;
+  const bandInterval = getInterval(band.bounds, axis);
+  return (
+    intersectsBounds(cluster.bounds, band.bounds) &&
+    (isStraddled(bandInterval.start) || isStraddled(bandInterval.end))
   );
 }
 
