@@ -32,20 +32,24 @@ export function mapNodeColors(source: DesignNode, mapColor: MapColor): DesignNod
   return node;
 }
 
-function listPaintColors(paint: Paint): Color[] {
+export function listPaintColors(paint: Paint): Color[] {
   if (paint.kind === 'none') return [];
   return paint.kind === 'solid' ? [paint.color] : paint.stops.map(({ color }) => color);
 }
 
+/** Returns the node's colors in the order that `mapNodeColors` visits them, with repeats. */
+export function listColorSequence(node: DesignNode): Color[] {
+  const colors: Color[] = [];
+  mapNodeColors(node, (color) => {
+    colors.push(color);
+    return color;
+  });
+  return colors;
+}
+
 /** Returns the distinct colors in order of first use. */
 export function listNodeColors(nodes: readonly DesignNode[]): Color[] {
-  const colors = new Set<Color>();
-  const collectColor = (color: Color) => {
-    colors.add(color);
-    return color;
-  };
-  for (const node of nodes) mapNodeColors(node, collectColor);
-  return [...colors];
+  return [...new Set(nodes.flatMap(listColorSequence))];
 }
 
 /** Returns the nodes that make up the design's color scheme. Emoji keep their own colors. */

@@ -5,7 +5,7 @@ import { type DesignNode, type NodeId } from '../../document/node';
 import { getColorSchemeNodes, mapNodeColors, mapPaintColors } from '../../document/nodeColors';
 import { type PageSize } from '../../document/pageSize';
 import { BLACK, createSolidPaint, type Color, type Paint, type Stroke } from '../../document/paint';
-import { getLeafNodes, getNode, getSubtreeNodes } from '../../document/tree';
+import { getLeafNodes, getNode } from '../../document/tree';
 import { getBaseDesign } from './command';
 import { updateNodesOfType } from './nodes';
 
@@ -75,36 +75,14 @@ export function updateBackground(
   getPage(draft, pageId).background = { ...background, ...fields };
 }
 
-export function replaceNodeColors(
-  draft: Draft<Design>,
-  nodeIds: readonly NodeId[],
-  replacements: ColorReplacements,
-): void {
-  replaceColors(draft, getSubtreeNodes(getBaseDesign(draft), nodeIds), replacements);
-}
-
 /** Replaces colors on every page, in backgrounds too. */
 export function replaceDesignColors(draft: Draft<Design>, replacements: ColorReplacements): void {
   const design = getBaseDesign(draft);
-  replaceColors(draft, getColorSchemeNodes(design), replacements);
-  for (const { id, background } of design.pages) {
-    const paint = mapPaintColors(background.paint, (color) => replacements.get(color) ?? color);
-    updateBackground(draft, id, { paint });
+  const mapColor = (color: Color) => replacements.get(color) ?? color;
+  for (const node of getColorSchemeNodes(design)) {
+    draft.nodes[node.id] = Object.freeze(mapNodeColors(node, mapColor));
   }
-}
-
-/** Writes only the nodes that use a replaced color, so that the others keep their cached pictures. */
-function replaceColors(
-  draft: Draft<Design>,
-  nodes: readonly DesignNode[],
-  replacements: ColorReplacements,
-): void {
-  for (const node of nodes) {
-    let hasReplacedColor = false;
-    const recoloredNode = mapNodeColors(node, (color) => {
-      hasReplacedColor ||= replacements.has(color);
-      return replacements.get(color) ?? color;
-    });
-    if (hasReplacedColor) draft.nodes[node.id] = Object.freeze(recoloredNode);
+  for (const { id, background } of design.pages) {
+    updateBackground(draft, id, { paint: mapPaintColors(background.paint, mapColor) });
   }
 }

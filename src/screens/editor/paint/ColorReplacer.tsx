@@ -1,66 +1,51 @@
-import { type Draft } from 'immer';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 
-import { type Design } from '../../../document/design';
-import { type NodeId } from '../../../document/node';
 import { type Color } from '../../../document/paint';
-import { type ColorReplacements } from '../../../editor/commands/style';
+import {
+  findColorUsage,
+  getUsageColor,
+  setUsageColor,
+  type ColorOwner,
+  type ColorUsage,
+} from '../../../editor/color/colorUsage';
 import { Section } from '../../../ui/components/Section';
+import { useEditor } from '../../../ui/contexts/EditorContext';
 import { ColorControl } from '../color/ColorControl';
 import { ColorSwatches, SwatchRow } from '../color/Swatch';
-import { useLiveEdit, type LiveEdit } from '../useLiveEdit';
+import { useLiveEdit } from '../useLiveEdit';
 
 /** Beyond this many swatches the row would be slow to show and of no use to scroll. */
 const MAX_SWATCH_COUNT = 64;
+const EMPTY_USAGE: ColorUsage = new Map();
 
 interface ColorReplacerProps {
-  /** The colors of the committed design. */
+  /** The committed nodes and pages to recolor. */
+  owners: readonly ColorOwner[];
+  /** The distinct colors of `owners`. */
   colors: readonly Color[];
   initialColor?: Color;
-  replaceColors: (
-    draft: Draft<Design>,
-    nodeIds: readonly NodeId[],
-    replacements: ColorReplacements,
-  ) => void;
-  /** Returns the nodes that replacing `color` edits. The default is the selection. */
-  getNodeIds?: (color: Color) => readonly NodeId[];
 }
 
 /** One swatch for each color. Choosing a swatch shows the control that replaces that color. */
 export const ColorReplacer = observer(function ColorReplacer({
+  owners,
   colors,
   initialColor,
-  replaceColors,
-  getNodeIds,
 }: ColorReplacerProps) {
-  const [chosenColor, setChosenColor] = useState(initialColor);
-  const [replacementColor, setReplacementColor] = useState<Color | null>(null);
-  const sourceColor = colors.find((color) => color === chosenColor) ?? null;
-  const replacementEdit = useLiveEdit(
+  const { document } = useEditor();
+  const [usage, setUsage] = useState(() =>
+    initialColor ? findColorUsage(owners, initialColor) : EMPTY_USAGE,
+  );
+  const sourceColor = getUsageColor(document.design, usage);
+  const edit = useLiveEdit<Color>(
     'Recolor',
-    replaceColors,
-    sourceColor && getNodeIds ? () => getNodeIds(sourceColor) : undefined,
+    (draft, _nodeIds, color) => setUsageColor(draft, usage, color),
+    () => [...usage.keys()].filter((ownerId) => document.design.nodes[ownerId]),
   );
 
-  const createColorEdit = (color: Color): LiveEdit<Color> => ({
-    onChangeStart: replacementEdit.onChangeStart,
-    onChange(newColor) {
-      replacementEdit.onChange(new Map([[color, newColor]]));
-      setReplacementColor(newColor);
-    },
-    onChangeEnd: replacementEdit.onChangeEnd,
-  });
-
-  // Once a replacement is committed, the swatch of the new color takes over.
-  if (replacementColor && !sourceColor) {
-    setChosenColor(replacementColor);
-    setReplacementColor(null);
-  }
-
   function toggleColor(color: Color) {
-    setChosenColor(color === sourceColor ? undefined : color);
-    setReplacementColor(null);
+    setUsage(color === sourceColor ? EMPTY_USAGE : findColorUsage(owners, color));
   }
 
   return (
@@ -78,8 +63,8 @@ export const ColorReplacer = observer(function ColorReplacer({
       {sourceColor && (
         <Section title="Change to">
           <ColorControl
-            color={replacementColor ?? sourceColor}
-            edit={createColorEdit(sourceColor)}
+            color={getUsageColor(document.liveDesign, usage) ?? sourceColor}
+            edit={edit}
           />
         </Section>
       )}

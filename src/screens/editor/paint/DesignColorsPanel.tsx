@@ -2,12 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
 import { PALETTES } from '../../../catalog/palettes';
-import { getPage } from '../../../document/design';
-import { listDesignColors, listNodeColors } from '../../../document/nodeColors';
-import { type Color } from '../../../document/paint';
-import { getSubtreeNodes } from '../../../document/tree';
+import { getColorSchemeNodes, listDesignColors } from '../../../document/nodeColors';
 import { applyPalette } from '../../../editor/color/applyPalette';
-import { replaceDesignColors } from '../../../editor/commands/style';
 import { Notice } from '../../../ui/components/Notice';
 import { Section } from '../../../ui/components/Section';
 import { Text } from '../../../ui/components/Text';
@@ -23,21 +19,11 @@ export const DesignColorsPanel = observer(function DesignColorsPanel() {
   const { design } = editor.document;
   const colors = listDesignColors(design);
 
-  // A drag previews on the current page. Its commit recolors every page.
-  const getPreviewedIds = (color: Color) =>
-    getPage(design, editor.selection.pageId).rootLayerIds.filter((rootId) =>
-      listNodeColors(getSubtreeNodes(design, [rootId])).includes(color),
-    );
-
   if (colors.length === 0)
     return <Notice message="Add something to the page, and its colors appear here." />;
   return (
     <>
-      <ColorReplacer
-        colors={colors}
-        replaceColors={(draft, _nodeIds, replacements) => replaceDesignColors(draft, replacements)}
-        getNodeIds={getPreviewedIds}
-      />
+      <ColorReplacer colors={colors} owners={[...design.pages, ...getColorSchemeNodes(design)]} />
       <Section title="Palettes">
         <View style={styles.grid}>
           {PALETTES.map((palette) => (

@@ -4,7 +4,6 @@ import { observer } from 'mobx-react-lite';
 import { listNodeColors } from '../../../document/nodeColors';
 import { getSubtreeNodes } from '../../../document/tree';
 import { updateNodesOfType } from '../../../editor/commands/nodes';
-import { replaceNodeColors } from '../../../editor/commands/style';
 import { Button } from '../../../ui/components/Button';
 import { Notice } from '../../../ui/components/Notice';
 import { useEditor } from '../../../ui/contexts/EditorContext';
@@ -26,7 +25,7 @@ export const SelectionColorsPanel = observer(function SelectionColorsPanel() {
   if (colors.length === 0) return <Notice message="This selection has no colors to change." />;
   return (
     <>
-      <ColorReplacer colors={colors} initialColor={colors[0]} replaceColors={replaceNodeColors} />
+      <ColorReplacer colors={colors} initialColor={colors[0]} owners={nodes} />
       {emojiNodes.length > 0 && (
         <Button
           label="Reset"
