@@ -84,11 +84,15 @@ export function getLeafNodes(design: Design, nodeIds: readonly NodeId[]): LeafNo
 
 /** Returns the leaves that are drawn, in paint order. */
 export function getVisibleLeafNodes(design: Design, nodeIds: readonly NodeId[]): LeafNode[] {
-  return nodeIds.flatMap((nodeId) => {
+  const leaves: LeafNode[] = [];
+  const visitNode = (nodeId: NodeId) => {
     const node = getNode(design, nodeId);
-    if (node.hidden) return [];
-    return node.type === 'group' ? getVisibleLeafNodes(design, node.childIds) : [node];
-  });
+    if (node.hidden) return;
+    if (node.type === 'group') node.childIds.forEach(visitNode);
+    else leaves.push(node);
+  };
+  nodeIds.forEach(visitNode);
+  return leaves;
 }
 
 /** Includes a lock inherited from a group. */

@@ -80,7 +80,10 @@ export function containsPoint(bounds: Bounds, point: Point): boolean {
 }
 
 export function containsBounds(outer: Bounds, inner: Bounds): boolean {
-  return getBoundsCorners(inner).every((corner) => containsPoint(outer, corner));
+  return (
+    containsPoint(outer, inner) &&
+    containsPoint(outer, { x: inner.x + inner.width, y: inner.y + inner.height })
+  );
 }
 
 export function intersectsBounds(first: Bounds, second: Bounds): boolean {

@@ -1,12 +1,11 @@
+import { splitCubic, type Cubic } from './cubic';
 import { getSegments, type PathGeometry } from './path';
-import { interpolatePoints, type Point } from './point';
+import { type Point } from './point';
 import { clampNumber } from './scalar';
 
 /** A curve counts as straight when its controls are within this fraction of `maxDistance`. */
 const FLATNESS_RATIO = 0.02;
 const MAX_SUBDIVISION_DEPTH = 16;
-
-type Cubic = [Point, Point, Point, Point];
 
 interface PathProximity {
   /** Whether a fill of the path covers the point. */
@@ -24,7 +23,7 @@ export function measurePathProximity(
   let distance = Infinity;
   const visitCubic = (cubic: Cubic, depth: number) => {
     if (depth < MAX_SUBDIVISION_DEPTH && needsSubdivision(cubic, point, maxDistance)) {
-      for (const half of splitCubic(cubic)) visitCubic(half, depth + 1);
+      for (const half of splitCubic(cubic, 0.5)) visitCubic(half, depth + 1);
       return;
     }
     windingNumber += getCrossingDirection(point, cubic[0], cubic[3]);
@@ -53,19 +52,6 @@ function needsSubdivision([p0, p1, p2, p3]: Cubic, point: Point, maxDistance: nu
   if (!isNearOnAxis('x') || !isNearOnAxis('y')) return false;
   const deviation = Math.max(getLineDistance(p1, p0, p3), getLineDistance(p2, p0, p3));
   return deviation > maxDistance * FLATNESS_RATIO;
-}
-
-function splitCubic([p0, p1, p2, p3]: Cubic): [Cubic, Cubic] {
-  const p01 = interpolatePoints(p0, p1, 0.5);
-  const p12 = interpolatePoints(p1, p2, 0.5);
-  const p23 = interpolatePoints(p2, p3, 0.5);
-  const p012 = interpolatePoints(p01, p12, 0.5);
-  const p123 = interpolatePoints(p12, p23, 0.5);
-  const midpoint = interpolatePoints(p012, p123, 0.5);
-  return [
-    [p0, p01, p012, midpoint],
-    [midpoint, p123, p23, p3],
-  ];
 }
 
 /** Returns 1 or -1 when the line crosses the ray from `point` to the right, and otherwise 0. */

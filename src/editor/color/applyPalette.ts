@@ -14,6 +14,7 @@ import { replaceDesignColors, setFill, type ColorReplacements } from '../command
 import { type Editor } from '../editor';
 import { mapColorsToPalette } from './paletteMapping';
 import { sampleTextBackdrops } from './textBackdrops';
+import { isDarkBackdrop } from './visibleColor';
 
 const READABLE_CONTRAST_RATIO = 4.5;
 const MIX_STEP_COUNT = 20;
@@ -63,8 +64,7 @@ function restoreTextContrast(
 
 /** Mixes in the least black or white that reaches `minRatio` against `backdrop`. */
 function ensureContrast(color: Color, backdrop: Color, minRatio: number): Color {
-  const extreme =
-    getContrastRatio(WHITE, backdrop) > getContrastRatio(BLACK, backdrop) ? WHITE : BLACK;
+  const extreme = isDarkBackdrop([backdrop]) ? WHITE : BLACK;
   for (let step = 0; step < MIX_STEP_COUNT; step += 1) {
     const candidate = interpolateColors(color, extreme, step / MIX_STEP_COUNT);
     if (getContrastRatio(candidate, backdrop) >= minRatio) return candidate;

@@ -1,5 +1,5 @@
 import { getContrastRatio, interpolateColors } from '../../document/color';
-import { WHITE, type Color } from '../../document/paint';
+import { BLACK, WHITE, type Color } from '../../document/paint';
 import { type Point } from '../../geometry/point';
 import { type Editor } from '../editor';
 import { readArtworkColor } from '../scene/artwork';
@@ -16,13 +16,23 @@ export function chooseVisibleColor(
   candidates: readonly Color[],
   pagePoints: readonly Point[],
 ): Color {
-  const backdrops = pagePoints.map((pagePoint) => {
-    const sample = readArtworkColor(editor, pagePoint);
-    return sample ? interpolateColors(WHITE, sample.color, sample.alpha) : WHITE;
-  });
+  const backdrops = pagePoints.map((pagePoint) => readBackdropColor(editor, pagePoint));
   const countContrasts = (color: Color) =>
     backdrops.filter((backdrop) => getContrastRatio(color, backdrop) >= MIN_CONTRAST_RATIO).length;
   return candidates.reduce((best, color) =>
     countContrasts(color) > countContrasts(best) ? color : best,
   );
+}
+
+/** Returns the color of the artwork as it appears on white paper. */
+export function readBackdropColor(editor: Editor, pagePoint: Point): Color {
+  const sample = readArtworkColor(editor, pagePoint);
+  return sample ? interpolateColors(WHITE, sample.color, sample.alpha) : WHITE;
+}
+
+/** True when white has more contrast than black against the least favorable color of `backdrop`. */
+export function isDarkBackdrop(backdrop: readonly Color[]): boolean {
+  const getMinContrast = (foreground: Color) =>
+    Math.min(...backdrop.map((color) => getContrastRatio(foreground, color)));
+  return getMinContrast(WHITE) > getMinContrast(BLACK);
 }

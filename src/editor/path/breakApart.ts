@@ -46,21 +46,26 @@ function groupNestedSubpaths(subpaths: readonly Subpath[]): Subpath[][] {
     bounds: getSubpathsBounds([subpath]),
     members: [subpath],
   }));
-  const largestFirst = [...entries].sort(
-    (first, second) =>
-      second.bounds.width * second.bounds.height - first.bounds.width * first.bounds.height,
+  // Swept from left to right, a subpath comes after any subpath that encloses it.
+  const sortedEntries = [...entries].sort(
+    (first, second) => first.bounds.x - second.bounds.x || second.bounds.width - first.bounds.width,
   );
-  const outerEntries: typeof entries = [];
-  for (const entry of largestFirst) {
-    const container = outerEntries.find(
+  const outerEntries = new Set(entries);
+  let candidates: typeof entries = [];
+  for (const entry of sortedEntries) {
+    candidates = candidates.filter(({ bounds }) => bounds.x + bounds.width >= entry.bounds.x);
+    const container = candidates.find(
       ({ subpath, bounds }) =>
         containsBounds(bounds, entry.bounds) && enclosesSubpath(subpath, entry.subpath),
     );
-    if (container) container.members.push(entry.subpath);
-    else outerEntries.push(entry);
+    if (container) {
+      container.members.push(entry.subpath);
+      outerEntries.delete(entry);
+    } else {
+      candidates.push(entry);
+    }
   }
-  const outerEntrySet = new Set(outerEntries);
-  return entries.filter((entry) => outerEntrySet.has(entry)).map(({ members }) => members);
+  return [...outerEntries].map(({ members }) => members);
 }
 
 function enclosesSubpath(outer: Subpath, { points: [firstPoint] }: Subpath): boolean {

@@ -101,3 +101,13 @@ test('the outline of backmost text stays outside the result', async () => {
 
   expect(editor.selection.singleNode.strokeAlignment).toBe('outside');
 });
+
+test('subtract removes every other node from the backmost one', () => {
+  const editor = selectTwoSquares(70);
+  editor.selection.toggleNode(editor.addRect({ x: -70 }));
+  editor.selection.toggleNode(editor.addRect({ x: 80 }));
+
+  combineSelection(editor, 'subtract');
+
+  expect(readColors(editor, [15, 50, 90])).toEqual([WHITE, RED, WHITE]);
+});

@@ -25,8 +25,6 @@ import { type Editor } from '../editor';
 import { convertLeafToPaths } from './pathConversion';
 import { createPathData } from './pathNodeData';
 
-const EMPTY_GEOMETRY: PathGeometry = { subpaths: [], fillRule: 'nonzero' };
-
 export function canCombineSelection(editor: Editor): boolean {
   const nodeIds = getOperandIds(editor);
   const leaves = getLeafNodes(editor.document.design, nodeIds);
@@ -44,9 +42,8 @@ export function combineSelection(editor: Editor, operation: BooleanOperation): b
   const [backmostId, ...otherIds] = nodeIds;
   const [styleLeaf] = getVisibleLeafNodes(design, nodeIds);
   if (backmostId === undefined || !styleLeaf) return false;
-  const pageGeometry = nodeIds
-    .map((nodeId) => getPageArea(design, nodeId, resources))
-    .reduce((result, geometry) => combineGeometries(resources.skia, result, geometry, operation));
+  const areas = nodeIds.map((nodeId) => getPageArea(design, nodeId, resources));
+  const pageGeometry = combineGeometries(resources.skia, areas, operation);
   if (pageGeometry.subpaths.length === 0) return false;
 
   const pageToParent = invertMatrix(getParentMatrix(design, backmostId));
@@ -91,11 +88,10 @@ function getPageArea(design: Design, nodeId: NodeId, resources: LayoutResources)
       );
     });
   });
-  const [firstArea = EMPTY_GEOMETRY, ...otherAreas] = areas;
-  return otherAreas.reduce(
-    (union, area) => combineGeometries(resources.skia, union, area, 'union'),
-    firstArea,
-  );
+  const [firstArea] = areas;
+  return firstArea && areas.length === 1
+    ? firstArea
+    : combineGeometries(resources.skia, areas, 'union');
 }
 
 function transformGeometry({ subpaths, fillRule }: PathGeometry, matrix: Matrix): PathGeometry {

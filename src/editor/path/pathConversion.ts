@@ -17,12 +17,23 @@ import { type LayoutResources } from '../../render/resources';
 import { uniteGlyphRuns } from '../../render/skia/glyphUnion';
 import { getBaseDesign } from '../commands/command';
 import { replaceNode } from '../commands/nodes';
+import { type Editor } from '../editor';
 import { getLayerName } from '../layers/layerName';
 import { createGroupData, createPathData, type PathStyle } from './pathNodeData';
 
 /** Returns the leaves of the nodes that are neither photos nor paths already. */
 export function getConvertibleLeaves(design: Design, nodeIds: readonly NodeId[]): LeafNode[] {
   return getLeafNodes(design, nodeIds).filter(({ type }) => type !== 'path' && type !== 'image');
+}
+
+/** Loads missing fonts first, because text without its font has no outlines. */
+export async function convertSelectionToPaths(editor: Editor): Promise<void> {
+  const { document, selection, resources, generateId } = editor;
+  const leaves = getLeafNodes(document.design, selection.unlockedNodeIds);
+  await resources.textEngine.loadTexts(leaves.filter((leaf) => leaf.type === 'text'));
+  document.runTransaction('Convert to path', (draft) =>
+    convertNodesToPaths(draft, selection.unlockedNodeIds, resources, generateId),
+  );
 }
 
 /** Replaces each convertible leaf with paths that paint the same pixels. */

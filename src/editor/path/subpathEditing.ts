@@ -1,6 +1,7 @@
 import { Bezier } from 'bezier-js';
 
 import { containsPoint, expandBounds, getPointsBounds } from '../../geometry/bounds';
+import { splitCubic, type Cubic } from '../../geometry/cubic';
 import {
   createCornerPoint,
   createSegment,
@@ -118,20 +119,20 @@ function splitBetweenPoints(
   t: number,
 ): [PathPoint, PathPoint, PathPoint] {
   const segment = createSegment(start, end);
-  const curve = new Bezier(getControlPoints(segment));
-  const middle = createCornerPoint(curve.get(t));
+  const [left, right] = splitCubic(getControlPoints(segment), t);
+  const middle = createCornerPoint(right[0]);
   if (segment.isStraight) return [start, middle, end];
-  const { left, right } = curve.split(t);
   // One handle of each end gets shorter, so a symmetric end becomes smooth.
   const getEndKind = ({ kind }: PathPoint) => (kind === 'symmetric' ? 'smooth' : kind);
   return [
-    { ...start, outHandle: start.outHandle && left.point(1), kind: getEndKind(start) },
-    { ...middle, inHandle: left.point(2), outHandle: right.point(1), kind: 'smooth' },
-    { ...end, inHandle: end.inHandle && right.point(2), kind: getEndKind(end) },
+    { ...start, outHandle: start.outHandle && left[1], kind: getEndKind(start) },
+    { ...middle, inHandle: left[2], outHandle: right[1], kind: 'smooth' },
+    { ...end, inHandle: end.inHandle && right[2], kind: getEndKind(end) },
   ];
 }
 
 /** Returns copies, because bezier-js writes to the points that it is given. */
-function getControlPoints({ start, startControl, endControl, end }: Segment): Point[] {
-  return [start, startControl, endControl, end].map(({ x, y }) => ({ x, y }));
+function getControlPoints({ start, startControl, endControl, end }: Segment): Cubic {
+  const copyPoint = ({ x, y }: Point) => ({ x, y });
+  return [copyPoint(start), copyPoint(startControl), copyPoint(endControl), copyPoint(end)];
 }

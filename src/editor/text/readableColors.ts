@@ -1,11 +1,12 @@
 import { PLAIN_COLOR_VARIANTS, type TextPreset } from '../../catalog/text/textPresets';
-import { getContrastRatio, interpolateColors } from '../../document/color';
+import { getContrastRatio } from '../../document/color';
+import { listPaintColors } from '../../document/nodeColors';
 import { type LeafData } from '../../document/nodeData';
-import { BLACK, WHITE, type Color, type Paint } from '../../document/paint';
+import { type Color, type Paint } from '../../document/paint';
 import { clampNumber } from '../../geometry/scalar';
 import { getInsertionPoint } from '../actions/insertion';
+import { readBackdropColor } from '../color/visibleColor';
 import { type Editor } from '../editor';
-import { readArtworkColor } from '../scene/artwork';
 
 type TextData = LeafData<'text'>;
 
@@ -20,15 +21,8 @@ export function sampleInsertionBackdrop(editor: Editor): Color[] {
   const center = getInsertionPoint(editor);
   return BACKDROP_SAMPLE_OFFSETS.map((offset) => {
     const x = clampNumber(center.x + offset * widthPx, 0, widthPx - 1);
-    const sample = readArtworkColor(editor, { x, y: center.y });
-    return sample ? interpolateColors(WHITE, sample.color, sample.alpha) : WHITE;
+    return readBackdropColor(editor, { x, y: center.y });
   });
-}
-
-export function isDarkBackdrop(backdrop: readonly Color[]): boolean {
-  const getMinContrast = (textColor: Color) =>
-    Math.min(...backdrop.map((color) => getContrastRatio(textColor, color)));
-  return getMinContrast(WHITE) > getMinContrast(BLACK);
 }
 
 /** Returns the variant with the most contrast, or plain text when none of them is readable. */
@@ -56,6 +50,5 @@ function getTextContrast({ fill, stroke }: TextData, backdrop: readonly Color[])
 
 function getPaintContrast(paint: Paint, backdropColor: Color): number {
   if (paint.kind === 'none') return 1;
-  const stops = paint.kind === 'solid' ? [paint] : paint.stops;
-  return Math.min(...stops.map(({ color }) => getContrastRatio(color, backdropColor)));
+  return Math.min(...listPaintColors(paint).map((color) => getContrastRatio(color, backdropColor)));
 }

@@ -7,7 +7,8 @@ import { formatPathData } from '../../geometry/pathData';
 import { type Point } from '../../geometry/point';
 import { roundNumber } from '../../geometry/scalar';
 
-const DECIMAL_COUNTS: Record<Unit, number> = { px: 0, mm: 1, in: 2 };
+/** Coarser than the number fields, because a finger cannot position more precisely. */
+const BADGE_DECIMAL_COUNTS: Record<Unit, number> = { px: 0, mm: 1, in: 2 };
 
 /** `selection` and the thinner `member` have the selection color. `contrast` is white with a dark edge. */
 export type OutlineStyle = 'selection' | 'member' | 'contrast';
@@ -70,7 +71,7 @@ export function createDimming(subpaths: readonly Subpath[]): OverlayItem {
 /** Formats lengths in the design's unit for a badge, such as "21.5 × 30 mm". */
 export function formatLengths(lengthsPx: number[], separator: string, scale: UnitScale): string {
   const values = lengthsPx.map((lengthPx) =>
-    roundNumber(lengthPx / getPixelsPerUnit(scale), DECIMAL_COUNTS[scale.unit]),
+    roundNumber(lengthPx / getPixelsPerUnit(scale), BADGE_DECIMAL_COUNTS[scale.unit]),
   );
   return `${values.join(separator)} ${scale.unit}`;
 }

@@ -3,6 +3,8 @@ import { getDistance, type Point } from '../../geometry/point';
 import { createLine, type OverlayItem } from './overlay';
 import { type ToolPointerEvent } from './tool';
 
+/** More markers than this would hide the path. */
+export const MAX_MARKER_COUNT = 400;
 const POINT_TOLERANCE_SCREEN_PX = 20;
 
 export function createPointMarker(point: PathPoint, isSelected: boolean): OverlayItem {

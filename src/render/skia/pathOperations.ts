@@ -12,6 +12,8 @@ const SKIA_PATH_OPERATIONS = {
   exclude: PathOp.XOR,
 };
 
+const EMPTY_GEOMETRY: PathGeometry = { subpaths: [], fillRule: 'nonzero' };
+
 export type BooleanOperation = keyof typeof SKIA_PATH_OPERATIONS;
 
 /** Skia could not compute the result, which happens with some nearly coincident curves. */
@@ -19,19 +21,35 @@ export class PathOperationError extends Error {
   override name = 'PathOperationError';
 }
 
+/** `subtract` removes every later geometry from the first. No geometries give an empty result. */
 export function combineGeometries(
   skia: Skia,
-  first: PathGeometry,
-  second: PathGeometry,
+  geometries: readonly PathGeometry[],
   operation: BooleanOperation,
 ): PathGeometry {
-  const firstPath = createSkiaPath(skia, first);
-  const secondPath = createSkiaPath(skia, second);
-  const result = skia.Path.MakeFromOp(firstPath, secondPath, SKIA_PATH_OPERATIONS[operation]);
-  firstPath.dispose();
-  secondPath.dispose();
-  if (!result) throw new PathOperationError(`path operation ${operation} failed`);
-  return readAndDisposePath(result);
+  return readAndDisposePath(createCombinedPath(skia, geometries, operation));
+}
+
+/** Combines halves, because adding one geometry at a time takes quadratic time. */
+function createCombinedPath(
+  skia: Skia,
+  geometries: readonly PathGeometry[],
+  operation: BooleanOperation,
+): SkPath {
+  if (geometries.length <= 1) return createSkiaPath(skia, geometries[0] ?? EMPTY_GEOMETRY);
+
+  const splitIndex = operation === 'subtract' ? 1 : Math.floor(geometries.length / 2);
+  const innerOperation = operation === 'subtract' ? 'union' : operation;
+  const firstPath = createCombinedPath(skia, geometries.slice(0, splitIndex), innerOperation);
+  try {
+    const secondPath = createCombinedPath(skia, geometries.slice(splitIndex), innerOperation);
+    const result = skia.Path.MakeFromOp(firstPath, secondPath, SKIA_PATH_OPERATIONS[operation]);
+    secondPath.dispose();
+    if (!result) throw new PathOperationError(`path operation ${operation} failed`);
+    return result;
+  } finally {
+    firstPath.dispose();
+  }
 }
 
 /** Returns the area that a continuous stroke along `geometry` covers. */

@@ -5,11 +5,12 @@ import { createCornerPoint, type PathPoint, type Subpath } from '../../../geomet
 import { addPoints, getDistance, subtractPoints, type Point } from '../../../geometry/point';
 import { type Editor } from '../../editor';
 import { Snapper } from '../../snapping/Snapper';
-import { createOutline, type OverlayItem } from '../overlay';
-import { createHandleMarkers, createPointMarker, findNearestCandidate } from '../pathOverlay';
+import { type OverlayItem } from '../overlay';
+import { findNearestCandidate } from '../pathOverlay';
 import { type Drag, type Press, type Tool, type ToolPointerEvent } from '../tool';
 import { getPointsToward, listOpenEnds, type OpenEnd } from './openEnds';
 import { insertPath, replaceSubpath } from './penEdits';
+import { createPenDragOverlay, createPenMarkers, createPenOverlay } from './penOverlay';
 
 const SAME_POINT_TOLERANCE_SCREEN_PX = 8;
 
@@ -87,8 +88,8 @@ export class PenTool implements Tool {
   }
 
   getOverlay(): OverlayItem[] {
-    if (this.editor.pointer.isDragging) return [];
-    return createSubpathOverlay({ closed: false, points: this.points }, this.points.at(-1));
+    const { points } = this;
+    return this.editor.pointer.isDragging ? createPenMarkers(points) : createPenOverlay(points);
   }
 
   closePath(): void {
@@ -121,7 +122,7 @@ export class PenTool implements Tool {
       update(event) {
         const point = createSymmetricPoint(anchor, event.point);
         subpath = createSubpath(point);
-        return createSubpathOverlay(subpath, point);
+        return createPenDragOverlay(subpath, point);
       },
       commit: () => this.commitSubpath(subpath),
     };
@@ -154,13 +155,4 @@ function isOnPoint(event: ToolPointerEvent, point: Point): boolean {
 function createSymmetricPoint(anchor: Point, outHandle: Point): PathPoint {
   const inHandle = addPoints(anchor, subtractPoints(anchor, outHandle));
   return { x: anchor.x, y: anchor.y, inHandle, outHandle, kind: 'symmetric' };
-}
-
-function createSubpathOverlay(subpath: Subpath, activePoint: PathPoint | undefined): OverlayItem[] {
-  if (!activePoint) return [];
-  return [
-    createOutline([subpath]),
-    ...createHandleMarkers(activePoint),
-    ...subpath.points.map((point) => createPointMarker(point, point === activePoint)),
-  ];
 }

@@ -12,9 +12,7 @@ import {
   type IndexedPoint,
   type PointIndex,
 } from '../../path/pointEditing';
-
-/** More markers than this would hide the path. Zooming in brings them back. */
-export const MAX_MARKER_COUNT = 400;
+import { MAX_MARKER_COUNT } from '../pathOverlay';
 
 /** The path whose points are edited, and the selected points of that path. */
 export class PointSelection {

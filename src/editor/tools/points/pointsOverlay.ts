@@ -1,8 +1,7 @@
 import { type Subpath } from '../../../geometry/path';
 import { getPathPoint, type PointIndex } from '../../path/pointEditing';
 import { type OverlayItem } from '../overlay';
-import { createHandleMarkers, createPointMarker } from '../pathOverlay';
-import { MAX_MARKER_COUNT } from './PointSelection';
+import { createHandleMarkers, createPointMarker, MAX_MARKER_COUNT } from '../pathOverlay';
 
 /** Only a single selected point shows its handles. */
 export function createSelectedPointsOverlay(

@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import { STYLED_PRESETS, type TextPreset } from '../../../catalog/text/textPresets';
+import { isDarkBackdrop } from '../../../editor/color/visibleColor';
 import {
   chooseReadableVariant,
-  isDarkBackdrop,
   sampleInsertionBackdrop,
 } from '../../../editor/text/readableColors';
 import { Text } from '../../../ui/components/Text';
