@@ -31,10 +31,18 @@ function checkSources(bundlePath: string): void {
   }
 }
 
-execFileSync('expo', ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY], {
-  env: { ...process.env, EXPO_OFFLINE: '1' },
-  stdio: ['ignore', 'ignore', 'inherit'],
-});
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeOptions =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+execFileSync(
+  'expo',
+  ['export', ...bytecodeOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY],
+  {
+    env: { ...process.env, EXPO_OFFLINE: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  },
+);
 
 const { fileMetadata } = readJson<ExportMetadata>('metadata.json');
 for (const platform of ['ios', 'android']) {
@@ -42,7 +50,5 @@ for (const platform of ['ios', 'android']) {
   if (!files) throw new Error(`the export has no ${platform} bundle`);
   checkSources(files.bundle);
   const assetSize = formatTotalSize(files.assets.map(({ path }) => path));
-  console.log(
-    `${platform}: ${formatTotalSize([files.bundle])} of bytecode, ${assetSize} of assets`,
-  );
+  console.log(`${platform}: ${formatTotalSize([files.bundle])} of code, ${assetSize} of assets`);
 }
