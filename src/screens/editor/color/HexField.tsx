@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { parseHexColor } from '../../../document/color';
 import { createSolidPaint, type Color } from '../../../document/paint';
 import { TextField } from '../../../ui/components/inputs/TextField';
+import { useCommitOnPress } from '../../../ui/useCommitOnPress';
 import { PaintDot } from './PaintPreview';
 
 const SIX_DIGITS_PATTERN = /[0-9a-f]{6}/i;
@@ -26,6 +27,8 @@ export function HexField({ color, onChange }: { color: Color; onChange: (color: 
     if (!SIX_DIGITS_PATTERN.test(typedText)) onChange(typedColor);
     setTypedText(null);
   }
+
+  useCommitOnPress(commitText);
 
   // A color chosen elsewhere replaces what was typed.
   const [displayedColor, setDisplayedColor] = useState(color);
