@@ -36,8 +36,9 @@ export async function renderPageImage(
       return;
     }
     drawItems(canvas, getPageItems(displayList), resources);
-    // White goes beneath afterwards, so that blend modes act as they do in a transparent export.
-    canvas.drawColor(createSkiaColor(WHITE), BlendMode.DstOver);
+    // A background includes white. Without one, white goes beneath afterwards, so that blend modes
+    // act as they do in a transparent export.
+    if (!displayList.background) canvas.drawColor(createSkiaColor(WHITE), BlendMode.DstOver);
   };
 
   const bytes = rasterizeDrawing(resources.skia, sizePx, drawPage, (image) =>
