@@ -9,6 +9,8 @@ const nodeProject = {
   // Resolves each package to the build that Metro bundles for phones.
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   transform: { [SCRIPT_PATTERN]: [TRANSFORMER, {}] },
+  // A global lookup in Jest's sandbox is slow enough to dominate a numeric loop.
+  sandboxInjectedGlobals: ['Math'],
   transformIgnorePatterns: ['/canvaskit-wasm/', '/sql\\.js/'],
   setupFiles: ['<rootDir>/test/jest/setupSkia.js'],
   setupFilesAfterEnv: ['<rootDir>/test/jest/failOnConsole.js'],

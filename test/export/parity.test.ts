@@ -3,6 +3,7 @@ import { produce } from 'immer';
 import { createDesignFromTemplate } from '../../src/catalog/templates/template';
 import { TEMPLATES } from '../../src/catalog/templates/templates';
 import { createSequentialIds } from '../fakes/createFakeServices';
+import { exportPdf } from '../support/outputs';
 import { createFeatureDesign } from './featureDesign';
 import { createParityChecker } from './parityChecker';
 
@@ -12,13 +13,23 @@ function editSmallText(design, editNode) {
   });
 }
 
-test.each(TEMPLATES)('the SVG and the PDF of template $id match its PNG', async (template) => {
-  const context = { generateId: createSequentialIds(), now: new Date(0) };
-  const findDifferences = await createParityChecker(createDesignFromTemplate(template, context));
+describe.each(TEMPLATES)('template $id', (template) => {
+  let design;
+  let findDifferences;
 
-  const differences = { svg: await findDifferences('svg'), pdf: await findDifferences('pdf') };
+  beforeAll(async () => {
+    const context = { generateId: createSequentialIds(), now: new Date(0) };
+    design = createDesignFromTemplate(template, context);
+    findDifferences = await createParityChecker(design);
+  });
 
-  expect(differences).toEqual({ svg: [], pdf: [] });
+  test.each(['svg', 'pdf'])('the %s matches the PNG', async (output) => {
+    expect(await findDifferences(output)).toEqual([]);
+  });
+
+  test('the PDF is under 500 KB', async () => {
+    expect((await exportPdf(design)).length).toBeLessThan(500_000);
+  });
 });
 
 describe('every node type, paint and blend mode', () => {

@@ -7,7 +7,7 @@ import { expandBounds, transformBounds } from '../../src/geometry/bounds';
 import { createScale } from '../../src/geometry/matrix';
 import { getPageBounds } from '../../src/render/nodeBounds';
 import { exportResources, renderOutput, type OUTPUTS } from '../support/outputs';
-import { computeMeanError } from '../support/pixels';
+import { compareImages } from '../support/pixels';
 
 const LONGEST_SIDE_PX = 700;
 const MAX_PAGE_ERROR = 0.01;
@@ -22,23 +22,21 @@ export async function createParityChecker(design: Design) {
   const pixelMatrix = createScale(sizePx.width / design.widthPx, sizePx.height / design.heightPx);
   const expected = await renderOutput(design, 'png', sizePx);
   const withoutText = await renderOutput(hideTextNodes(design), 'png', sizePx);
+  const missingTextComparison = compareImages(withoutText, expected);
 
   const nodeChecks = getVisibleLeafNodes(design, getFirstPage(design).rootLayerIds).map((node) => {
     const pageBounds = getPageBounds(design, node.id, exportResources.textEngine);
     const region = expandBounds(transformBounds(pageBounds, pixelMatrix), NODE_MARGIN_PX);
     if (node.type !== 'text') return { name: node.name, region, maxError: MAX_NODE_ERROR };
-    const maxError = MAX_TEXT_ERROR_RATIO * computeMeanError(withoutText, expected, region);
+    const maxError = MAX_TEXT_ERROR_RATIO * missingTextComparison.getMeanError(region);
     return { name: node.name || node.content, region, maxError };
   });
   const checks = [{ name: 'page', region: undefined, maxError: MAX_PAGE_ERROR }, ...nodeChecks];
 
   return async (output: (typeof OUTPUTS)[number], exportedDesign = design) => {
-    const actual = await renderOutput(exportedDesign, output, sizePx);
+    const comparison = compareImages(await renderOutput(exportedDesign, output, sizePx), expected);
     return checks
-      .map(({ region, ...check }) => ({
-        ...check,
-        error: computeMeanError(actual, expected, region),
-      }))
+      .map(({ region, ...check }) => ({ ...check, error: comparison.getMeanError(region) }))
       .filter(({ error, maxError }) => error > maxError);
   };
 }

@@ -1,3 +1,5 @@
+import { type Bounds, createBounds } from '../../src/geometry/bounds';
+import { clampNumber } from '../../src/geometry/scalar';
 import { openEncodedImage, rasterizeDrawing, readImagePixels } from '../../src/images/rasterImage';
 import { type SkCanvas, type SkImage } from '../../src/services/skia';
 import { getSkia } from './skia';
@@ -42,39 +44,52 @@ export function getPixel({ width, height, pixels }: RgbaImage, x: number, y: num
 }
 
 /** Returns the mean absolute RGB difference of the two images over white, from 0 to 1. */
-export function computeMeanError(
-  actual: RgbaImage,
-  expected: RgbaImage,
-  region = { x: 0, y: 0, width: expected.width, height: expected.height },
-): number {
+export function computeMeanError(actual: RgbaImage, expected: RgbaImage, region?: Bounds): number {
+  return compareImages(actual, expected).getMeanError(region);
+}
+
+/** Compares each pixel once, for the mean errors of many regions. */
+export function compareImages(actual: RgbaImage, expected: RgbaImage) {
   const { width, height } = expected;
   if (actual.width !== width || actual.height !== height) {
     throw new RangeError(
       `actual is ${actual.width} × ${actual.height}, expected is ${width} × ${height}`,
     );
   }
-  const left = Math.max(0, Math.floor(region.x));
-  const top = Math.max(0, Math.floor(region.y));
-  const right = Math.min(width, Math.ceil(region.x + region.width));
-  const bottom = Math.min(height, Math.ceil(region.y + region.height));
-  // A global lookup in Jest's sandbox costs more than the rest of the loop body.
-  const { abs } = Math;
-  let errorSum = 0;
-  for (let y = top; y < bottom; y++) {
-    for (let x = left; x < right; x++) {
-      const offset = (y * width + x) * 4;
-      for (let channel = 0; channel < 3; channel++) {
-        errorSum += abs(
-          blendOverWhite(actual.pixels, offset, channel) -
-            blendOverWhite(expected.pixels, offset, channel),
-        );
+  const prefixSums = computeErrorPrefixSums(actual.pixels, expected.pixels);
+  return {
+    getMeanError(region: Bounds = createBounds(expected)): number {
+      const left = clampNumber(Math.floor(region.x), 0, width);
+      const top = clampNumber(Math.floor(region.y), 0, height);
+      const right = clampNumber(Math.ceil(region.x + region.width), 0, width);
+      const bottom = clampNumber(Math.ceil(region.y + region.height), 0, height);
+      let errorSum = 0;
+      for (let y = top; y < bottom; y++) {
+        errorSum += (prefixSums[y * width + right] ?? 0) - (prefixSums[y * width + left] ?? 0);
       }
+      return errorSum / ((right - left) * (bottom - top) * 3 * 255);
+    },
+  };
+}
+
+/** Entry N is the total channel difference of the first N pixels. */
+function computeErrorPrefixSums(actual: Uint8Array, expected: Uint8Array): Float64Array {
+  const pixelCount = expected.length / 4;
+  const prefixSums = new Float64Array(pixelCount + 1);
+  let errorSum = 0;
+  for (let index = 0; index < pixelCount; index++) {
+    for (let channel = 0; channel < 3; channel++) {
+      errorSum += Math.abs(
+        blendOverWhite(actual, index * 4, channel) - blendOverWhite(expected, index * 4, channel),
+      );
     }
+    prefixSums[index + 1] = errorSum;
   }
-  return errorSum / ((right - left) * (bottom - top) * 3 * 255);
+  return prefixSums;
 }
 
 function blendOverWhite(pixels: Uint8Array, offset: number, channel: number): number {
-  const alpha = (pixels[offset + 3] ?? 0) / 255;
-  return (pixels[offset + channel] ?? 0) * alpha + 255 * (1 - alpha);
+  const value = pixels[offset + channel] ?? 0;
+  const alpha = pixels[offset + 3] ?? 0;
+  return alpha === 255 ? value : 255 - ((255 - value) * alpha) / 255;
 }
