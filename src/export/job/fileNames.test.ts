@@ -8,6 +8,8 @@ test.each([
   ['Nguyễn محمد 🎉'.normalize('NFD'), 'Nguyễn محمد 🎉'],
   ['CON', 'CON_'],
   ['???', 'Design'],
+  ['\u200B', 'Design'],
+  ['Menu\u202E', 'Menu'],
 ])('%j becomes %j', (name, expected) => {
   expect(sanitizeFileName(name)).toBe(expected);
 });
