@@ -21,6 +21,19 @@ describe.each(OUTPUTS)('%s', (output) => {
     expectColor(image, { x: 100, y: 100 }, [0, 255, 0]);
   });
 
+  test.each([
+    ['black with color burn leaves white unchanged', 'color-burn', '#000000', '#FFFFFF', 255],
+    ['white with color dodge leaves black unchanged', 'color-dodge', '#FFFFFF', '#000000', 0],
+  ])('%s', async (_title, blendMode, fill, background, expectedChannel) => {
+    const design = createDesignWithNodes([createRect({ ...PAGE, fill, blendMode })], {
+      background,
+    });
+
+    const image = await renderOutput(design, output);
+
+    expectColor(image, { x: 100, y: 100 }, Array(3).fill(expectedChannel));
+  });
+
   test('black fading out over red is dark red at its midpoint', async () => {
     const fill = createLinearGradient(0, ['#000000', { color: '#000000', alpha: 0 }]);
     const design = createDesignWithNodes([createRect({ ...PAGE, fill })], {

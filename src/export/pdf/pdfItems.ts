@@ -9,6 +9,7 @@ import {
 import { createSharpShadowItem } from '../vector/sharpShadow';
 import { type VectorResources } from '../vector/vectorResources';
 import { getLocalVisibleBounds } from '../vector/visibleBounds';
+import { clampBlendColors } from './clampBlendColors';
 import { type ContentStream } from './ContentStream';
 import { drawImage, drawRasterShadow } from './pdfImages';
 import { applyCompositing, applyLineStyle, applyPaintAlpha, applyPaintColor } from './pdfPaint';
@@ -69,7 +70,7 @@ function drawItem(stream: ContentStream, item: DisplayItem, context: PdfContext)
   if (!intersectsBounds(item.bounds, context.visibleBounds)) return;
   switch (item.type) {
     case 'group':
-      return drawGroup(stream, item, context);
+      return drawGroup(stream, clampBlendColors(item), context);
     case 'path':
       return drawPath(stream, item);
     case 'glyphRun':

@@ -1,4 +1,4 @@
-import { createSolidPaint, type Color } from '../../document/paint';
+import { BLACK, createSolidPaint } from '../../document/paint';
 import { createTranslation } from '../../geometry/matrix';
 import { type Subpath } from '../../geometry/path';
 import { createRectSubpaths } from '../../geometry/primitives';
@@ -7,6 +7,7 @@ import { createGroupItem, createPathItem } from '../../render/displayItems';
 import { type DisplayItem, type DisplayPaint, type GroupItem } from '../../render/displayList';
 import { getGlyphRunOutline } from '../../text/glyphOutlines';
 import { isImageOpaque } from './imageRegion';
+import { mapItemColors } from './mapItemColors';
 
 /** Each level of nested shadows doubles the number of paths. */
 const MAX_NESTED_SHADOW_COUNT = 2;
@@ -23,7 +24,9 @@ export function createSharpShadowItem(
   if (!shadow || shadow.blur > 0) return null;
   if (!hasVectorSilhouette(children, imageSource, MAX_NESTED_SHADOW_COUNT)) return null;
   const matrix = createTranslation({ x: shadow.offsetX, y: shadow.offsetY });
-  const silhouettes = children.map((child) => createSilhouette(child, shadow.color));
+  const silhouettes = children.map((child) =>
+    mapItemColors(createSilhouette(child), () => shadow.color),
+  );
   return createGroupItem(silhouettes, { matrix, opacity: shadow.alpha, clip });
 }
 
@@ -40,10 +43,10 @@ function hasVectorSilhouette(
   });
 }
 
-/** Keeps every alpha and replaces every color. Text becomes paths, so that it is selected once. */
-function createSilhouette(item: DisplayItem, color: Color): DisplayItem {
+/** Returns paths with the item's coverage. Text becomes paths too, so that it is selected once. */
+function createSilhouette(item: DisplayItem): DisplayItem {
   const createFilledPath = (subpaths: Subpath[], fill: DisplayPaint | null) =>
-    createPathItem({ subpaths, fillRule: 'nonzero' }, item.bounds, fill && tintPaint(fill, color));
+    createPathItem({ subpaths, fillRule: 'nonzero' }, item.bounds, fill);
 
   switch (item.type) {
     case 'group':
@@ -51,23 +54,13 @@ function createSilhouette(item: DisplayItem, color: Color): DisplayItem {
         ...item,
         nodeId: null,
         blendMode: 'normal',
-        shadow: item.shadow && { ...item.shadow, color },
-        children: item.children.map((child) => createSilhouette(child, color)),
+        children: item.children.map(createSilhouette),
       };
     case 'path':
-      return {
-        ...item,
-        fill: item.fill && tintPaint(item.fill, color),
-        stroke: item.stroke && { ...item.stroke, paint: tintPaint(item.stroke.paint, color) },
-      };
+      return item;
     case 'glyphRun':
       return createFilledPath(getGlyphRunOutline(item.run), item.fill);
     case 'image':
-      return createFilledPath(createRectSubpaths(item.bounds), createSolidPaint(color));
+      return createFilledPath(createRectSubpaths(item.bounds), createSolidPaint(BLACK));
   }
-}
-
-function tintPaint(paint: DisplayPaint, color: Color): DisplayPaint {
-  if (paint.kind === 'solid') return { ...paint, color };
-  return { ...paint, stops: paint.stops.map((stop) => ({ ...stop, color })) };
 }
