@@ -4,7 +4,7 @@ import { QR_DEFAULTS } from '../../src/document/nodeData';
 import { storeTwoColorPhoto } from '../export/fixtures';
 import { createDesignWithPages, exportImageStore } from '../support/outputs';
 import { pressControl } from '../support/pressControl';
-import { flushUpdates, navigateTo, renderApp, renderEditor } from '../support/renderApp';
+import { navigateTo, renderApp, renderEditor } from '../support/renderApp';
 import { createRectData } from '../support/testSession';
 
 const CODE = {

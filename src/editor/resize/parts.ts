@@ -21,8 +21,7 @@ import { getPageOutline } from './reshapeNode';
 // Each ratio is a fraction of the page length.
 /** A path across the page is a strip when it is this thin, or ends this close to both edges. */
 const STRIP_RATIO = 0.15;
-/** A path this long that is grouped with a strip belongs to it, like the flags on a cord. */
-const MIN_STRIP_DETAIL_RATIO = 0.7;
+const MIN_ROW_RATIO = 0.7;
 const MIN_BORDER_RATIO = 0.8;
 const MIN_BACKDROP_RATIO = 0.5;
 /** The part of a border within this distance from a page edge moves with that edge. */
@@ -100,21 +99,32 @@ function splitPart(part: Part, context: LayoutContext): Part[] {
   );
   const movesAsOne = children.every(({ role }) => role === 'move');
   if (movesAsOne && !spansPage(interval, growth.length)) return [part];
-  const hasRepeatedStrip = children.some(({ role }) => role === 'repeat');
-  const isRepeated = (child: Part) =>
-    isRowOfShapes(child, growth) && (hasRepeatedStrip || (!movesAsOne && isPattern(child.node)));
-  return children.map((child) => (isRepeated(child) ? { ...child, role: 'repeat' } : child));
+  const roles = new Set(children.map(({ role }) => role));
+  return children.map((child) => ({ ...child, role: matchSiblingRoles(child, roles, context) }));
+}
+
+/** A row of shapes follows the artwork that it is grouped with, like the flags on a cord. */
+function matchSiblingRoles(part: Part, roles: ReadonlySet<Role>, context: LayoutContext): Role {
+  const { node, role } = part;
+  if (role === 'extend' || role === 'cover' || !isRowOfShapes(part, context.growth)) return role;
+  if (roles.has('repeat')) return 'repeat';
+  if (roles.has('border') && liesOnlyAtEnds(part, context)) return 'border';
+  const isOnBackground = isPattern(node) && (roles.has('extend') || roles.has('cover'));
+  return isOnBackground && canRepeat(context.growth) ? 'repeat' : role;
 }
 
 function getEdgeLeafRole(part: Part, context: LayoutContext): Role {
-  const { axis, length, extraLength } = context.growth;
+  const { axis, length } = context.growth;
   const interval = getInterval(part.bounds, axis);
   if (canExtendPart(part, context)) return 'extend';
   if (!spansPage(interval, length) || isReadable(part)) return 'move';
   if (liesOnlyAtEnds(part, context)) return 'border';
   if (isFullPageArtwork(part, context)) return 'cover';
-  const canRepeat = isStrip(part, context.growth) && extraLength <= MAX_STRIP_COPY_COUNT * length;
-  return canRepeat ? 'repeat' : 'cover';
+  return isStrip(part, context.growth) && canRepeat(context.growth) ? 'repeat' : 'cover';
+}
+
+function canRepeat({ length, extraLength }: Growth): boolean {
+  return extraLength <= MAX_STRIP_COPY_COUNT * length;
 }
 
 function isStrip({ node, bounds }: Part, { axis, length }: Growth): boolean {
@@ -124,9 +134,9 @@ function isStrip({ node, bounds }: Part, { axis, length }: Growth): boolean {
   return node.type === 'path' && Math.min(overshoot, thickness) <= STRIP_RATIO * length;
 }
 
-function isRowOfShapes({ node, bounds, role }: Part, { axis, length }: Growth): boolean {
-  const isLong = getLength(getInterval(bounds, axis)) >= MIN_STRIP_DETAIL_RATIO * length;
-  return role === 'move' && node.type === 'path' && node.subpaths.length > 1 && isLong;
+function isRowOfShapes({ node, bounds }: Part, { axis, length }: Growth): boolean {
+  const isLong = getLength(getInterval(bounds, axis)) >= MIN_ROW_RATIO * length;
+  return node.type === 'path' && node.subpaths.length > 1 && isLong;
 }
 
 function isFullPageArtwork(part: Part, context: LayoutContext): boolean {

@@ -145,6 +145,16 @@ test('the corner ornaments of one path move apart and keep their size', async ()
   expect(subpaths.map(({ points }) => Math.round(points[1].x))).toEqual([100, 1900]);
 });
 
+test('a path in two halves repeats along with the strip in its group', async () => {
+  const editor = createTestEditor();
+  const nodeId = addPath(editor, 'M0 100Q250 200 490 10ZM1000 100Q750 200 510 10Z');
+  editor.addGroup([nodeId, addPath(editor, 'M0 0Q500 100 1000 0Z')]);
+
+  await resizeTo(editor, 2000, 1000);
+
+  expect(editor.getNode(nodeId).subpaths).toHaveLength(6);
+});
+
 test('a slanted band keeps its slope', async () => {
   const editor = createTestEditor();
   const nodeId = addPath(editor, 'M0 400L1000 300V500L0 600Z');

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Keyboard, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, type TextInputProps } from 'react-native';
 
 import { type QrContent } from '../../../document/qrContent';
 import { parseQrInput, type QrInput } from '../../../editor/qr/parseQrInput';
@@ -91,6 +91,7 @@ export function QrForm({ initialContent, submitLabel, onSubmit }: QrFormProps) {
         key={kind}
         {...VALUE_FIELD_PROPS[kind]}
         value={input.value}
+        style={styles.input}
         error={getFieldError('value')}
         onChangeText={(value) => updateInput({ value })}
         onSubmitEditing={kind === 'link' || kind === 'email' ? closeIfValid : undefined}
@@ -117,3 +118,6 @@ export function QrForm({ initialContent, submitLabel, onSubmit }: QrFormProps) {
     </>
   );
 }
+
+// A long message scrolls inside its field, so that the error beneath it stays in view.
+const styles = StyleSheet.create({ input: { maxHeight: 80 } });
