@@ -40,6 +40,8 @@ const boxNodeSchema = paintedNodeSchema.extend({
   height: z.number().min(0),
 });
 
+/** The default stroke is centered on the path. */
+const strokeAlignmentSchema = z.literal('outside').optional();
 const vertexCountSchema = z.int().min(MIN_VERTEX_COUNT).max(MAX_VERTEX_COUNT);
 
 export const nodeSchema = z.discriminatedUnion('type', [
@@ -60,8 +62,7 @@ export const nodeSchema = z.discriminatedUnion('type', [
     gradientRect: z
       .object({ x: z.number(), y: z.number(), width: z.number().min(0), height: z.number().min(0) })
       .optional(),
-    /** The default stroke is centered on the path. */
-    strokeAlignment: z.literal('outside').optional(),
+    strokeAlignment: strokeAlignmentSchema,
   }),
   // The stroke is the outline, painted outside the glyphs.
   paintedNodeSchema.extend({ type: z.literal('text'), ...textPropsSchema.shape }),
@@ -75,6 +76,7 @@ export const nodeSchema = z.discriminatedUnion('type', [
     /** Covers an empty frame, above its fill. */
     placeholder: artworkSchema.nullable(),
     adjustments: adjustmentsSchema,
+    strokeAlignment: strokeAlignmentSchema,
   }),
   boxNodeSchema.extend({
     type: z.literal('icon'),
@@ -112,3 +114,8 @@ export type ImageNode = NodeOfType<'image'>;
 export type QrNode = NodeOfType<'qr'>;
 export type LeafNode = Exclude<DesignNode, GroupNode>;
 export type NodeRecord = Record<NodeId, DesignNode>;
+
+/** True for text, and for a path or frame that was made from text. */
+export function hasOutsideStroke(node: LeafNode): boolean {
+  return node.type === 'text' || ('strokeAlignment' in node && node.strokeAlignment === 'outside');
+}

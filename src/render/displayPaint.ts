@@ -8,7 +8,11 @@ import { type DisplayPaint, type DisplayStroke } from './displayList';
 const MIN_GRADIENT_LENGTH_PX = 1;
 
 /** Resolves gradient coordinates so that the gradient spans `bounds`. */
-export function resolvePaint(paint: Paint, bounds: Bounds): DisplayPaint | null {
+export function resolvePaint(
+  paint: Paint,
+  bounds: Bounds,
+  minLength = MIN_GRADIENT_LENGTH_PX,
+): DisplayPaint | null {
   switch (paint.kind) {
     case 'none':
       return null;
@@ -18,7 +22,7 @@ export function resolvePaint(paint: Paint, bounds: Bounds): DisplayPaint | null 
       const radians = convertToRadians(paint.angle);
       const direction = { x: Math.cos(radians), y: Math.sin(radians) };
       const length = Math.abs(bounds.width * direction.x) + Math.abs(bounds.height * direction.y);
-      const halfAxis = scalePoint(direction, Math.max(length, MIN_GRADIENT_LENGTH_PX) / 2);
+      const halfAxis = scalePoint(direction, Math.max(length, minLength) / 2);
       const center = getBoundsCenter(bounds);
       return {
         kind: 'linear',
@@ -32,14 +36,16 @@ export function resolvePaint(paint: Paint, bounds: Bounds): DisplayPaint | null 
         kind: 'radial',
         stops: getSortedStops(paint),
         center: getBoundsCenter(bounds),
-        radius: Math.max(bounds.width, bounds.height, MIN_GRADIENT_LENGTH_PX) / 2,
+        radius: Math.max(bounds.width, bounds.height, minLength) / 2,
       };
   }
 }
 
 export function resolveStroke(stroke: Stroke, bounds: Bounds): DisplayStroke | null {
   const { width, lineCap, lineJoin, dashPattern } = stroke;
-  const paint = width > 0 ? resolvePaint(stroke.paint, bounds) : null;
+  // A gradient across a straight line spans the width of its stroke.
+  const minLength = Math.max(width, MIN_GRADIENT_LENGTH_PX);
+  const paint = width > 0 ? resolvePaint(stroke.paint, bounds, minLength) : null;
   if (!paint) return null;
   return {
     paint,

@@ -6,6 +6,7 @@ import { createArtworkItems, createGroupItem, createPathItem } from './displayIt
 import { type DisplayItem, type ImageItem } from './displayList';
 import { resolvePaint, resolveStroke } from './displayPaint';
 import { getNodeGeometry } from './nodeGeometry';
+import { clipToOutside, createOutlineItem } from './pathItems';
 
 const LUMA_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
@@ -20,7 +21,11 @@ export function buildImageItems(node: ImageNode): DisplayItem[] {
   const items: DisplayItem[] = [];
   if (fill) items.push(createPathItem(geometry, bounds, fill));
   if (contentItems.length > 0) items.push(createGroupItem(contentItems, { clip: geometry }));
-  if (stroke) items.push(createPathItem(geometry, bounds, null, stroke));
+  if (stroke && node.strokeAlignment === 'outside') {
+    items.unshift(clipToOutside(createOutlineItem(geometry, bounds, stroke), geometry.subpaths));
+  } else if (stroke) {
+    items.push(createPathItem(geometry, bounds, null, stroke));
+  }
   return items;
 }
 

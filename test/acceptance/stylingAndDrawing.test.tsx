@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createSolidPaint } from '../../src/document/paint';
+import { addPage } from '../../src/editor/pages/pageActions';
 import { getPageSubpaths } from '../../src/editor/path/pageSubpaths';
 import { formatPathData } from '../../src/geometry/pathData';
 import { connectCanvas } from '../support/connectCanvas';
@@ -253,5 +254,31 @@ describe('paths', () => {
     await pressControl('Intersect');
 
     expect(screen.getByText(/Nothing would be left/)).toBeOnTheScreen();
+  });
+});
+
+describe('unfinished typing', () => {
+  test('a background opacity goes to the page that it was typed for', async () => {
+    const { editor } = await openRects();
+    await pressControl('Background');
+    fireEvent.changeText(screen.getByLabelText('Opacity value'), '40');
+
+    act(() => addPage(editor));
+    act(() => editor.panels.closePanel());
+
+    expect(editor.document.design.pages.map((page) => page.background.opacity)).toEqual([0.4, 1]);
+  });
+
+  test('a three-digit hex color applies when another node is selected', async () => {
+    const { editor, nodeIds } = await openRects({}, {});
+    act(() => editor.selection.selectNodes([nodeIds[0]]));
+    await pressControl('Fill');
+    await pressControl('Custom color');
+    fireEvent.changeText(screen.getByLabelText('Hex color'), 'f00');
+
+    act(() => editor.selection.selectNodes([nodeIds[1]]));
+    await flushUpdates();
+
+    expect(getNodes(editor).map(({ fill }) => fill.color)).toEqual(['#FF0000', '#000000']);
   });
 });

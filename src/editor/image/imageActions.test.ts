@@ -8,13 +8,17 @@ import {
 } from '../../../test/support/imageFiles';
 import { exportImageStore, exportResources, renderOutput } from '../../../test/support/outputs';
 import { getPixel } from '../../../test/support/pixels';
+import { createPath } from '../../catalog/templates/nodeBuilder';
+import { createStroke } from '../../catalog/templates/paintBuilder';
 import { IMAGE_DEFAULTS } from '../../document/nodeData';
 import { BLACK, createSolidPaint } from '../../document/paint';
+import { FULL_CROP_RECT } from '../../document/photo';
 import { createRotation } from '../../geometry/matrix';
 import { createRectSubpaths } from '../../geometry/primitives';
 import { ImageCache } from '../../images/ImageCache';
 import { importImage } from '../../images/importImage';
 import { transformNodes } from '../commands/transform';
+import { convertSelectionToPaths } from '../path/pathConversion';
 import { readArtworkColor } from '../scene/artwork';
 import { zoomPhoto } from './cropGeometry';
 import { insertPhoto, insertTrace, insertTraceOverPhoto, placePhoto } from './imageActions';
@@ -202,4 +206,30 @@ describe('traces', () => {
     const { x, y, width } = editor.getNodeBounds(editor.selection.singleNode.id);
     expect([x, y, width].map(Math.round)).toEqual([50, 15, 35]);
   });
+});
+
+test('a photo for a node that cannot hold one is added to the page', async () => {
+  const editor = createTestEditor();
+  const lineId = editor.addNode(createPath({ name: 'Line', pathData: 'M0 0H100' }));
+  const photo = { imageId: 'a'.repeat(64), widthPx: 4, heightPx: 3, cropRect: FULL_CROP_RECT };
+
+  await placePhoto(editor, lineId, photo);
+
+  expect(editor.selection.singleNode).toMatchObject({ type: 'image', photo });
+});
+
+test('converted text keeps its outline outside the letters as a frame', async () => {
+  const editor = createTestEditor();
+  const stroke = createStroke('#FF0000', 20);
+  const nodeId = await editor.addText({ x: 200, content: 'I', size: 400, stroke });
+  editor.selection.selectNodes([nodeId]);
+  await convertSelectionToPaths(editor);
+
+  editor.document.runTransaction('Frame', (draft) => setPhoto(draft, nodeId, null));
+
+  const { x, y } = editor.getNodeBounds(nodeId);
+  const colors = [-15, 5].map(
+    (offset) => readArtworkColor(editor, { x: x + offset, y: y + 99 }).color,
+  );
+  expect(colors).toEqual(['#FF0000', '#000000']);
 });

@@ -21,7 +21,7 @@ import {
 import { insertAndSelectNodes, insertNodeAtCenter } from '../actions/insertion';
 import { type Editor } from '../editor';
 import { getCrop, type PhotoNode } from './cropGeometry';
-import { setPhoto } from './imageCommands';
+import { canHoldPhoto, setPhoto } from './imageCommands';
 
 /** A new photo or trace fits within this share of the page's width and height. */
 const INSERTED_SIZE_RATIO = 0.7;
@@ -37,11 +37,12 @@ export async function insertPhoto(
   return insertNodeAtCenter(editor, 'Add photo', { ...IMAGE_DEFAULTS, width, height, photo });
 }
 
-/** Puts `photo` in the node, or on the page if the node was removed while the photo was loading. */
+/** Puts `photo` in the node, or on the page if the node cannot hold it or no longer exists. */
 export async function placePhoto(editor: Editor, nodeId: NodeId, photo: Photo): Promise<void> {
   const { document, resources } = editor;
   await resources.imageSource.loadImages([photo.imageId]);
-  if (!document.design.nodes[nodeId]) await insertPhoto(editor, photo);
+  const node = document.design.nodes[nodeId];
+  if (!node || !canHoldPhoto(node)) await insertPhoto(editor, photo);
   else document.runTransaction('Place photo', (draft) => setPhoto(draft, nodeId, photo));
 }
 

@@ -1,7 +1,12 @@
 import { type Draft } from 'immer';
 
 import { type Design } from '../../document/design';
-import { type DesignNode, type ImageNode, type NodeId } from '../../document/node';
+import {
+  hasOutsideStroke,
+  type DesignNode,
+  type ImageNode,
+  type NodeId,
+} from '../../document/node';
 import { IMAGE_DEFAULTS } from '../../document/nodeData';
 import { FULL_CROP_RECT, type Adjustments, type Photo } from '../../document/photo';
 import { getNode } from '../../document/tree';
@@ -93,5 +98,6 @@ function convertToFrame(node: FrameNode): ImageNode {
     ...(node.type === 'rect'
       ? { cornerRadius: node.cornerRadius }
       : { frame: getNodeGeometry(node) }),
+    ...(hasOutsideStroke(node) && { strokeAlignment: 'outside' }),
   };
 }

@@ -7,7 +7,7 @@ import { type ToolPointerEvent } from '../tools/tool';
 
 const PROMPT_REACH_SCREEN_PX = { x: 56, y: 22 };
 
-function isEmptyFrame(node: DesignNode): boolean {
+export function isEmptyFrame(node: DesignNode): boolean {
   return node.type === 'image' && node.photo === null;
 }
 

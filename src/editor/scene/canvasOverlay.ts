@@ -1,9 +1,10 @@
 import { computed, type IComputedValue } from 'mobx';
 
 import { getPage } from '../../document/design';
-import { getVisibleLeafNodes } from '../../document/tree';
+import { getVisibleLeafNodes, isNodeLocked } from '../../document/tree';
 import { getPageBounds } from '../../render/nodeBounds';
 import { type Editor } from '../editor';
+import { isEmptyFrame } from '../image/photoPrompt';
 import { type OverlayItem } from '../tools/overlay';
 
 /** Returns everything that the canvas draws above the page. Each part is cached while observed. */
@@ -25,7 +26,7 @@ export function createCanvasOverlay(editor: Editor): IComputedValue<OverlayItem[
 
 function getPhotoPrompts({ document: { design }, selection, resources }: Editor): OverlayItem[] {
   return getVisibleLeafNodes(design, getPage(design, selection.pageId).rootLayerIds)
-    .filter((node) => node.type === 'image' && node.photo === null)
+    .filter((node) => isEmptyFrame(node) && !isNodeLocked(design, node.id))
     .map(({ id }) => ({
       kind: 'photoPrompt',
       bounds: getPageBounds(design, id, resources.textEngine),

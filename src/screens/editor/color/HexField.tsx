@@ -1,9 +1,13 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { parseHexColor } from '../../../document/color';
 import { createSolidPaint, type Color } from '../../../document/paint';
 import { TextField } from '../../../ui/components/inputs/TextField';
+<<<<<<< Updated upstream
 import { useCommitOnPress } from '../../../ui/useCommitOnPress';
+=======
+import { useStableCallback } from '../../../ui/useStableCallback';
+>>>>>>> Stashed changes
 import { PaintDot } from './PaintPreview';
 
 const SIX_DIGITS_PATTERN = /[0-9a-f]{6}/i;
@@ -20,13 +24,14 @@ export function HexField({ color, onChange }: { color: Color; onChange: (color: 
     if (typedColor) onChange(typedColor);
   }
 
-  function commitText() {
+  const commitText = useStableCallback(() => {
     if (typedText === null) return;
     const typedColor = parseHexColor(typedText);
     if (!typedColor) return setError('Use 3 or 6 hex digits, such as FF7A45.');
     if (!SIX_DIGITS_PATTERN.test(typedText)) onChange(typedColor);
     setTypedText(null);
-  }
+  });
+  useEffect(() => commitText, [commitText]);
 
   useCommitOnPress(commitText);
 

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
+import { hasOutsideStroke } from '../../../document/node';
 import { isStrokeVisible, type Paint } from '../../../document/paint';
 import { updateStroke } from '../../../editor/commands/style';
 import { useEditor } from '../../../ui/contexts/EditorContext';
@@ -25,7 +26,7 @@ export const StrokePanel = observer(function StrokePanel() {
         edit={mapLiveEdit(edit, (width: number) => ({ width }))}
       />
       <PaintEditor paint={stroke.paint} edit={mapLiveEdit(edit, (paint: Paint) => ({ paint }))} />
-      {node.type !== 'text' && isStrokeVisible(stroke) && (
+      {!hasOutsideStroke(node) && isStrokeVisible(stroke) && (
         <LineStyleControls stroke={stroke} onChange={edit.onChange} />
       )}
     </>
