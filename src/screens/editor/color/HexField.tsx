@@ -3,11 +3,8 @@ import { useEffect, useState } from 'react';
 import { parseHexColor } from '../../../document/color';
 import { createSolidPaint, type Color } from '../../../document/paint';
 import { TextField } from '../../../ui/components/inputs/TextField';
-<<<<<<< Updated upstream
 import { useCommitOnPress } from '../../../ui/useCommitOnPress';
-=======
 import { useStableCallback } from '../../../ui/useStableCallback';
->>>>>>> Stashed changes
 import { PaintDot } from './PaintPreview';
 
 const SIX_DIGITS_PATTERN = /[0-9a-f]{6}/i;
