@@ -39,16 +39,17 @@ export function formatLiveText(item: GlyphRunItem, definitions: SvgDefinitions):
   const spans = joinAdjacentClusters(run);
   if (run.direction === 'rtl') return formatElement('g', style, spans.map(formatRtlSpan).join(''));
   if (spans.length === 1 || spans.every(({ text }) => text.length === 1)) {
-    return formatElement(
-      'text',
-      { ...style, ...getPositionAttributes(spans) },
-      escapeXml(run.text),
-    );
+    return formatTextElement({ ...style, ...getPositionAttributes(spans) }, escapeXml(run.text));
   }
   const children = spans.map((span) =>
     formatElement('tspan', getPositionAttributes([span]), escapeXml(span.text)),
   );
-  return formatElement('text', style, children.join(''));
+  return formatTextElement(style, children.join(''));
+}
+
+/** Chromium does not inherit `xml:space` from the root, and a collapsed space shifts every position. */
+function formatTextElement(attributes: Attributes, content: string): string {
+  return formatElement('text', { ...attributes, 'xml:space': 'preserve' }, content);
 }
 
 function getFontAttributes({ face, size }: GlyphRun): Attributes {
@@ -78,7 +79,7 @@ function formatRtlSpan(span: RunCluster): string {
   const text = span.text
     .replace(/^\P{L}/u, `${RIGHT_TO_LEFT_MARK}$&`)
     .replace(/\P{L}$/u, `$&${RIGHT_TO_LEFT_MARK}`);
-  return formatElement('text', getPositionAttributes([span]), escapeXml(text));
+  return formatTextElement(getPositionAttributes([span]), escapeXml(text));
 }
 
 /** Returns the words, or the parts of them between letter spacing, in visual order. */

@@ -49,6 +49,16 @@ test.each(['محمد', 'नमस्ते'])('curved %s is outlined even in liv
   expect(await exportElements(design, 'text', { keepsLiveText: true })).toHaveLength(0);
 });
 
+test('live text preserves repeated spaces', async () => {
+  const design = createDesignWithNodes([
+    createText({ ...TEXT, content: 'a  b', letterSpacing: 1 }),
+  ]);
+
+  const [text] = await exportElements(design, 'text', { keepsLiveText: true });
+
+  expect([text.textContent, text.getAttribute('xml:space')]).toEqual(['a  b', 'preserve']);
+});
+
 test('live text carries each font once', async () => {
   const design = createDesignWithNodes([createText(TEXT), createText({ ...TEXT, y: 60 })]);
 

@@ -46,7 +46,7 @@ function formatHeader({ name, width, height, unit, widthPx, heightPx }: Design):
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink"',
     `  width="${width}${unit}" height="${height}${unit}" viewBox="0 0 ${widthPx} ${heightPx}"`,
-    '  xml:space="preserve" text-rendering="geometricPrecision">',
+    '  text-rendering="geometricPrecision">',
     `<title>${escapeXml(name)}</title>`,
   ].join('\n');
 }
