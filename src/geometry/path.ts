@@ -76,8 +76,9 @@ export function writeSubpaths(subpaths: readonly Subpath[], sink: PathSink): voi
       previousPoint = point;
     }
     if (!closed) continue;
-    if (previousPoint.outHandle || firstPoint.inHandle)
+    if (previousPoint.outHandle || firstPoint.inHandle) {
       writeSegment(previousPoint, firstPoint, sink);
+    }
     sink.close();
   }
 }

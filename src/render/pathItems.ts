@@ -15,8 +15,9 @@ export function buildPathItems(node: PathNode): DisplayItem[] {
   const paintBounds = getPathPaintBounds(node);
   const fill = resolvePaint(node.fill, paintBounds);
   const stroke = resolveStroke(node.stroke, paintBounds);
-  if (!stroke || node.strokeAlignment !== 'outside')
+  if (!stroke || node.strokeAlignment !== 'outside') {
     return [createPathItem(geometry, bounds, fill, stroke)];
+  }
   const outlineItem = createOutlineItem(geometry, bounds, stroke);
   return [
     isPaintOpaque(node.fill) ? outlineItem : clipToOutside(outlineItem, geometry.subpaths),

@@ -39,7 +39,9 @@ test.each([`'); DROP TABLE designs; --`, 'محمد 🍕', '\0 \uD83C'])(
 test.each(['', 'x'.repeat(81)])('refuses the name %j', async (name) => {
   const { app, designId } = await openTestSession();
 
-  await expect(app.library.renameDesign(designId, name)).rejects.toThrow();
+  await expect(app.library.renameDesign(designId, name)).rejects.toMatchObject({
+    name: 'ZodError',
+  });
 
   expect(listNames(app)).toEqual(['Menu']);
 });

@@ -90,7 +90,7 @@ test('renders again after the system empties the cache', async () => {
   expect(decodeImage(await services.fileSystem.readUri(uri)).width).toBe(540);
 });
 
-test('skips a request that is aborted before its turn', async () => {
+test('skips a request that is aborted while queued', async () => {
   const { services, store } = createStore();
   const controller = new AbortController();
 

@@ -1,12 +1,10 @@
 import { createDesignFromTemplate, type Template } from '../catalog/templates/template';
-import { getFirstPage } from '../document/design';
 import { getScaledSize } from '../export/raster/rasterSize';
-import { renderPageImage } from '../export/raster/renderPageImage';
-import { ImageCache } from '../images/ImageCache';
 import { type ImageStore } from '../images/imageStore';
 import { type AppPath, type Services } from '../services/services';
 import { yieldToEventLoop } from '../services/yieldToEventLoop';
 import { type TextEngine } from '../text/textLayout';
+import { renderFirstPage } from './renderFirstPage';
 import { TaskQueue } from './TaskQueue';
 
 /** A gallery column of 180 pt on a 3× screen. */
@@ -32,14 +30,15 @@ export class TemplateThumbnailStore {
     return this.uris.get(template);
   }
 
-  /** Rejects without rendering when `signal` aborts before the template's turn. */
+  /** Rejects without rendering when `signal` aborts while the request is queued. */
   async loadUri(template: Template, signal?: AbortSignal): Promise<string> {
     const { fileSystem } = this.dependencies.services;
     const path =
-      this.paths.get(template) ?? (await this.runInTurn(signal, () => this.computePath(template)));
+      this.paths.get(template) ??
+      (await this.runQueuedTask(signal, () => this.computePath(template)));
     this.paths.set(template, path);
     if (!(await fileSystem.hasFile(path))) {
-      await this.runInTurn(signal, () => this.writeThumbnail(template, path));
+      await this.runQueuedTask(signal, () => this.writeThumbnail(template, path));
     }
     const uri = await fileSystem.getFileUri(path);
     this.uris.set(template, uri);
@@ -47,7 +46,7 @@ export class TemplateThumbnailStore {
   }
 
   /** Runs tasks one at a time, each in its own turn of the event loop, so that taps get through. */
-  private runInTurn<Result>(signal: AbortSignal | undefined, task: () => Promise<Result>) {
+  private runQueuedTask<Result>(signal: AbortSignal | undefined, task: () => Promise<Result>) {
     return this.renderQueue.runTask(async () => {
       await yieldToEventLoop(this.dependencies.services.clock);
       if (signal?.aborted) throw new Error('signal is aborted');
@@ -77,18 +76,16 @@ export class TemplateThumbnailStore {
 /** Returns a JPG of the template at the width of a gallery column. */
 export async function renderTemplateThumbnail(
   template: Template,
-  { services: { skia, clock }, textEngine, imageStore }: Dependencies,
+  dependencies: Dependencies,
 ): Promise<Uint8Array> {
   let idCount = 0;
-  const context = { generateId: () => `id-${idCount++}`, now: clock.getNow() };
+  const context = {
+    generateId: () => `id-${idCount++}`,
+    now: dependencies.services.clock.getNow(),
+  };
   const design = createDesignFromTemplate(template, context);
   const sizePx = getScaledSize(design, THUMBNAIL_WIDTH_PX / design.widthPx);
-  const imageSource = new ImageCache(skia, imageStore, 'thumbnail');
-  const options = { format: 'jpg', quality: JPEG_QUALITY, sizePx } as const;
-  const resources = { skia, textEngine, imageSource };
-  return renderPageImage(design, getFirstPage(design).id, options, resources).finally(() =>
-    imageSource.dispose(),
-  );
+  return renderFirstPage(design, { format: 'jpg', quality: JPEG_QUALITY, sizePx }, dependencies);
 }
 
 function getDirectory(template: Template): AppPath {

@@ -68,7 +68,7 @@ test('resolves to null when the disk is full', async () => {
   expect(await loadFirstUri(app)).toBeNull();
 });
 
-test('does not render for a request that is aborted before its turn', async () => {
+test('does not render for a request that is aborted while queued', async () => {
   const { library } = (await openTestSession()).app;
   const controller = new AbortController();
 

@@ -1,12 +1,11 @@
-import { getFirstPage, type DesignId } from '../document/design';
+import { type DesignId } from '../document/design';
 import { getSizeForLongestSide } from '../export/raster/rasterSize';
-import { renderPageImage } from '../export/raster/renderPageImage';
-import { ImageCache } from '../images/ImageCache';
 import { type ImageStore } from '../images/imageStore';
 import { type AppPath, type Services } from '../services/services';
 import { type TextEngine } from '../text/textLayout';
 import { type DesignRepository } from './database/DesignRepository';
 import { THUMBNAIL_DIRECTORY, type DesignSummary } from './designSummary';
+import { renderFirstPage } from './renderFirstPage';
 import { TaskQueue } from './TaskQueue';
 
 const THUMBNAIL_LONGEST_SIDE_PX = 512;
@@ -25,7 +24,7 @@ export class ThumbnailStore {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Rejects without rendering when `signal` aborts before the design's turn. */
+  /** Rejects without rendering when `signal` aborts while the request is queued. */
   async loadUri({ id, thumbnailPath }: DesignSummary, signal?: AbortSignal): Promise<string> {
     const { fileSystem } = this.dependencies.services;
     if (!(await fileSystem.hasFile(thumbnailPath))) {
@@ -51,20 +50,8 @@ export class ThumbnailStore {
   }
 
   private async renderThumbnail(designId: DesignId): Promise<Uint8Array> {
-    const { services, repository, textEngine, imageStore } = this.dependencies;
-    const { skia } = services;
-    const design = await repository.loadDesign(designId);
+    const design = await this.dependencies.repository.loadDesign(designId);
     const sizePx = getSizeForLongestSide(design, THUMBNAIL_LONGEST_SIDE_PX);
-    const imageSource = new ImageCache(skia, imageStore, 'thumbnail');
-    try {
-      return await renderPageImage(
-        design,
-        getFirstPage(design).id,
-        { format: 'png', sizePx },
-        { skia, textEngine, imageSource },
-      );
-    } finally {
-      imageSource.dispose();
-    }
+    return renderFirstPage(design, { format: 'png', sizePx }, this.dependencies);
   }
 }

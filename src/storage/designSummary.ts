@@ -16,5 +16,7 @@ export interface DesignSummary {
 export const THUMBNAIL_DIRECTORY = 'cache/thumbnails';
 
 export function sortNewestFirst(summaries: readonly DesignSummary[]): DesignSummary[] {
-  return [...summaries].sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  return [...summaries].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
 }

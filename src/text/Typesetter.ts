@@ -34,7 +34,7 @@ export class Typesetter implements TextEngine {
     this.assets = new TextAssets(assetLoader);
   }
 
-  /** Only a loaded font shows which characters it lacks, so fallbacks take further rounds. */
+  /** Only a loaded font shows which characters it lacks, so fallbacks need further passes. */
   async loadTexts(texts: readonly TextProps[]): Promise<void> {
     const newTexts = texts.filter((text) => !this.layoutsByText.has(text));
     const requests = newTexts.flatMap((text) => this.attemptLayout(text).pendingRequests);

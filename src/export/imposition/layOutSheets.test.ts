@@ -32,7 +32,7 @@ test('one business card fills a US Letter sheet with twelve copies', () => {
   expect(getPageIndexes(sheets)).toEqual([Array(12).fill(0)]);
 });
 
-test('cards turn when more of them then fit', () => {
+test('cards rotate when more of them then fit', () => {
   const [{ placements }] = layOutSheets(UPRIGHT_CARD, 1, ON_A4);
 
   expect(placements.map(({ rotation }) => rotation)).toEqual(Array(10).fill(90));
@@ -47,7 +47,7 @@ test('two-sided cards alternate a sheet of fronts with a sheet of backs', () => 
 
 test.each([
   ['an upright', BADGE],
-  ['a turned', UPRIGHT_CARD],
+  ['a rotated', UPRIGHT_CARD],
 ])("the back of %s card has its top right corner behind the front's top left", (_label, size) => {
   const [topLeft, topRight] = getBoundsCorners(getPageRect(size));
 

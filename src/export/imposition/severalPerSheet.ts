@@ -82,7 +82,7 @@ function getBackPlacement({ pageIndex, center, rotation }: Placement, paperSize:
   };
 }
 
-/** The paper is always upright, so that its long edge is vertical. Cards turn if more then fit. */
+/** The paper is upright, so that its long edge is vertical. Cards rotate if more then fit. */
 function createGrid({ width, height }: Size, paperSize: Size, bleedPt: number): Grid {
   const uprightCells = createCells({ width, height }, paperSize, bleedPt);
   const rotatedCells = createCells({ width: height, height: width }, paperSize, bleedPt);

@@ -1,4 +1,4 @@
-import { createUniqueNamer, sanitizeFileName } from './fileNames';
+import { createUniqueNameGenerator, sanitizeFileName } from './fileNames';
 
 test.each([
   ['Menu 1/2: "final"', 'Menu 1-2 final'],
@@ -19,7 +19,7 @@ test('a long name is shortened without splitting a character', () => {
 });
 
 test('repeated names are numbered, whatever their case', () => {
-  const getUniqueName = createUniqueNamer();
+  const getUniqueName = createUniqueNameGenerator();
 
   const names = ['Anna', 'ANNA', 'Anna (2)', 'Li'].map((name) => getUniqueName(name));
 

@@ -21,7 +21,7 @@ export function sanitizeFileName(name: string): string {
 }
 
 /** Returns a function that numbers repeated names. Names that differ only in case are repeats. */
-export function createUniqueNamer(): (name: string) => string {
+export function createUniqueNameGenerator(): (name: string) => string {
   const usedNames = new Set<string>();
   return (name) => {
     let uniqueName = name;

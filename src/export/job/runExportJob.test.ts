@@ -121,7 +121,7 @@ test('a denied Photos permission stops the job at its first image', async () => 
   expect(createSecond).not.toHaveBeenCalled();
 });
 
-test('a disk that fills during a job gets its space back', async () => {
+test('a job that fails on a full disk deletes its files', async () => {
   const services = createFakeServices();
   services.disk.failNthWrite(2, new StorageFullError());
 

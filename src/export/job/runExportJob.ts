@@ -6,7 +6,7 @@ import {
 } from '../../services/services';
 import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { type ReportProgress } from '../designSequence';
-import { createUniqueNamer } from './fileNames';
+import { createUniqueNameGenerator } from './fileNames';
 import { type CreateFile } from './planFiles';
 
 const EXPORT_DIRECTORY = 'cache/exports';
@@ -52,7 +52,7 @@ export async function runExportJob(job: ExportJob, services: JobServices): Promi
 async function writeFiles(job: ExportJob, services: JobServices): Promise<OutputFile[]> {
   const { fileSystem, mediaLibrary } = services;
   const reportProgress = createProgressReporter(job, services);
-  const getUniqueName = createUniqueNamer();
+  const getUniqueName = createUniqueNameGenerator();
   const outputFiles: OutputFile[] = [];
   await reportProgress(0, job.files.length);
   for (const [fileIndex, createFile] of job.files.entries()) {

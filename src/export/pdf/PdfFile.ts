@@ -4,7 +4,7 @@ import { toBytes } from 'pdfkit/output';
 import { type Size } from '../../geometry/bounds';
 import { type FontFace, type PositionedGlyph } from '../../text/textLayout';
 
-/** Setting up a compressor takes longer than it is worth for a shorter stream. */
+/** For a shorter stream, the compressor's setup time outweighs the saving. */
 const MIN_COMPRESSED_BYTE_COUNT = 1024;
 
 export type PdfReference = Pick<Reference, 'id'>;

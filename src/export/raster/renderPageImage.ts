@@ -11,7 +11,7 @@ import { loadDisplayList } from '../designSequence';
 import { addDensity } from './density';
 import { encodeImage, type RasterFormat } from './encodeImage';
 
-interface PageImageOptions {
+export interface PageImageOptions {
   format: RasterFormat;
   sizePx: Size;
   /** Omits the page background and the white beneath it. JPG has no alpha and ignores it. */

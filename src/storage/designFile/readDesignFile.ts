@@ -68,8 +68,9 @@ async function readState(entries: ZipEntries, codec: Codec): Promise<DesignState
   const designEntry = readJson(entries, DESIGN_ENTRY_NAME);
   // The version comes first, because a later format may change everything else.
   const { version } = versionSchema.parse(designEntry);
-  if (version > DESIGN_FILE_VERSION)
+  if (version > DESIGN_FILE_VERSION) {
     throw new UnsupportedVersionError(version, DESIGN_FILE_VERSION);
+  }
   await assertChecksums(entries, codec);
 
   const { design: designFields, nodes } = designEntrySchema.parse(designEntry);

@@ -17,7 +17,7 @@ export const ARABIC_PATTERN =
 /** Amiri's calligraphic Arabic suits these fonts. The others prefer Rubik's. */
 const CALLIGRAPHIC_FONT_IDS: readonly FontId[] = ['playfair-display', 'bitter', 'great-vibes'];
 
-/** The characters that each font supplies to the others, so that none is loaded just to ask. */
+/** The characters that each font supplies to the others, so that a lookup loads no unused font. */
 const FALLBACK_RANGES: readonly [BundledFontId, RegExp][] = [
   ['noto-sans', /[ -\u052F\u0900-\u097F\u10FB\u1AB0-\u1ACE\u1C80-\u1C88\u1D00-\u2189\u2212\u25CC]/],
   ['noto-sans', /[\u2C60-\u2C7F\u2DE0-\u2E5D\uA640-\uA7FF\uA8FF\uA92E\uAB30-\uAB6B\uFB00-\uFB06]/],

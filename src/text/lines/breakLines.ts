@@ -19,7 +19,7 @@ export function breakLines(
 
   const getNextX = (cluster: Cluster | undefined) =>
     lineWidth + getSpacingBetween(line[line.length - 1], cluster, letterSpacing);
-  const hasRoom = (cluster: Cluster | undefined, width: number) =>
+  const fitsLine = (cluster: Cluster | undefined, width: number) =>
     getNextX(cluster) + width <= maxWidth + FIT_TOLERANCE_EM;
   const endLine = () => {
     if (line.length > 0) lines.push(finishLine(line));
@@ -29,10 +29,10 @@ export function breakLines(
 
   for (const segment of segments) {
     const visibleWidth = measureClusters(finishLine(segment), letterSpacing);
-    if (!hasRoom(segment[0], visibleWidth)) endLine();
-    const mustSplit = !hasRoom(segment[0], visibleWidth);
+    if (!fitsLine(segment[0], visibleWidth)) endLine();
+    const mustSplit = !fitsLine(segment[0], visibleWidth);
     for (const cluster of segment) {
-      if (mustSplit && !cluster.isWhitespace && !hasRoom(cluster, cluster.advance)) endLine();
+      if (mustSplit && !cluster.isWhitespace && !fitsLine(cluster, cluster.advance)) endLine();
       const x = getNextX(cluster);
       const sizedCluster = cluster.text === '\t' ? extendToTabStop(cluster, x) : cluster;
       line.push(sizedCluster);

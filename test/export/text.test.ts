@@ -118,7 +118,11 @@ test('Latin, Cyrillic, Greek, Devanagari and Arabic match the PNG in each font a
 
   const findDifferences = await createParityChecker(design);
 
-  expect(await findDifferences('svg')).toEqual([]);
-  expect(await findDifferences('svg with live text')).toEqual([]);
-  expect(await findDifferences('pdf')).toEqual([]);
+  const differences = {
+    svg: await findDifferences('svg'),
+    liveSvg: await findDifferences('svg with live text'),
+    pdf: await findDifferences('pdf'),
+  };
+
+  expect(differences).toEqual({ svg: [], liveSvg: [], pdf: [] });
 });
