@@ -1,8 +1,7 @@
 import { type Subpath } from '../geometry/path';
-import { transformPoint } from '../geometry/matrix';
 import { getSubpathsBounds } from '../geometry/pathBounds';
 import { type PathNode } from './node';
-import { convertToMatrix, IDENTITY_TRANSFORM, type Transform } from './transform';
+import { IDENTITY_TRANSFORM, moveOrigin, type Transform } from './transform';
 
 /**
  * Returns the fields of a path node that draws `subpaths` unscaled, where they lie in the local
@@ -15,7 +14,7 @@ export function createPathFields(
   const bounds = getSubpathsBounds(subpaths);
   return {
     subpaths,
-    transform: { ...transform, ...transformPoint(bounds, convertToMatrix(transform)) },
+    transform: moveOrigin(transform, bounds),
     width: bounds.width,
     height: bounds.height,
   };

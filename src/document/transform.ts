@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { getDeterminant, type Matrix } from '../geometry/matrix';
+import { getDeterminant, transformPoint, type Matrix } from '../geometry/matrix';
+import { type Point } from '../geometry/point';
 import {
   convertToDegrees,
   convertToRadians,
@@ -54,4 +55,9 @@ export function convertToTransform(matrix: Matrix, scaleX: Transform['scaleX']):
     scaleX,
     scaleY: getDeterminant(matrix) * scaleX < 0 ? -1 : 1,
   };
+}
+
+/** Returns `transform` with its origin moved to `localPoint`. */
+export function moveOrigin(transform: Transform, localPoint: Point): Transform {
+  return { ...transform, ...transformPoint(localPoint, convertToMatrix(transform)) };
 }

@@ -17,11 +17,11 @@ import { PathOperationError } from '../render/skia/pathOperations';
 import * as arrangement from './actions/arrangement';
 import { insertAsset } from './actions/assetInsertion';
 import { copySelection, duplicateSelection, pasteClipboard } from './actions/clipboard';
+import { redoEdit, undoEdit } from './actions/history';
 import { editNode } from './actions/navigation';
 import { applyPalette } from './color/applyPalette';
 import { setFrameLength, setFrameRotation } from './frame/frameCommands';
 import { placePhoto } from './image/imageActions';
-import { applyHistoryStep } from './pages/historyActions';
 import { deleteCurrentPage, duplicateCurrentPage, showPage } from './pages/pageActions';
 import { breakApartSelection } from './path/breakApart';
 import { canCombineSelection, combineSelection } from './path/pathCombination';
@@ -52,8 +52,8 @@ const TOUCH_STEPS = [
 const EDITOR_STEPS = [
   ({ tools }, random) =>
     tools.activateTool(random.chooseItem(['select', 'select', 'pen', 'points', 'eyedropper'])),
-  (editor) => applyHistoryStep(editor, 'undo'),
-  (editor) => applyHistoryStep(editor, 'redo'),
+  undoEdit,
+  redoEdit,
   (editor, random) => editor.selection.selectNodes(chooseNodeIds(editor, random)),
   ({ selection }) => selection.setMultiSelecting(!selection.isMultiSelecting),
   (editor, random) => showPage(editor, random.chooseItem(editor.document.design.pages).id),

@@ -1,5 +1,5 @@
 import { type Matrix } from './matrix';
-import { type Point } from './point';
+import { type Axis, type Point } from './point';
 
 export interface Size {
   width: number;
@@ -13,6 +13,10 @@ export const EMPTY_BOUNDS: Bounds = { x: 0, y: 0, width: 0, height: 0 };
 /** Returns bounds of `size` with the top left corner at the origin. */
 export function createBounds({ width, height }: Size): Bounds {
   return { x: 0, y: 0, width, height };
+}
+
+export function getAxisLength({ width, height }: Size, axis: Axis): number {
+  return axis === 'x' ? width : height;
 }
 
 export function getBoundsCenter(bounds: Bounds): Point {

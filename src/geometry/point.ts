@@ -3,6 +3,8 @@ export interface Point {
   y: number;
 }
 
+export type Axis = keyof Point;
+
 export const ORIGIN: Point = { x: 0, y: 0 };
 
 export function addPoints(first: Point, second: Point): Point {

@@ -3,14 +3,13 @@ import { type NodeId } from '../../document/node';
 import { getAncestors, getNode } from '../../document/tree';
 import { getBoundsCenter } from '../../geometry/bounds';
 import { createScale } from '../../geometry/matrix';
-import { type Point } from '../../geometry/point';
+import { type Axis, type Point } from '../../geometry/point';
 import { getUnitedPageBounds } from '../../render/nodeBounds';
 import {
   alignNodes,
   alignNodesToPage,
   distributeNodes,
   type Alignment,
-  type Axis,
 } from '../commands/alignment';
 import { groupNodes, ungroupNodes } from '../commands/grouping';
 import { deleteNodes, updateNodes } from '../commands/nodes';

@@ -30,7 +30,7 @@ export function startAutoFraming(editor: Editor): () => void {
   const { viewport } = editor;
   let previousInput: FramingInput | null = null;
   /** The camera for the canvas when nothing covers it. */
-  let restingCamera = viewport.camera;
+  let uncoveredCamera = viewport.camera;
   /** The last camera chosen for a covered canvas. Any other camera is the user's own choice. */
   let coveredCamera: Camera | null = null;
 
@@ -38,18 +38,19 @@ export function startAutoFraming(editor: Editor): () => void {
     const hasChanged = (key: keyof FramingInput) =>
       !compareStructural(input[key], previousInput?.[key]);
     const hasNewLayout = hasChanged('layout') || hasChanged('pageRect');
-    const hasNewSubject = hasNewLayout || hasChanged('nodeIds') || hasChanged('isInserting');
-    if (previousInput?.layout.coveredHeight === 0) restingCamera = viewport.camera;
-    if (needsRefit(restingCamera, previousInput, input)) restingCamera = createRestingFit(input);
+    const hasNewTarget = hasNewLayout || hasChanged('nodeIds') || hasChanged('isInserting');
+    if (previousInput?.layout.coveredHeight === 0) uncoveredCamera = viewport.camera;
+    if (needsRefit(uncoveredCamera, previousInput, input))
+      uncoveredCamera = createUncoveredFitCamera(input);
 
     if (!viewport.isCovered) {
-      if (hasNewLayout) viewport.setCamera(restingCamera);
-      if (hasNewSubject) revealOffscreenSelection(editor, input.layout);
-    } else if (hasNewSubject || viewport.camera === coveredCamera) {
+      if (hasNewLayout) viewport.setCamera(uncoveredCamera);
+      if (hasNewTarget) revealOffscreenSelection(editor, input.layout);
+    } else if (hasNewTarget || viewport.camera === coveredCamera) {
       // A new node appears at the center of the view, so a sheet that inserts must not shift it.
       coveredCamera = input.isInserting
-        ? shrinkView(restingCamera, input.pageRect, input.layout)
-        : createCoveredCamera(editor, input, hasNewLayout ? restingCamera : viewport.camera);
+        ? shrinkView(uncoveredCamera, input.pageRect, input.layout)
+        : createCoveredCamera(editor, input, hasNewLayout ? uncoveredCamera : viewport.camera);
       viewport.setCamera(coveredCamera);
     }
     previousInput = input;
@@ -76,7 +77,7 @@ function getFramingInput(editor: Editor): FramingInput | null {
   };
 }
 
-function createRestingFit({ pageRect, layout }: FramingInput): Camera {
+function createUncoveredFitCamera({ pageRect, layout }: FramingInput): Camera {
   return createFitCamera(pageRect, { ...layout, coveredHeight: 0 });
 }
 
@@ -85,7 +86,7 @@ function needsRefit(camera: Camera, previousInput: FramingInput | null, input: F
   return (
     previousInput?.layout.width !== input.layout.width ||
     !compareStructural(previousInput.pageRect, input.pageRect) ||
-    compareStructural(camera, createRestingFit(previousInput))
+    compareStructural(camera, createUncoveredFitCamera(previousInput))
   );
 }
 

@@ -3,8 +3,8 @@ import { type Draft } from 'immer';
 import { type Design } from '../../document/design';
 import { type NodeId } from '../../document/node';
 import { getPageRect } from '../../document/pageSize';
-import { getBoundsCenter, type Bounds } from '../../geometry/bounds';
-import { type Point } from '../../geometry/point';
+import { getAxisLength, getBoundsCenter, type Bounds } from '../../geometry/bounds';
+import { type Axis, type Point } from '../../geometry/point';
 import { getPageBounds, getUnitedPageBounds } from '../../render/nodeBounds';
 import { type TextEngine } from '../../text/textLayout';
 import { getBaseDesign } from './command';
@@ -13,7 +13,6 @@ import { moveNodes } from './transform';
 export const MIN_ALIGN_NODE_COUNT = 2;
 export const MIN_DISTRIBUTE_NODE_COUNT = 3;
 
-export type Axis = 'x' | 'y';
 export type Alignment = keyof typeof ALIGNMENTS;
 
 /** `ratio` is the position of the aligned line within the bounds, along `axis`. */
@@ -67,23 +66,22 @@ export function distributeNodes(
     .sort((left, right) => left.center - right.center);
   const last = innerEntries.pop();
   if (!first || !last) return;
-  const innerLength = innerEntries.reduce((sum, { bounds }) => sum + getLength(bounds, axis), 0);
-  let previousEnd = first.bounds[axis] + getLength(first.bounds, axis);
+  const innerLength = innerEntries.reduce(
+    (sum, { bounds }) => sum + getAxisLength(bounds, axis),
+    0,
+  );
+  let previousEnd = first.bounds[axis] + getAxisLength(first.bounds, axis);
   const gap = (last.bounds[axis] - previousEnd - innerLength) / (innerEntries.length + 1);
   for (const { nodeId, bounds } of innerEntries) {
     moveNodes(draft, [nodeId], createAxisOffset(axis, previousEnd + gap - bounds[axis]));
-    previousEnd += gap + getLength(bounds, axis);
+    previousEnd += gap + getAxisLength(bounds, axis);
   }
 }
 
 function getAlignmentOffset(bounds: Bounds, targetBounds: Bounds, alignment: Alignment): Point {
   const { axis, ratio } = ALIGNMENTS[alignment];
-  const getLinePosition = (source: Bounds) => source[axis] + getLength(source, axis) * ratio;
+  const getLinePosition = (source: Bounds) => source[axis] + getAxisLength(source, axis) * ratio;
   return createAxisOffset(axis, getLinePosition(targetBounds) - getLinePosition(bounds));
-}
-
-function getLength(bounds: Bounds, axis: Axis): number {
-  return axis === 'x' ? bounds.width : bounds.height;
 }
 
 function createAxisOffset(axis: Axis, distance: number): Point {

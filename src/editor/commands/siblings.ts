@@ -10,7 +10,7 @@ export interface Container {
   groupId: NodeId | null;
 }
 
-export function getSiblingIds(design: Design, { pageId, groupId }: Container): NodeId[] {
+function getSiblingIds(design: Design, { pageId, groupId }: Container): NodeId[] {
   if (groupId === null) return getPage(design, pageId).rootLayerIds;
   const group = getNode(design, groupId);
   if (group.type !== 'group') throw new TypeError(`groupId ${groupId} is a ${group.type} node`);

@@ -43,7 +43,7 @@ test('recoloring an icon edits its stroke', () => {
   });
 });
 
-test('replacing a design color reaches backgrounds, strokes and gradient stops', () => {
+test('replacing a design color updates backgrounds, strokes and gradient stops', () => {
   const editor = createTestEditor();
   const stops = ['#FFFFFF', '#000000'].map((color, offset) => ({ color, offset, alpha: 1 }));
   editor.addGroup([editor.addRect({ stroke: WHITE_STROKE, fill: { kind: 'radial', stops } })]);

@@ -40,7 +40,7 @@ export function moveNodes(draft: Draft<Design>, nodeIds: readonly NodeId[], offs
 }
 
 /** Expresses a page-space `matrix` in the local space of the node's parent. */
-export function convertToParentSpace(design: Design, nodeId: NodeId, matrix: Matrix): Matrix {
+function convertToParentSpace(design: Design, nodeId: NodeId, matrix: Matrix): Matrix {
   const parent = getParent(design, nodeId);
   if (!parent) return matrix;
   const parentMatrix = getPageMatrix(design, parent.id);

@@ -42,7 +42,7 @@ test.each([
   },
 );
 
-test('setFrameLength reaches the height of text by scaling its size', async () => {
+test('setFrameLength sets the height of text by scaling its size', async () => {
   const editor = createTestEditor();
   const textId = await editor.addText({ size: 50, lineHeight: 1 });
   editor.selection.selectNodes([textId]);

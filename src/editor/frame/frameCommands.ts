@@ -2,15 +2,15 @@ import { type Draft } from 'immer';
 
 import { type Design } from '../../document/design';
 import { type NodeId } from '../../document/node';
+import { getAxisLength } from '../../geometry/bounds';
 import { createRotation, createScale } from '../../geometry/matrix';
-import { type Point } from '../../geometry/point';
+import { type Axis, type Point } from '../../geometry/point';
 import { clampNumber } from '../../geometry/scalar';
 import { type TextEngine } from '../../text/textLayout';
-import { type Axis } from '../commands/alignment';
 import { getBaseDesign } from '../commands/command';
 import { moveNodes, transformNodes } from '../commands/transform';
 import { getFrameBounds, getFramePoint, getNodesFrame, TOP_LEFT } from './frame';
-import { getFrameLength, getScaleRange, getStretchAxes, MIN_FRAME_LENGTH_PX } from './resizeLimits';
+import { getScaleRange, getStretchAxes, MIN_FRAME_LENGTH_PX } from './resizeLimits';
 import { stretchNodes } from './stretchNodes';
 
 /** Moves the top left corner of the frame's bounds to the given coordinates. */
@@ -36,8 +36,8 @@ export function setFrameLength(
 ): void {
   const design = getBaseDesign(draft);
   const frame = getNodesFrame(design, nodeIds, textEngine);
-  if (getFrameLength(frame, axis) === 0) return;
-  const scale = Math.max(length, MIN_FRAME_LENGTH_PX) / getFrameLength(frame, axis);
+  if (getAxisLength(frame, axis) === 0) return;
+  const scale = Math.max(length, MIN_FRAME_LENGTH_PX) / getAxisLength(frame, axis);
   if (!keepsAspectRatio && getStretchAxes(design, nodeIds, frame).includes(axis)) {
     const pivot = getFramePoint(frame, { x: 0, y: 0, [axis]: -1 });
     stretchNodes(draft, nodeIds, { axis, scale, pivot, rotation: frame.rotation }, textEngine);

@@ -3,7 +3,8 @@ import { type NodeId } from '../../document/node';
 import { getPixelsPerTypographicUnit, MAX_PAGE_SIDE_PX } from '../../document/pageSize';
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '../../document/textProps';
 import { getLeafNodes, getPageMatrix, getSubtreeNodes } from '../../document/tree';
-import { type Axis } from '../commands/alignment';
+import { getAxisLength } from '../../geometry/bounds';
+import { type Axis } from '../../geometry/point';
 import { rotateWithFrame, type Frame } from './frame';
 
 export const MIN_FRAME_LENGTH_PX = 1;
@@ -46,9 +47,5 @@ export function getStretchAxes(design: Design, nodeIds: readonly NodeId[], frame
     return Math.abs(a * frameAxis.y - b * frameAxis.x) > PARALLEL_TOLERANCE;
   });
   if (hasRotatedMember) return [];
-  return (['x', 'y'] as const).filter((axis) => getFrameLength(frame, axis) > 0);
-}
-
-export function getFrameLength(frame: Frame, axis: Axis): number {
-  return axis === 'x' ? frame.width : frame.height;
+  return (['x', 'y'] as const).filter((axis) => getAxisLength(frame, axis) > 0);
 }

@@ -2,15 +2,9 @@ import { type Draft } from 'immer';
 
 import { type Design } from '../../document/design';
 import { type ImageNode, type NodeId, type TextNode } from '../../document/node';
-import { type Photo } from '../../document/photo';
-import { convertToMatrix } from '../../document/transform';
+import { moveOrigin } from '../../document/transform';
 import { getNode, getPageMatrix } from '../../document/tree';
-import {
-  createBounds,
-  createStretchMatrix,
-  transformBounds,
-  type Bounds,
-} from '../../geometry/bounds';
+import { getAxisLength, transformBounds, type Bounds } from '../../geometry/bounds';
 import {
   createRotation,
   createScale,
@@ -19,14 +13,13 @@ import {
   transformPoint,
   type Matrix,
 } from '../../geometry/matrix';
-import { type Point } from '../../geometry/point';
-import { clampNumber } from '../../geometry/scalar';
-import { getVisibleSourceRect } from '../../render/imageItems';
+import { type Axis, type Point } from '../../geometry/point';
 import { type TextEngine } from '../../text/textLayout';
-import { type Axis } from '../commands/alignment';
 import { getBaseDesign } from '../commands/command';
 import { updateNodesOfType } from '../commands/nodes';
 import { transformNodes } from '../commands/transform';
+import { isPhotoNode, type PhotoNode } from '../image/cropGeometry';
+import { updateCrop } from '../image/imageCommands';
 
 /** A scale along one axis of a frame. */
 export interface Stretch {
@@ -59,8 +52,8 @@ export function stretchNodes(
     rewrapText(draft, node, stretch, textEngine);
     return;
   }
-  if (node?.type === 'image' && node.photo) {
-    cropImage(draft, node, node.photo, stretch);
+  if (isPhotoNode(node)) {
+    cropPhoto(draft, node, stretch);
     return;
   }
   transformNodes(draft, nodeIds, convertStretchToMatrix(stretch));
@@ -77,31 +70,23 @@ function rewrapText(
   const scale = Math.max(stretch.scale, oneEmScale);
   const box = transformBounds(bounds, createScale(scale, 1, getLocalPivot(draft, node, stretch)));
   updateNodesOfType(draft, [node.id], 'text', {
-    transform: moveOrigin(node, { x: box.x, y: 0 }),
+    transform: moveOrigin(node.transform, { x: box.x, y: 0 }),
     width: box.width,
     sizing: node.sizing === 'auto' ? 'wrap' : node.sizing,
   });
 }
 
 /** Moves one edge of the box over the photo. Past the photo's edge, the photo grows to cover it. */
-function cropImage(draft: Draft<Design>, node: ImageNode, photo: Photo, stretch: Stretch): void {
-  const localPivot = getLocalPivot(draft, node, stretch);
-  const box = transformBounds(createBounds(node), createAxisScale(stretch, localPivot));
-  const localToSource = createStretchMatrix(createBounds(node), getVisibleSourceRect(photo, node));
-  const sourceRect = transformBounds(box, localToSource);
-  const sourcePivot = transformPoint(localPivot, localToSource);
-  const start = sourceRect[stretch.axis];
-  const length = stretch.axis === 'x' ? sourceRect.width : sourceRect.height;
-  const coveredRatio = (Math.min(1, start + length) - Math.max(0, start)) / length;
-  const cropRect = transformBounds(
-    sourceRect,
-    createScale(coveredRatio, coveredRatio, sourcePivot),
-  );
-  updateNodesOfType(draft, [node.id], 'image', {
-    transform: moveOrigin(node, box),
-    width: box.width,
-    height: box.height,
-    photo: { ...photo, cropRect: clampToUnitRect(cropRect) },
+function cropPhoto(draft: Draft<Design>, node: PhotoNode, stretch: Stretch): void {
+  const { axis } = stretch;
+  const pivot = getLocalPivot(draft, node, stretch);
+  updateCrop(draft, node.id, ({ box: startBox, photoRect }) => {
+    const box = transformBounds(startBox, createAxisScale(stretch, pivot));
+    const getEnd = (bounds: Bounds) => bounds[axis] + getAxisLength(bounds, axis);
+    const coveredLength =
+      Math.min(getEnd(box), getEnd(photoRect)) - Math.max(box[axis], photoRect[axis]);
+    const scale = getAxisLength(box, axis) / coveredLength;
+    return { box, photoRect: transformBounds(photoRect, createScale(scale, scale, pivot)) };
   });
 }
 
@@ -111,19 +96,4 @@ function createAxisScale({ axis, scale }: Stretch, pivot: Point): Matrix {
 
 function getLocalPivot(draft: Draft<Design>, node: TextNode | ImageNode, stretch: Stretch): Point {
   return transformPoint(stretch.pivot, invertMatrix(getPageMatrix(getBaseDesign(draft), node.id)));
-}
-
-/** Returns the node's transform with its origin moved to `localPoint`. */
-export function moveOrigin({ transform }: TextNode | ImageNode, localPoint: Point) {
-  return { ...transform, ...transformPoint(localPoint, convertToMatrix(transform)) };
-}
-
-/** Removes the rounding error that would otherwise fail the crop's validation. */
-export function clampToUnitRect({ x, y, width, height }: Bounds): Bounds {
-  return {
-    x: clampNumber(x, 0, 1),
-    y: clampNumber(y, 0, 1),
-    width: Math.min(width, 1),
-    height: Math.min(height, 1),
-  };
 }

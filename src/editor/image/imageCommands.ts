@@ -9,12 +9,13 @@ import {
 } from '../../document/node';
 import { IMAGE_DEFAULTS } from '../../document/nodeData';
 import { FULL_CROP_RECT, type Adjustments, type Photo } from '../../document/photo';
+import { moveOrigin } from '../../document/transform';
 import { getNode } from '../../document/tree';
-import { createStretchMatrix, transformBounds } from '../../geometry/bounds';
+import { createStretchMatrix, transformBounds, type Bounds } from '../../geometry/bounds';
+import { clampNumber } from '../../geometry/scalar';
 import { getNodeGeometry, type GeometricNode } from '../../render/nodeGeometry';
 import { getBaseDesign } from '../commands/command';
 import { updateNodesOfType } from '../commands/nodes';
-import { clampToUnitRect, moveOrigin } from '../frame/stretchNodes';
 import { getCrop, isPhotoNode, zoomPhoto, type Crop } from './cropGeometry';
 
 type FrameNode = Exclude<GeometricNode, { type: 'icon' }>;
@@ -60,7 +61,7 @@ export function updateCrop(
   const { box, photoRect } = update(getCrop(node));
   const cropRect = transformBounds(box, createStretchMatrix(photoRect, FULL_CROP_RECT));
   updateNodesOfType(draft, [nodeId], 'image', {
-    transform: moveOrigin(node, box),
+    transform: moveOrigin(node.transform, box),
     width: box.width,
     height: box.height,
     photo: { ...node.photo, cropRect: clampToUnitRect(cropRect) },
@@ -99,5 +100,15 @@ function convertToFrame(node: FrameNode): ImageNode {
       ? { cornerRadius: node.cornerRadius }
       : { frame: getNodeGeometry(node) }),
     ...(hasOutsideStroke(node) && { strokeAlignment: 'outside' }),
+  };
+}
+
+/** Removes the rounding error that would otherwise fail the crop's validation. */
+function clampToUnitRect({ x, y, width, height }: Bounds): Bounds {
+  return {
+    x: clampNumber(x, 0, 1),
+    y: clampNumber(y, 0, 1),
+    width: Math.min(width, 1),
+    height: Math.min(height, 1),
   };
 }

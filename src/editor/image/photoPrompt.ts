@@ -5,7 +5,7 @@ import { getPageBounds } from '../../render/nodeBounds';
 import { type Editor } from '../editor';
 import { type ToolPointerEvent } from '../tools/tool';
 
-const PROMPT_REACH_SCREEN_PX = { x: 56, y: 22 };
+const PROMPT_TOLERANCE_SCREEN_PX = { x: 56, y: 22 };
 
 export function isEmptyFrame(node: DesignNode): boolean {
   return node.type === 'image' && node.photo === null;
@@ -21,8 +21,8 @@ export function findPromptedFrame(
   if (!nodeId || selection.isMultiSelecting || !isEmptyFrame(getNode(design, nodeId))) return null;
   const center = getBoundsCenter(getPageBounds(design, nodeId, resources.textEngine));
   const isOnLabel =
-    Math.abs(point.x - center.x) * zoom <= PROMPT_REACH_SCREEN_PX.x &&
-    Math.abs(point.y - center.y) * zoom <= PROMPT_REACH_SCREEN_PX.y;
+    Math.abs(point.x - center.x) * zoom <= PROMPT_TOLERANCE_SCREEN_PX.x &&
+    Math.abs(point.y - center.y) * zoom <= PROMPT_TOLERANCE_SCREEN_PX.y;
   return isOnLabel ? nodeId : null;
 }
 

@@ -34,7 +34,7 @@ interface HitShape {
   strokeWidth: number;
 }
 
-/** Returns the visible, unlocked leaf that a finger at `point` means. */
+/** Returns the visible, unlocked leaf that is hit at `point`. */
 function findLeafAtPoint(editor: Editor, query: HitQuery): LeafNode | null {
   const { design } = editor.document;
   // Artwork past the page edge is clipped, so a drag there pans.
@@ -132,7 +132,7 @@ function getLeafDistance(editor: Editor, leaf: LeafNode, point: Point, tolerance
 }
 
 function getHitBounds({ resources }: Editor, leaf: LeafNode): Bounds {
-  // Text and empty image frames take taps in places where they paint nothing.
+  // Text and empty image frames are hit even where they paint nothing.
   return leaf.type === 'text' || leaf.type === 'image'
     ? getNodeDataBounds(leaf, resources.textEngine)
     : buildLeafItem(leaf, resources).bounds;
@@ -159,7 +159,7 @@ function getHitShapes({ resources }: Editor, leaf: LeafNode): HitShape[] {
   }
 }
 
-/** Line art, and any node that is narrower on screen than a fingertip can aim at. */
+/** Line art, and any node that is narrower on screen than `THIN_NODE_SCREEN_PX`. */
 function isThinLeaf({ document, resources }: Editor, leaf: LeafNode, zoom: number): boolean {
   if (leaf.type === 'icon') return true;
   const isOpenPath = leaf.type === 'path' && leaf.subpaths.every(({ closed }) => !closed);

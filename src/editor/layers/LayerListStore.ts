@@ -9,7 +9,7 @@ import { resolveLayerDrop, type LayerDrop } from './layerDrop';
 import { flattenLayers, type LayerRow } from './layerRows';
 
 interface LayerDrag {
-  /** The row whose grip is held. */
+  /** The row whose drag handle is pressed. */
   row: LayerRow;
   nodeIds: ReadonlySet<NodeId>;
 }

@@ -2,9 +2,9 @@ import { createTestEditor } from '../../../test/support/createTestEditor';
 import { createDesignWithPages } from '../../../test/support/outputs';
 import { createRectData } from '../../../test/support/testSession';
 import { LimitExceededError } from '../../document/limits';
+import { redoEdit, undoEdit } from '../actions/history';
 import { updateNodes } from '../commands/nodes';
 import { replaceDesignColors } from '../commands/style';
-import { applyHistoryStep } from './historyActions';
 import {
   addPage,
   deleteCurrentPage,
@@ -137,7 +137,7 @@ describe('after an edit on page 3 and a visit to page 1', () => {
   ])('undoing %s shows %s', (editName, expectedPageId) => {
     const editor = editThirdPage(editName);
 
-    applyHistoryStep(editor, 'undo');
+    undoEdit(editor);
 
     expect(editor.selection.pageId).toBe(expectedPageId);
   });
@@ -150,7 +150,7 @@ describe('after an edit on page 3 and a visit to page 1', () => {
     const editor = editThirdPage(editName);
     editor.document.undo();
 
-    applyHistoryStep(editor, 'redo');
+    redoEdit(editor);
 
     expect(editor.selection.pageId).toBe(expectedPageId);
   });

@@ -1,6 +1,5 @@
 import { type Bounds } from '../../geometry/bounds';
-import { type Point } from '../../geometry/point';
-import { type Axis } from '../commands/alignment';
+import { type Axis, type Point } from '../../geometry/point';
 
 /** Absorbs the rounding of a page size to whole px. */
 const EDGE_TOLERANCE_PX = 1;

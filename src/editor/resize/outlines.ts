@@ -7,8 +7,7 @@ import {
   type Subpath,
 } from '../../geometry/path';
 import { getSubpathsBounds } from '../../geometry/pathBounds';
-import { type Point } from '../../geometry/point';
-import { type Axis } from '../commands/alignment';
+import { type Axis, type Point } from '../../geometry/point';
 import { reversePoints } from '../path/subpathEditing';
 import {
   createAxisPoint,

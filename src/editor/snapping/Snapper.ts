@@ -1,6 +1,5 @@
 import { getBoundsCenter, type Bounds } from '../../geometry/bounds';
-import { addPoints, scalePoint, type Point } from '../../geometry/point';
-import { type Axis } from '../commands/alignment';
+import { addPoints, scalePoint, type Axis, type Point } from '../../geometry/point';
 import { type Editor } from '../editor';
 import { type OverlayItem } from '../tools/overlay';
 import { type ToolPointerEvent } from '../tools/tool';

@@ -1,9 +1,8 @@
 import { getPage } from '../../document/design';
 import { getPageRect } from '../../document/pageSize';
 import { type Bounds } from '../../geometry/bounds';
-import { type Point } from '../../geometry/point';
+import { type Axis, type Point } from '../../geometry/point';
 import { getPageBounds } from '../../render/nodeBounds';
-import { type Axis } from '../commands/alignment';
 import { type Editor } from '../editor';
 import { getTopLevelNodeIds } from '../input/hitTest';
 

@@ -2,7 +2,7 @@ import { computed, makeObservable } from 'mobx';
 
 import { type NodeId } from '../../document/node';
 import { isNodeHidden } from '../../document/tree';
-import { type Axis } from '../commands/alignment';
+import { type Axis } from '../../geometry/point';
 import { type Editor } from '../editor';
 import { getNodesFrame, type Frame } from '../frame/frame';
 import { getStretchAxes } from '../frame/resizeLimits';

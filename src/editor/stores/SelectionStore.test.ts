@@ -10,7 +10,7 @@ test('a node that an undo removes leaves the selection', () => {
   expect(editor.selection.nodeIds).toEqual([]);
 });
 
-test('a selected group hides its selected descendants', () => {
+test('selecting a group deselects its descendants', () => {
   const editor = createTestEditor();
   const childId = editor.addRect();
   const groupId = editor.addGroup([childId, editor.addRect()]);

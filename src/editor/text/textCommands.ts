@@ -3,12 +3,12 @@ import { type Draft } from 'immer';
 import { type Design } from '../../document/design';
 import { type NodeId, type TextNode } from '../../document/node';
 import { type TextProps } from '../../document/textProps';
+import { moveOrigin } from '../../document/transform';
 import { getNode, getPageMatrix } from '../../document/tree';
 import { ALIGNMENT_RATIOS } from '../../text/textBox';
 import { type TextEngine } from '../../text/textLayout';
 import { getBaseDesign } from '../commands/command';
 import { updateNodesOfType } from '../commands/nodes';
-import { moveOrigin } from '../frame/stretchNodes';
 
 /** The distance from the page's edge at which typed text starts to wrap, in page widths. */
 const WRAP_MARGIN_RATIO = 0.06;
@@ -73,7 +73,7 @@ function adjustBox(
 /** Resizes about the point that the text is aligned to. */
 function resizeBox(node: TextNode, width: number, top = 0): TextBoxFields {
   const x = (node.width - width) * ALIGNMENT_RATIOS[node.align];
-  return { transform: moveOrigin(node, { x, y: top }), width };
+  return { transform: moveOrigin(node.transform, { x, y: top }), width };
 }
 
 function measureWidth(node: TextNode, textEngine: TextEngine): number {

@@ -32,7 +32,7 @@ test('shows the guide and its position during the drag', () => {
   expect(editor.getOverlayItems('badge')).toMatchObject([{ text: '300 px' }]);
 });
 
-test('moves a guide by the distance dragged, wherever it was grabbed', () => {
+test('moves a guide by the distance dragged, wherever it was pressed', () => {
   const editor = createEditorWithGuide();
 
   editor.dragPointer({ from: { x: 700, y: 308 }, to: { x: 700, y: 312 } });

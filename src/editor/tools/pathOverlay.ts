@@ -20,7 +20,7 @@ export function createHandleMarkers(point: PathPoint): OverlayItem[] {
   );
 }
 
-/** Returns the candidate nearest to the pointer, if one is within a finger's reach. */
+/** Returns the candidate nearest to the pointer, if one is within the touch tolerance. */
 export function findNearestCandidate<Candidate extends { point: Point }>(
   candidates: readonly Candidate[],
   event: ToolPointerEvent,

@@ -1,6 +1,6 @@
 import { type Editor } from '../editor';
-import { CropTool } from '../image/CropTool';
-import { EyedropperTool } from './EyedropperTool';
+import { CropTool } from './crop/CropTool';
+import { EyedropperTool } from './eyedropper/EyedropperTool';
 import { PenTool } from './pen/PenTool';
 import { PointsTool } from './points/PointsTool';
 import { SelectTool } from './select/SelectTool';

@@ -2,6 +2,7 @@ import { createTestEditor } from '../../../../test/support/createTestEditor';
 import { createPath } from '../../../catalog/templates/nodeBuilder';
 import { formatPathData } from '../../../geometry/pathData';
 import { deleteSelection, setNodesHidden, setNodesLocked } from '../../actions/arrangement';
+import { undoEdit } from '../../actions/history';
 import { getPageSubpaths } from '../../path/pageSubpaths';
 
 const CORNERS = [
@@ -140,4 +141,15 @@ test.each([
   editor.tapPointer({ x: 800, y: 800 });
 
   expect(getPathData(editor)).toBe('M700 700L800 800');
+});
+
+test('undo removes the first point before it changes the design', () => {
+  const editor = createPenEditor();
+  editor.addRect({ x: 800 });
+  editor.tapPointer(CORNERS[0]);
+
+  undoEdit(editor);
+
+  expect(editor.tools.getTool('pen').points).toEqual([]);
+  expect(editor.document.history.appliedCount).toBe(1);
 });

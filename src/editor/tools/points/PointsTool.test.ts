@@ -111,7 +111,7 @@ test.each([
   expect(editor.document.history.appliedCount).toBe(1);
 });
 
-test('a typed coordinate reaches its own path after another path is selected', () => {
+test('a typed coordinate applies to its own path after another path is selected', () => {
   const { editor, nodeId } = editPath();
   const otherId = editor.addNode(createPath({ name: 'Other', pathData: 'M500 500L600 600' }));
   editor.selection.selectNodes([otherId]);

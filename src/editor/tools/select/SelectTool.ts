@@ -29,7 +29,7 @@ export class SelectTool implements Tool {
     };
     const path = findSelectablePath(editor, event);
     const [nodeId] = path;
-    // A resize handle reaches far past its drawn edge, so a tap passes through it to a node.
+    // A resize handle's tolerance exceeds its drawn size, so a tap passes through it to a node.
     if (handlePress && (handle.kind === 'button' || nodeId === undefined)) return handlePress;
     return {
       ...(handlePress ?? this.createDragPress(target, nodeId, event)),
@@ -107,7 +107,7 @@ export class SelectTool implements Tool {
     const { nodeIds, frame } = target;
     if (hitNodeId === undefined) return isPointInFrame(frame, event.point);
     if (nodeIds.includes(hitNodeId)) return true;
-    // Where another node covers the selection, the finger is aimed at the smaller of the two.
+    // Where another node covers the selection, the smaller of the two is dragged.
     const { document, resources } = this.editor;
     const hitFrame = getNodesFrame(document.design, [hitNodeId], resources.textEngine);
     return (

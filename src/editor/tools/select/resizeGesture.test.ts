@@ -95,7 +95,7 @@ describe('a side handle', () => {
     expect(editor.getNode(nodeId).stroke.width).toBe(4);
   });
 
-  test('moves by the distance dragged when grabbed off center', () => {
+  test('moves by the distance dragged when pressed off center', () => {
     const { editor, nodeId } = createEditorWithRect();
 
     editor.dragPointer({ from: { x: 318, y: 150 }, to: { x: 348, y: 150 } });

@@ -1,14 +1,15 @@
 import { getSubtreeNodes } from '../../../document/tree';
+import { getAxisLength } from '../../../geometry/bounds';
 import { createScale, transformPoint } from '../../../geometry/matrix';
 import {
   addPoints,
   getDistance,
   scalePoint,
   subtractPoints,
+  type Axis,
   type Point,
 } from '../../../geometry/point';
 import { clampNumber } from '../../../geometry/scalar';
-import { type Axis } from '../../commands/alignment';
 import { type Editor } from '../../editor';
 import {
   getFramePoint,
@@ -17,7 +18,7 @@ import {
   type Frame,
   type FrameLocation,
 } from '../../frame/frame';
-import { getFrameLength, getScaleRange, MIN_FRAME_LENGTH_PX } from '../../frame/resizeLimits';
+import { getScaleRange, MIN_FRAME_LENGTH_PX } from '../../frame/resizeLimits';
 import { convertStretchToMatrix, stretchNodes } from '../../frame/stretchNodes';
 import { Snapper } from '../../snapping/Snapper';
 import { type Transaction } from '../../stores/DocumentStore';
@@ -94,7 +95,7 @@ function createSideResizer(
   pivot: Point,
   axis: Axis,
 ): Resizer {
-  const length = getFrameLength(frame, axis);
+  const length = getAxisLength(frame, axis);
   const nodeCount = getSubtreeNodes(document.design, nodeIds).length;
   return {
     scaleRange: { min: Math.min(1, MIN_FRAME_LENGTH_PX / length), max: Infinity },

@@ -17,7 +17,7 @@ import { type ViewportStore } from '../../stores/ViewportStore';
 import { type ButtonItem, type HandleItem } from '../overlay';
 
 const TOUCH_RADIUS_SCREEN_PX = 22;
-/** Inside the frame a drag usually means a move, so handles reach less far there. */
+/** Inside the frame a drag usually means a move, so handles have a smaller tolerance there. */
 const INNER_TOUCH_RADIUS_SCREEN_PX = 10;
 /** Handles move outward to span at least this length, which leaves a small node uncovered. */
 const MIN_HANDLE_SPAN_SCREEN_PX = 24;
@@ -41,7 +41,7 @@ export function getTransformHandles(
   return [...resizeHandles, ...createButtons(frame, zoom, uncoveredPageBounds)];
 }
 
-/** Returns the handle nearest to `point`, if one is within a finger's reach. */
+/** Returns the handle nearest to `point`, if one is within the touch tolerance. */
 export function findTransformHandle(
   target: TransformTarget,
   viewport: ViewportStore,

@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { flipSelection, nudgeSelection } from '../../../editor/actions/arrangement';
-import { type Axis } from '../../../editor/commands/alignment';
 import { getFrameBounds, getNodesFrame } from '../../../editor/frame/frame';
 import {
   setFrameLength,
@@ -15,7 +14,7 @@ import {
   setFrameRotation,
 } from '../../../editor/frame/frameCommands';
 import { MIN_FRAME_LENGTH_PX } from '../../../editor/frame/resizeLimits';
-import { type Point } from '../../../geometry/point';
+import { type Axis, type Point } from '../../../geometry/point';
 import { IconButton } from '../../../ui/components/IconButton';
 import { NumberField } from '../../../ui/components/inputs/NumberField';
 import { useEditor } from '../../../ui/contexts/EditorContext';

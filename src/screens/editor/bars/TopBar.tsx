@@ -8,7 +8,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
-import { applyHistoryStep } from '../../../editor/pages/historyActions';
+import { canUndoEdit, redoEdit, undoEdit } from '../../../editor/actions/history';
 import { type EditorSession } from '../../../editor/session/EditorSession';
 import { IconButton } from '../../../ui/components/IconButton';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
@@ -21,10 +21,9 @@ interface TopBarProps {
 }
 
 export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBarProps) {
-  const { document, panels, selection, tools } = session.editor;
+  const { document, panels, selection } = session.editor;
   const styles = useStyles();
   const { designId } = session;
-  const { hasPendingEdit } = tools.activeTool;
 
   function openScreen(href: Parameters<typeof router.navigate>[0]) {
     panels.closePanel();
@@ -38,18 +37,14 @@ export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBa
       <IconButton
         label="Undo"
         icon={Undo2}
-        disabled={!document.canUndo && !hasPendingEdit}
-        onPress={() =>
-          hasPendingEdit
-            ? tools.activeTool.undoPendingEdit?.()
-            : applyHistoryStep(session.editor, 'undo')
-        }
+        disabled={!canUndoEdit(session.editor)}
+        onPress={() => undoEdit(session.editor)}
       />
       <IconButton
         label="Redo"
         icon={Redo2}
         disabled={!document.canRedo}
-        onPress={() => applyHistoryStep(session.editor, 'redo')}
+        onPress={() => redoEdit(session.editor)}
       />
       <IconButton label="Layers" icon={Layers} onPress={onLayersPress} />
       <IconButton label="Settings" icon={Settings} onPress={() => openScreen('/settings')} />

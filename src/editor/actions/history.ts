@@ -4,7 +4,7 @@ import { getPageIndex, type Design, type PageId } from '../../document/design';
 import { type Patch } from '../../document/patch';
 import { getRootId } from '../../document/tree';
 import { type Editor } from '../editor';
-import { getNeighborPageId, showPage } from './pageActions';
+import { getNeighborPageId, showPage } from '../pages/pageActions';
 
 /** An undo or a redo that has just been applied. */
 interface HistoryStep {
@@ -14,8 +14,23 @@ interface HistoryStep {
   design: Design;
 }
 
+export function canUndoEdit({ document, tools }: Editor): boolean {
+  return document.canUndo || tools.activeTool.hasPendingEdit === true;
+}
+
+/** Work that the active tool has not committed is undone before any history entry. */
+export function undoEdit(editor: Editor): void {
+  const { activeTool } = editor.tools;
+  if (activeTool.hasPendingEdit) activeTool.undoPendingEdit?.();
+  else applyHistoryStep(editor, 'undo');
+}
+
+export function redoEdit(editor: Editor): void {
+  applyHistoryStep(editor, 'redo');
+}
+
 /** Undoes or redoes one entry, and shows the page that it changed. */
-export const applyHistoryStep = action((editor: Editor, direction: 'undo' | 'redo') => {
+const applyHistoryStep = action((editor: Editor, direction: 'undo' | 'redo') => {
   const { document, selection } = editor;
   const { design: previousDesign, history } = document;
   const entry = history.entries[history.appliedCount - (direction === 'undo' ? 1 : 0)];

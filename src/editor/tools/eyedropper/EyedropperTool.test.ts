@@ -1,5 +1,5 @@
-import { createTestEditor } from '../../../test/support/createTestEditor';
-import { createSolidPaint } from '../../document/paint';
+import { createTestEditor } from '../../../../test/support/createTestEditor';
+import { createSolidPaint } from '../../../document/paint';
 
 function startPicking() {
   const editor = createTestEditor();

@@ -1,24 +1,30 @@
 import { when } from 'mobx';
 
-import { type DesignNode } from '../../document/node';
-import { FULL_CROP_RECT } from '../../document/photo';
-import { convertToTransform } from '../../document/transform';
-import { getPageMatrix } from '../../document/tree';
-import { containsPoint } from '../../geometry/bounds';
-import { invertMatrix, transformPoint, type Matrix } from '../../geometry/matrix';
-import { transformSubpaths } from '../../geometry/path';
-import { getDistance, subtractPoints, type Point } from '../../geometry/point';
-import { createRectSubpaths } from '../../geometry/primitives';
-import { createGroupItem } from '../../render/displayItems';
-import { type DisplayItem } from '../../render/displayList';
-import { createImageItem } from '../../render/imageItems';
-import { getNodeGeometry } from '../../render/nodeGeometry';
-import { type Editor } from '../editor';
-import { createDimming, createOutline, type OverlayItem } from '../tools/overlay';
-import { type Drag, type Press, type Tool, type ToolPointerEvent } from '../tools/tool';
-import { getCrop, isPhotoNode, movePhoto, type Crop, type PhotoNode } from './cropGeometry';
-import { getCropHandles, HANDLE_REACH_SCREEN_PX } from './cropHandles';
-import { updateCrop } from './imageCommands';
+import { type DesignNode } from '../../../document/node';
+import { FULL_CROP_RECT } from '../../../document/photo';
+import { convertToTransform } from '../../../document/transform';
+import { getPageMatrix } from '../../../document/tree';
+import { containsPoint } from '../../../geometry/bounds';
+import { invertMatrix, transformPoint, type Matrix } from '../../../geometry/matrix';
+import { transformSubpaths } from '../../../geometry/path';
+import { getDistance, subtractPoints, type Point } from '../../../geometry/point';
+import { createRectSubpaths } from '../../../geometry/primitives';
+import { createGroupItem } from '../../../render/displayItems';
+import { type DisplayItem } from '../../../render/displayList';
+import { createImageItem } from '../../../render/imageItems';
+import { getNodeGeometry } from '../../../render/nodeGeometry';
+import { type Editor } from '../../editor';
+import {
+  getCrop,
+  isPhotoNode,
+  movePhoto,
+  type Crop,
+  type PhotoNode,
+} from '../../image/cropGeometry';
+import { updateCrop } from '../../image/imageCommands';
+import { createDimming, createOutline, type OverlayItem } from '../overlay';
+import { type Drag, type Press, type Tool, type ToolPointerEvent } from '../tool';
+import { getCropHandles, HANDLE_TOLERANCE_SCREEN_PX } from './cropHandles';
 
 const CROPPED_AREA_OPACITY = 0.8;
 
@@ -57,7 +63,7 @@ export class CropTool implements Tool {
     const localPoint = transformPoint(point, invertMatrix(this.getMatrix(node)));
     const [handle] = getCropHandles(node, zoom)
       .map((candidate) => ({ ...candidate, distance: getDistance(candidate.point, localPoint) }))
-      .filter(({ distance }) => distance * zoom <= HANDLE_REACH_SCREEN_PX)
+      .filter(({ distance }) => distance * zoom <= HANDLE_TOLERANCE_SCREEN_PX)
       .sort((first, second) => first.distance - second.distance);
     if (handle) return { startDrag: () => this.startDrag(node, localPoint, handle.applyOffset) };
     if (containsPoint(getCrop(node).photoRect, localPoint)) {

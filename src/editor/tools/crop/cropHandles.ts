@@ -1,6 +1,5 @@
-import { getDistance, scalePoint, subtractPoints, type Point } from '../../geometry/point';
-import { CORNERS, type FrameLocation } from '../frame/frame';
-import { type HandleItem } from '../tools/overlay';
+import { getDistance, scalePoint, subtractPoints, type Point } from '../../../geometry/point';
+import { CORNERS, type FrameLocation } from '../../frame/frame';
 import {
   getCrop,
   getPhotoZoom,
@@ -10,9 +9,10 @@ import {
   zoomPhoto,
   type Crop,
   type PhotoNode,
-} from './cropGeometry';
+} from '../../image/cropGeometry';
+import { type HandleItem } from '../overlay';
 
-export const HANDLE_REACH_SCREEN_PX = 22;
+export const HANDLE_TOLERANCE_SCREEN_PX = 22;
 
 const MIN_BOX_LENGTH_SCREEN_PX = 24;
 
@@ -32,7 +32,7 @@ export function getCropHandles(node: PhotoNode, zoom: number): CropHandle[] {
   const zoomHandles = CORNERS.map((location) => createZoomHandle(crop, location)).filter(
     ({ point }) =>
       edgeHandles.every(
-        (handle) => getDistance(handle.point, point) * zoom > HANDLE_REACH_SCREEN_PX,
+        (handle) => getDistance(handle.point, point) * zoom > HANDLE_TOLERANCE_SCREEN_PX,
       ),
   );
   return [...zoomHandles, ...edgeHandles];

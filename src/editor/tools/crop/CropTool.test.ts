@@ -1,13 +1,13 @@
-import { createTestEditor } from '../../../test/support/createTestEditor';
-import { IMAGE_DEFAULTS } from '../../document/nodeData';
-import { FULL_CROP_RECT } from '../../document/photo';
-import { IDENTITY_TRANSFORM } from '../../document/transform';
-import { createRotation } from '../../geometry/matrix';
-import { createEllipseSubpaths } from '../../geometry/primitives';
-import { roundNumber } from '../../geometry/scalar';
-import { flipSelection } from '../actions/arrangement';
-import { transformNodes } from '../commands/transform';
-import { resetCrop } from './imageCommands';
+import { createTestEditor } from '../../../../test/support/createTestEditor';
+import { IMAGE_DEFAULTS } from '../../../document/nodeData';
+import { FULL_CROP_RECT } from '../../../document/photo';
+import { IDENTITY_TRANSFORM } from '../../../document/transform';
+import { createRotation } from '../../../geometry/matrix';
+import { createEllipseSubpaths } from '../../../geometry/primitives';
+import { roundNumber } from '../../../geometry/scalar';
+import { flipSelection } from '../../actions/arrangement';
+import { transformNodes } from '../../commands/transform';
+import { resetCrop } from '../../image/imageCommands';
 
 const PHOTO = { imageId: 'a'.repeat(64), widthPx: 800, heightPx: 400, cropRect: FULL_CROP_RECT };
 const ROUND_FRAME = { subpaths: createEllipseSubpaths(FULL_CROP_RECT), fillRule: 'nonzero' };

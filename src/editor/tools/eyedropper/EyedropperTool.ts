@@ -1,8 +1,8 @@
-import { type Color } from '../../document/paint';
-import { type Editor } from '../editor';
-import { readArtworkColor } from '../scene/artwork';
-import { type OverlayItem } from './overlay';
-import { type Drag, type Press, type Tool } from './tool';
+import { type Color } from '../../../document/paint';
+import { type Editor } from '../../editor';
+import { readArtworkColor } from '../../scene/artwork';
+import { type OverlayItem } from '../overlay';
+import { type Drag, type Press, type Tool } from '../tool';
 
 /** Samples the artwork under a loupe while a finger is down, and reports the color on release. */
 export class EyedropperTool implements Tool {
