@@ -5,6 +5,7 @@ import { strToU8, zipSync, type Zippable } from 'fflate';
 
 import { locateEmoji } from '../src/text/emojiArchives';
 import { createTwemojiReader, TWEMOJI_SVG_DIRECTORY } from './artwork/twemoji';
+import { resolveProjectPath } from './paths';
 
 /** A fixed date keeps the archives byte-identical between runs. */
 const ENTRY_DATE = new Date(2020, 0, 1);
@@ -21,7 +22,7 @@ async function generateEmojiArchives(): Promise<void> {
     entries[entryName] = strToU8(JSON.stringify(readArtwork(fileStem)));
   }
   for (const [archivePath, entries] of Object.entries(entriesByArchivePath)) {
-    const outputPath = path.join(__dirname, '..', archivePath);
+    const outputPath = resolveProjectPath(archivePath);
     mkdirSync(path.dirname(outputPath), { recursive: true });
     writeFileSync(outputPath, zipSync(entries, { level: 9, mtime: ENTRY_DATE }));
   }

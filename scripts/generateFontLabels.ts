@@ -1,6 +1,4 @@
 import { writeFileSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import svgpath from 'svgpath';
 
@@ -11,9 +9,10 @@ import { formatPathData } from '../src/geometry/pathData';
 import { createTextEngine } from '../src/text/createTextEngine';
 import { FONT_FAMILIES } from '../src/text/fonts/fontCatalog';
 import { getGlyphRunOutline } from '../src/text/glyphOutlines';
+import { nodeAssetLoader } from '../test/fakes/nodeServices';
+import { resolveProjectPath } from './paths';
 
-const PROJECT_ROOT = path.join(__dirname, '..');
-const OUTPUT_PATH = path.join(PROJECT_ROOT, 'src/catalog/text/fontLabels.generated.json');
+const OUTPUT_PATH = resolveProjectPath('src/catalog/text/fontLabels.generated.json');
 const LABEL_HEIGHT = 600;
 
 /** The sizes make the labels look equally large. */
@@ -33,9 +32,7 @@ const LABEL_STYLES: Record<FontId, Partial<TextProps> & Pick<TextProps, 'size'>>
 };
 
 async function generateFontLabels(): Promise<void> {
-  const textEngine = createTextEngine({
-    loadAsset: (assetPath) => readFile(path.join(PROJECT_ROOT, assetPath)),
-  });
+  const textEngine = createTextEngine(nodeAssetLoader);
   const labels: Partial<Record<FontId, FontLabel>> = {};
   for (const fontId of FONT_IDS) {
     const style = LABEL_STYLES[fontId];

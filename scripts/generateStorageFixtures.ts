@@ -19,8 +19,9 @@ import { QR_DEFAULTS, type NodeData } from '../src/document/nodeData';
 import { DESIGN_FILE_VERSION } from '../src/storage/designFile/format';
 import { loadSkia } from '../test/support/skia';
 import { MERGE_LIST, openTestSession, type TestSession } from '../test/support/testSession';
+import { resolveProjectPath } from './paths';
 
-const OUTPUT_DIRECTORY = join(__dirname, '../test/fixtures/storage');
+const OUTPUT_DIRECTORY = resolveProjectPath('test/fixtures/storage');
 
 function createVectorNodes(): NodeData[] {
   const box = { name: '', x: 10, y: 10, width: 30, height: 20, fill: '#FF0000' };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, stat, writeFile } from 'node:fs/promises';
-import { basename, join, resolve } from 'node:path';
+import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createDesignFromTemplate } from '../src/catalog/templates/template';
@@ -20,6 +20,7 @@ import { readDesignFile } from '../src/storage/designFile/readDesignFile';
 import { createTextEngine } from '../src/text/createTextEngine';
 import { nodeAssetLoader, nodeCodec } from '../test/fakes/nodeServices';
 import { getSkia, loadSkia } from '../test/support/skia';
+import { resolveArgumentPath } from './paths';
 
 const USAGE = 'usage: npm run render -- OUTPUT_DIRECTORY [FILE.design | TEMPLATE_ID]...';
 const LONGEST_SIDE_PX = 1200;
@@ -28,11 +29,6 @@ interface RenderInput {
   baseName: string;
   design: Design;
   images: ReadonlyMap<ImageId, Uint8Array>;
-}
-
-/** npm runs a script in the project root, and records the caller's directory in INIT_CWD. */
-function resolveArgumentPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
 }
 
 async function readDesignInput(path: string): Promise<RenderInput> {

@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
-import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { type CaptureOptions, DEVICES, THEMES } from '../test/screenshots/support/options';
+import { resolveArgumentPath } from './paths';
 
 const USAGE = `usage: npm run screenshots -- OUTPUT_DIRECTORY [OPTION]...
   --state PATTERN  only the states whose name matches the regular expression, such as ^editor-
@@ -37,8 +37,7 @@ function main(): void {
   assertChoices('theme', values.theme, THEMES);
 
   const options: CaptureOptions = {
-    // npm runs a script in the project root, and records the caller's directory in INIT_CWD.
-    outputDirectory: resolve(process.env.INIT_CWD ?? '.', directoryArgument),
+    outputDirectory: resolveArgumentPath(directoryArgument),
     statePattern: values.state,
     sizes: values.size,
     themes: THEMES.filter((theme) => values.theme.includes(theme)),

@@ -48,7 +48,7 @@ const MONOCHROME_MARK = `
 /** Keeps the mark inside the circle of 66/108 of the width that every Android mask leaves visible. */
 const ADAPTIVE_SCALE = 0.7;
 
-function placeMark(mark: string, scale: number): string {
+function centerMark(mark: string, scale: number): string {
   return `<g transform="translate(512 512) scale(${scale})">${mark}</g>`;
 }
 
@@ -57,9 +57,9 @@ function createSvg(content: string): string {
 }
 
 export const ICON_SVGS_BY_NAME = {
-  icon: createSvg(BACKGROUND + placeMark(COLOR_MARK, 1.08)),
+  icon: createSvg(BACKGROUND + centerMark(COLOR_MARK, 1.08)),
   'adaptive-background': createSvg(BACKGROUND),
-  'adaptive-foreground': createSvg(placeMark(COLOR_MARK, ADAPTIVE_SCALE)),
-  'adaptive-monochrome': createSvg(placeMark(MONOCHROME_MARK, ADAPTIVE_SCALE)),
-  splash: createSvg(placeMark(COLOR_MARK, 1.08)),
+  'adaptive-foreground': createSvg(centerMark(COLOR_MARK, ADAPTIVE_SCALE)),
+  'adaptive-monochrome': createSvg(centerMark(MONOCHROME_MARK, ADAPTIVE_SCALE)),
+  splash: createSvg(centerMark(COLOR_MARK, 1.08)),
 };

@@ -1,5 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname, resolve } from 'node:path';
+import { dirname } from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
@@ -11,6 +11,7 @@ import { createAppStores } from '../../src/editor/session/appStores';
 import { renderTemplateThumbnail } from '../../src/storage/TemplateThumbnailStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { loadSkia } from '../../test/support/skia';
+import { resolveProjectPath } from '../paths';
 import { ICON_SVGS_BY_NAME } from './appIcon';
 import { createContactSheet } from './contactSheet';
 
@@ -18,7 +19,7 @@ const EMPTY_HOME_TEMPLATES = [littleFig, goldenHour, jazzNight];
 const CONTACT_SHEET_COLUMN_COUNT = 9;
 
 function writeImage(projectPath: string, bytes: Uint8Array): void {
-  const path = resolve(__dirname, '../..', projectPath);
+  const path = resolveProjectPath(projectPath);
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, bytes);
   console.log(path);

@@ -2,13 +2,14 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { type Asset, type AssetSection } from '../../src/catalog/assets/asset';
+import { resolveProjectPath } from '../paths';
 import { formatCompactPathData } from './compactPathData';
 import { EMOJI_BY_SECTION, type EmojiEntry } from './emojiSelection';
 import { ICONS_BY_SECTION, type IconEntry } from './iconSelection';
 import { getShapeSubpaths, type SvgAttributes } from './svgShapes';
 import { createTwemojiReader, type ReadTwemojiArtwork } from './twemoji';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../src/catalog/assets');
+const OUTPUT_DIRECTORY = resolveProjectPath('src/catalog/assets');
 
 const lucideElements = readLucideFile<[tagName: string, SvgAttributes][]>('icon-nodes.json');
 const lucideTags = readLucideFile<string[]>('tags.json');

@@ -1,12 +1,12 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
 import { type Credit, type Credits } from '../../src/screens/licenses/credit';
 import { FONT_FAMILIES } from '../../src/text/fonts/fontCatalog';
+import { PROJECT_DIRECTORY, resolveProjectPath } from '../paths';
 import { collectLibraryLicenses, findPackageDirectory, type License } from './packageLicenses';
 
-const PROJECT_DIRECTORY = resolve(__dirname, '../..');
-const OUTPUT_PATH = join(PROJECT_DIRECTORY, 'src/screens/licenses/credits.generated.json');
+const OUTPUT_PATH = resolveProjectPath('src/screens/licenses/credits.generated.json');
 
 /** CC BY 4.0 asks for the creator, the source, a link to the license and a note of changes. */
 const TWEMOJI_ATTRIBUTION = [

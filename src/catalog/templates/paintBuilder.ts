@@ -4,6 +4,7 @@ import {
   type Color,
   type GradientStop,
   type Paint,
+  type Shadow,
   type Stroke,
 } from '../../document/paint';
 
@@ -31,6 +32,11 @@ export function createStroke(
   options: Partial<Pick<Stroke, 'lineCap' | 'lineJoin' | 'dashPattern'>> = {},
 ): Stroke {
   return { ...NO_STROKE, paint: convertToPaint(paint), width, ...options };
+}
+
+/** Returns an opaque shadow without blur. */
+export function createHardShadow(color: Color, offsetX: number, offsetY = offsetX): Shadow {
+  return { color, alpha: 1, offsetX, offsetY, blur: 0 };
 }
 
 function convertToStops(inputs: readonly StopInput[]): GradientStop[] {

@@ -1,7 +1,12 @@
 import { TEXT_DEFAULTS, type LeafData } from '../../document/nodeData';
 import { WHITE, type Color, type Shadow } from '../../document/paint';
 import { IDENTITY_TRANSFORM } from '../../document/transform';
-import { convertToPaint, createLinearGradient, createStroke } from '../templates/paintBuilder';
+import {
+  convertToPaint,
+  createHardShadow,
+  createLinearGradient,
+  createStroke,
+} from '../templates/paintBuilder';
 
 type TextData = LeafData<'text'>;
 type TextColors = Partial<Pick<TextData, 'fill' | 'stroke' | 'shadow'>>;
@@ -52,7 +57,7 @@ export const STYLED_PRESETS: readonly TextPreset[] = [
       {
         fill: convertToPaint('#FFD23F'),
         stroke: createStroke(INK, 9),
-        shadow: { color: '#F0386B', alpha: 1, offsetX: 13, offsetY: 13, blur: 0 },
+        shadow: createHardShadow('#F0386B', 13),
       },
     ],
   ),

@@ -4,7 +4,7 @@ import { interpolatePoints } from '../../../geometry/point';
 import { convertToDegrees } from '../../../geometry/scalar';
 import { createGroup } from '../nodeBuilder';
 import { createFilledPath, createStrokedPath } from './pathNodes';
-import { copyPathData, type Placement } from './pathShapes';
+import { copyPathData, type Placement } from './pathPlacement';
 
 const LEAF_SHAPE_LENGTH = 100;
 /** Each leaf points up from the origin. */

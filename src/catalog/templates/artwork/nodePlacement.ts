@@ -7,7 +7,7 @@ import {
   multiplyMatrices,
 } from '../../../geometry/matrix';
 import { LAYOUT_WIDTH } from '../template';
-import { type Placement } from './pathShapes';
+import { type Placement } from './pathPlacement';
 
 /** Applies `placement` to a node that is drawn around the origin. */
 export function applyPlacement(node: NodeData, placement: Placement): NodeData {

@@ -1,4 +1,5 @@
 import { type LeafData } from '../../../document/nodeData';
+import { type Stroke } from '../../../document/paint';
 import { createPath } from '../nodeBuilder';
 import { createStroke, type PaintInput } from '../paintBuilder';
 
@@ -19,4 +20,13 @@ export function createStrokedPath(
 ): LeafData<'path'> {
   const stroke = createStroke(paint, width, { lineCap: 'round', lineJoin: 'round' });
   return createPath({ name, stroke, pathData });
+}
+
+export function createOutlinedPath(
+  name: string,
+  fill: PaintInput,
+  stroke: Stroke,
+  pathData: string,
+): LeafData<'path'> {
+  return createPath({ name, fill, stroke, pathData });
 }

@@ -1,38 +1,4 @@
-import svgpath from 'svgpath';
-
-/** Scales, mirrors and rotates about the origin, then moves the origin to (`x`, `y`). */
-export interface Placement {
-  x?: number;
-  y?: number;
-  scale?: number;
-  /** Degrees clockwise. */
-  rotation?: number;
-  isMirrored?: boolean;
-}
-
-export function transformPathData(pathData: string, placement: Placement): string {
-  const { x = 0, y = 0, scale = 1, rotation = 0, isMirrored = false } = placement;
-  return svgpath(pathData)
-    .scale(isMirrored ? -scale : scale, scale)
-    .rotate(rotation)
-    .translate(x, y)
-    .round(2)
-    .toString();
-}
-
-/** Returns one copy of `pathData` for each placement. */
-export function copyPathData(pathData: string, placements: readonly Placement[]): string {
-  return placements.map((placement) => transformPathData(pathData, placement)).join('');
-}
-
-/** Returns `pathData` together with its reflection in the vertical line at `axisX`. */
-export function mirrorPathData(pathData: string, axisX = 0): string {
-  return pathData + transformPathData(pathData, { x: 2 * axisX, isMirrored: true });
-}
-
-export function repeatPathData(count: number, drawItem: (index: number) => string): string {
-  return Array.from({ length: count }, (_, index) => drawItem(index)).join('');
-}
+import { repeatPathData } from './pathPlacement';
 
 export function drawEllipse(x: number, y: number, radiusX: number, radiusY: number): string {
   const arc = `A${radiusX} ${radiusY} 0 0 1`;
@@ -45,4 +11,38 @@ export function drawCircle(x: number, y: number, radius: number): string {
 
 export function drawRect(x: number, y: number, width: number, height: number): string {
   return `M${x} ${y}h${width}v${height}h${-width}Z`;
+}
+
+/** Returns a rectangle whose top is a semicircle. */
+export function drawArch(x: number, y: number, width: number, height: number): string {
+  const radius = width / 2;
+  return `M${x} ${y + height}V${y + radius}a${radius} ${radius} 0 0 1 ${width} 0V${y + height}Z`;
+}
+
+/** Returns a rectangle with a quarter circle of `radius` cut out of each corner. */
+export function drawNotchedRect(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number,
+): string {
+  const arc = `a${radius} ${radius} 0 0 0`;
+  return (
+    `M${x + radius} ${y}H${x + width - radius}${arc} ${radius} ${radius}` +
+    `V${y + height - radius}${arc} ${-radius} ${radius}H${x + radius}${arc} ${-radius} ${-radius}` +
+    `V${y + radius}${arc} ${radius} ${-radius}Z`
+  );
+}
+
+/** Returns the filled squares of a checkerboard that has two rows. */
+export function drawCheckerboard(
+  x: number,
+  y: number,
+  squareSize: number,
+  columnCount: number,
+): string {
+  return repeatPathData(columnCount, (index) =>
+    drawRect(x + index * squareSize, y + (index % 2) * squareSize, squareSize, squareSize),
+  );
 }

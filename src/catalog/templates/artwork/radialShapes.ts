@@ -1,5 +1,7 @@
-import { repeatPathData, transformPathData } from './pathShapes';
+import { repeatPathData, transformPathData } from './pathPlacement';
 
+/** Copies that are rotated in steps of this angle never line up. */
+export const GOLDEN_ANGLE_DEGREES = 137.5;
 /** The radius of a scallop in multiples of its chord. At 0.5 it is a semicircle. */
 const SCALLOP_RADIUS_RATIO = 0.62;
 

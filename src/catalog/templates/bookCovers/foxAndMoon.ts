@@ -1,19 +1,18 @@
 import { type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
+import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
   mirrorPathData,
   repeatPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawNotchedRect, drawRect } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createGroup, createPath, createText } from '../nodeBuilder';
 import { createLinearGradient, createStroke } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 import { BOOK_COVER_SIZE } from './bookCoverSize';
 
@@ -26,8 +25,8 @@ const RUSSET = '#B9441F';
 const SAGE = '#5E9C86';
 
 const MOON = { x: 500, y: 842 };
-const FOX = { x: 500, y: 714 };
 const LEAF = 'M0 0C-14 -14 -12 -36 0 -52C12 -36 14 -14 0 0Z';
+const ROSETTE = drawRadialCopies(drawEllipse(0, -19, 6.5, 11), 8);
 const TULIP = 'M0 0C-24 0 -28 -26 -24 -44L-10 -30L0 -50L10 -30L24 -44C28 -26 24 0 0 0Z';
 
 const CENTERED = {
@@ -38,12 +37,6 @@ const CENTERED = {
   lineHeight: 1,
   fill: CREAM,
 } as const;
-
-function drawRosette(): string {
-  return repeatPathData(8, (index) =>
-    transformPathData(drawEllipse(0, -19, 6.5, 11), { rotation: index * 45 }),
-  );
-}
 
 /** Returns the cells of the border clockwise from the top left. */
 function getBorderCells(): Placement[] {
@@ -66,11 +59,10 @@ function createBorder(): NodeData {
   const tulipLeaves =
     mirrorPathData(transformPathData(LEAF, { x: 2, y: 38, rotation: 54, scale: 0.85 })) +
     drawRect(-2, 6, 4, 34);
-  const panel =
-    'M164 128H836a36 36 0 0 0 36 36V1336a36 36 0 0 0 -36 36H164a36 36 0 0 0 -36 -36V164a36 36 0 0 0 36 -36Z';
+  const panel = drawNotchedRect(128, 128, 744, 1244, 36);
   return createGroup({ name: 'Ornamental border', locked: true }, [
     createPath({ name: 'Panel', fill: MIDNIGHT, stroke: createStroke(GOLD, 5), pathData: panel }),
-    createFilledPath('Rosettes', CREAM, copyPathData(drawRosette(), rosetteCells)),
+    createFilledPath('Rosettes', CREAM, copyPathData(ROSETTE, rosetteCells)),
     createFilledPath('Rosette centers', GOLD, copyPathData(drawCircle(0, 0, 6), rosetteCells)),
     createFilledPath('Tulip leaves', SAGE, copyPathData(tulipLeaves, tulipCells)),
     createFilledPath(
@@ -101,8 +93,6 @@ function createMoon(): NodeData {
 }
 
 function createFox(): NodeData {
-  const createPart = (name: string, fill: Color, pathData: string) =>
-    createFilledPath(name, fill, transformPathData(pathData, FOX));
   const tailLeaves = repeatPathData(5, (index) =>
     transformPathData(LEAF, {
       x: 128 - index * 38,
@@ -112,73 +102,68 @@ function createFox(): NodeData {
     }),
   );
   return createGroup({ name: 'Fox' }, [
-    createPart(
+    createFilledPath(
       'Body',
       RUSSET,
       'M-62 170C-92 240 -84 290 -112 350C-146 420 -120 490 -60 496H60C120 490 146 420 112 350C84 290 92 240 62 170Z',
     ),
-    createPart(
+    createFilledPath(
       'Forelegs',
       ORANGE,
       mirrorPathData('M-62 180C-92 260 -56 360 -48 460H-8L0 330V180Z'),
     ),
-    createPart(
+    createFilledPath(
       'Socks',
       MIDNIGHT,
       mirrorPathData('M-58 392L-44 380L-32 392L-18 380L-4 392L-8 460H-48Z'),
     ),
-    createPart('Bib', CREAM, 'M-54 190C-64 250 -30 310 0 346C30 310 64 250 54 190Z'),
+    createFilledPath('Bib', CREAM, 'M-54 190C-64 250 -30 310 0 346C30 310 64 250 54 190Z'),
     createStrokedPath(
       'Bib stitches',
       RUSSET,
       4,
-      transformPathData('M-20 250L0 266L20 250M-15 274L0 287L15 274M-9 298L0 306L9 298', FOX),
+      'M-20 250L0 266L20 250M-15 274L0 287L15 274M-9 298L0 306L9 298',
     ),
-    createPart(
+    createFilledPath(
       'Ears',
       RUSSET,
       mirrorPathData('M-92 90C-112 46 -110 -4 -98 -38C-60 -20 -32 12 -20 48Z'),
     ),
-    createPart(
+    createFilledPath(
       'Inner ears',
       MIDNIGHT,
       mirrorPathData('M-82 66C-92 40 -94 12 -89 -12C-66 4 -50 24 -42 48Z'),
     ),
-    createPart(
+    createFilledPath(
       'Head',
       ORANGE,
       'M0 30C60 30 96 64 130 134C96 184 44 196 0 230C-44 196 -96 184 -130 134C-96 64 -60 30 0 30Z',
     ),
-    createPart(
+    createFilledPath(
       'Cheeks',
       CREAM,
       mirrorPathData('M-120 136C-70 112 -22 140 -8 214C-46 188 -92 176 -120 136Z'),
     ),
-    createStrokedPath(
-      'Eyes',
-      MIDNIGHT,
-      6,
-      transformPathData(mirrorPathData('M-66 106Q-50 126 -28 124'), FOX),
-    ),
-    createPart('Nose', MIDNIGHT, 'M-15 208Q0 200 15 208Q14 226 0 230Q-14 226 -15 208Z'),
-    createPart(
+    createStrokedPath('Eyes', MIDNIGHT, 6, mirrorPathData('M-66 106Q-50 126 -28 124')),
+    createFilledPath('Nose', MIDNIGHT, 'M-15 208Q0 200 15 208Q14 226 0 230Q-14 226 -15 208Z'),
+    createFilledPath(
       'Brow mark',
       CREAM,
       repeatPathData(3, (index) =>
         transformPathData(LEAF, { y: 92, rotation: -42 + index * 42, scale: 0.62 }),
       ),
     ),
-    createPart(
+    createFilledPath(
       'Tail',
       ORANGE,
       'M112 350C200 380 204 510 80 536C-30 558 -170 530 -186 392C-130 440 -70 424 0 432C80 442 136 420 112 350Z',
     ),
-    createPart(
+    createFilledPath(
       'Tail tip',
       CREAM,
       'M-186 392C-150 422 -114 427 -74 428L-98 452L-62 462L-88 486L-52 498L-74 528C-130 510 -178 470 -186 392Z',
     ),
-    createPart('Tail pattern', CREAM, tailLeaves),
+    createFilledPath('Tail pattern', CREAM, tailLeaves),
   ]);
 }
 
@@ -208,7 +193,7 @@ function createFlowers(): NodeData {
       ORANGE,
       mirrorPathData(transformPathData(TULIP, { x: 200, y: 804, scale: 1.4 }), 500),
     ),
-    createFilledPath('Rosettes', CREAM, mirrorPathData(copyPathData(drawRosette(), rosettes), 500)),
+    createFilledPath('Rosettes', CREAM, mirrorPathData(copyPathData(ROSETTE, rosettes), 500)),
     createFilledPath(
       'Rosette centers',
       GOLD,
@@ -228,7 +213,7 @@ export const foxAndMoon: Template = {
     createBorder(),
     createMoon(),
     createFlowers(),
-    createFox(),
+    applyPlacement(createFox(), { x: 500, y: 714 }),
     createText({ ...CENTERED, content: 'The Fox', y: 186, size: 156, weight: 700 }),
     createText({ ...CENTERED, content: 'who stole', y: 322, size: 72, italic: true, fill: GOLD }),
     createText({ ...CENTERED, content: 'the Moon', y: 394, size: 156, weight: 700 }),

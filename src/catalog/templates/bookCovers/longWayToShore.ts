@@ -1,13 +1,8 @@
 import { type NodeData } from '../../../document/nodeData';
 import { type Color } from '../../../document/paint';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawRect,
-  repeatPathData,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { copyPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createCircle, createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 import { BOOK_COVER_SIZE } from './bookCoverSize';

@@ -6,11 +6,11 @@ import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
   mirrorPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle } from '../artwork/pathShapes';
 import { drawRadialCopies, drawScallopedCircle } from '../artwork/radialShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';

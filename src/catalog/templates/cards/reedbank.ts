@@ -2,7 +2,8 @@ import { type GroupData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { drawCircle, drawRect, repeatPathData } from '../artwork/pathShapes';
+import { repeatPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createCircle, createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

@@ -3,13 +3,8 @@ import { transformNodeData } from '../../../document/nodeTransform';
 import { createSolidPaint } from '../../../document/paint';
 import { createRotation } from '../../../geometry/matrix';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  drawCircle,
-  drawRect,
-  mirrorPathData,
-  repeatPathData,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { mirrorPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createGroup, createStar, createText } from '../nodeBuilder';
 import { createLinearGradient } from '../paintBuilder';
 import { type Template } from '../template';

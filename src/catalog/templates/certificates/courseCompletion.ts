@@ -2,13 +2,8 @@ import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint, WHITE } from '../../../document/paint';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  drawCircle,
-  drawRect,
-  mirrorPathData,
-  repeatPathData,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { mirrorPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { drawWavyCircle } from '../artwork/polarCurve';
 import { createGroup, createText } from '../nodeBuilder';
 import { createRadialGradient } from '../paintBuilder';

@@ -1,15 +1,14 @@
 import { type NodeData } from '../../../document/nodeData';
-import { createSolidPaint } from '../../../document/paint';
+import { createSolidPaint, type Color } from '../../../document/paint';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
   mirrorPathData,
   repeatPathData,
   transformPathData,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { createLinearGradient } from '../paintBuilder';
 import { type Template } from '../template';
@@ -89,7 +88,7 @@ function createPlanet(): NodeData {
   ]);
 }
 
-function createClosedBook(color: string): NodeData {
+function createClosedBook(color: Color): NodeData {
   return createGroup({ name: 'Book' }, [
     createFilledPath(
       'Cover',

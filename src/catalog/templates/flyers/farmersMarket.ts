@@ -2,7 +2,8 @@ import { type NodeData } from '../../../document/nodeData';
 import { type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, drawCircle, transformPathData, type Placement } from '../artwork/pathShapes';
+import { copyPathData, transformPathData, type Placement } from '../artwork/pathPlacement';
+import { drawCircle } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

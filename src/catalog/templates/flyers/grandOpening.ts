@@ -3,14 +3,14 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawRect,
   mirrorPathData,
   repeatPathData,
   transformPathData,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createGroup, createText } from '../nodeBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const BLUSH = '#FBDDD2';
@@ -116,9 +116,7 @@ function createPlants(): NodeData {
     { x: 2, y: -128 },
     { x: 28, y: -88 },
   ];
-  const petals = repeatPathData(6, (index) =>
-    transformPathData(drawCircle(0, -12, 8), { rotation: index * 60 }),
-  );
+  const petals = drawRadialCopies(drawCircle(0, -12, 8), 6);
   const stems = blooms.map(({ x, y }) => `M0 -40Q0 -70 ${x} ${y}`).join('');
   return createGroup({ name: 'Plants' }, [
     createFilledPath('Leaves', JADE, copyPathData(leaves, leafyPots)),

@@ -1,14 +1,9 @@
 import { type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
+import { WHITE, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { copyPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { createGroup, createPath, createStar, createText } from '../nodeBuilder';
 import { createStroke } from '../paintBuilder';
 import { type Template } from '../template';
@@ -17,7 +12,6 @@ const LIME = '#DFFB2E';
 const BLACK = '#131116';
 const VIOLET = '#6A2CF5';
 const PINK = '#FF7AC6';
-const WHITE = '#FFFFFF';
 
 const TILT_DEGREES = -7;
 const MEGAPHONE = { x: 812, y: 164, rotation: -7, scale: 0.9, isMirrored: true };

@@ -2,14 +2,8 @@ import { type Artwork } from '../../../document/artwork';
 import { createSolidPaint, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
-  mirrorPathData,
-  repeatPathData,
-} from '../artwork/pathShapes';
+import { copyPathData, mirrorPathData, repeatPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { createArtwork, createGroup, createPhotoFrame, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

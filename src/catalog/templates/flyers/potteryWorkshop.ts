@@ -3,14 +3,8 @@ import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
-  repeatPathData,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { copyPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawArch, drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import {
   createArtwork,
   createCircle,
@@ -141,7 +135,7 @@ export const potteryWorkshop: Template = {
     createPhotoFrame({
       name: 'Studio photo',
       ...FRAME,
-      pathData: 'M0 720V270A270 270 0 0 1 540 270V720Z',
+      pathData: drawArch(0, 0, FRAME.width, FRAME.height),
       placeholder: createStillLife(),
     }),
     createText({ ...LABEL, content: 'Ember & Ash Studio', y: 66, width: 420 }),

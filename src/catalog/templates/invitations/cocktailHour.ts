@@ -5,16 +5,14 @@ import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
   repeatPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createGroup, createText } from '../nodeBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const CHARCOAL = '#17222B';
@@ -110,7 +108,6 @@ function createBackdrop(): GroupData {
       DEEP_TEAL,
       'M70 560C130 380 460 130 660 170C800 200 1000 420 956 630C930 750 800 660 720 520C660 420 560 440 420 540C260 660 26 720 70 560Z',
     ),
-
     createFilledPath('Panel', CREAM, drawRect(-30, BAR_Y + 42, 1060, 600)),
     createFilledPath('Mustard diamonds', MUSTARD, drawDiamonds(-25)),
     createFilledPath('Coral diamonds', CORAL, drawDiamonds(-125)),

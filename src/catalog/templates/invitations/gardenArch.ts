@@ -4,14 +4,9 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch, type Branch } from '../artwork/foliage';
 import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawRect,
-  transformPathData,
-  type Placement,
-} from '../artwork/pathShapes';
-import { drawRadialCopies } from '../artwork/radialShapes';
+import { copyPathData, transformPathData, type Placement } from '../artwork/pathPlacement';
+import { drawArch, drawCircle, drawRect } from '../artwork/pathShapes';
+import { drawRadialCopies, GOLDEN_ANGLE_DEGREES } from '../artwork/radialShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { createRadialGradient } from '../paintBuilder';
 import { type Template } from '../template';
@@ -26,7 +21,6 @@ const BLUSH = '#F3CFC2';
 const ROSE = '#DC9A8B';
 const DEEP_ROSE = '#A8564E';
 
-const GOLDEN_ANGLE_DEGREES = 137.5;
 const ROSE_FOLD_COUNT = 13;
 
 const CENTERED_TEXT = { x: 200, width: 600, align: 'center', fill: FOREST } as const;
@@ -69,8 +63,8 @@ export const gardenArch: Template = {
       mirrorAcrossPage(createGroup({ name: 'Corner leaves' }, CANOPY_BRANCHES.map(createBranch))),
     ),
     createGroup({ name: 'Arch', locked: true }, [
-      createFilledPath('Panel', IVORY, 'M106 1294V500A394 394 0 0 1 894 500V1294Z'),
-      createStrokedPath('Gold line', GOLD, 2.5, 'M134 1266V500A366 366 0 0 1 866 500V1266Z'),
+      createFilledPath('Panel', IVORY, drawArch(106, 106, 788, 1188)),
+      createStrokedPath('Gold line', GOLD, 2.5, drawArch(134, 134, 732, 1132)),
     ]),
     ...mirrorAcrossPage(createBouquet()),
     createCrest(),

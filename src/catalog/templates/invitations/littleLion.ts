@@ -4,13 +4,8 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch } from '../artwork/foliage';
 import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawEllipse,
-  mirrorPathData,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { copyPathData, mirrorPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse } from '../artwork/pathShapes';
 import { drawScallopedCircle } from '../artwork/radialShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';

@@ -1,10 +1,11 @@
 import { type NodeData } from '../../../document/nodeData';
-import { createSolidPaint } from '../../../document/paint';
+import { createSolidPaint, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch, type Branch } from '../artwork/foliage';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { drawCircle, mirrorPathData, transformPathData } from '../artwork/pathShapes';
+import { mirrorPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle } from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
 import { createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
@@ -93,7 +94,7 @@ const BRANCHES: Branch[] = [
   },
 ];
 
-function createPeony(outerColor: string, innerColor: string): NodeData {
+function createPeony(outerColor: Color, innerColor: Color): NodeData {
   const petals = drawRadialCopies(
     'M0 0C-46 -24 -64 -72 -32 -92Q-18 -106 -2 -100Q18 -108 32 -92C62 -72 46 -24 0 0Z',
     5,

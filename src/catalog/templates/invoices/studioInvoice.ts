@@ -2,7 +2,8 @@ import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint, WHITE } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath } from '../artwork/pathNodes';
-import { drawCircle, drawRect, repeatPathData } from '../artwork/pathShapes';
+import { repeatPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

@@ -2,7 +2,7 @@ import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath } from '../artwork/pathNodes';
-import { drawRect, repeatPathData } from '../artwork/pathShapes';
+import { drawCheckerboard, drawRect } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 import { CHAR, CHEESE, CREAM, createPizza, FOREST, TOMATO } from './fornoRossoPizza';
@@ -56,12 +56,9 @@ const SECTIONS = [
 ];
 
 function createBackdrop(): NodeData {
-  const checks = repeatPathData(52, (index) =>
-    drawRect(index * 20 - 20, 440 + (index % 2) * 20, 20, 20),
-  );
   return createGroup({ name: 'Backdrop', locked: true }, [
     createFilledPath('Header', FOREST, drawRect(-16, -16, 1032, 456)),
-    createFilledPath('Checks', TOMATO, checks),
+    createFilledPath('Checks', TOMATO, drawCheckerboard(-20, 440, 20, 52)),
     createFilledPath('Footer', FOREST, drawRect(-16, 1194, 1032, 118)),
   ]);
 }

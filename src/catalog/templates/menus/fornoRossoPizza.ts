@@ -4,14 +4,13 @@ import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
   repeatPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse } from '../artwork/pathShapes';
 import { drawPolarCurve, drawWavyCircle } from '../artwork/polarCurve';
-import { drawRadialCopies } from '../artwork/radialShapes';
+import { drawRadialCopies, GOLDEN_ANGLE_DEGREES } from '../artwork/radialShapes';
 import { createGroup } from '../nodeBuilder';
 import { createRadialGradient } from '../paintBuilder';
 
@@ -79,7 +78,7 @@ function createPizzaBase(): NodeData[] {
   const charSpots = repeatPathData(23, (index) =>
     transformPathData(
       drawEllipse(0, 236 + (index % 3) * 5, 4 + (index % 4) * 3, 2.5 + (index % 2) * 2),
-      { rotation: index * 137.5 },
+      { rotation: index * GOLDEN_ANGLE_DEGREES },
     ),
   );
   const crustPaint = createRadialGradient([
@@ -92,7 +91,9 @@ function createPizzaBase(): NodeData[] {
     198, 211, 192,
   ]);
   const herbs = repeatPathData(70, (index) =>
-    transformPathData(`M0 ${24 * Math.sqrt(index)}l3 3`, { rotation: index * 137.5 }),
+    transformPathData(`M0 ${24 * Math.sqrt(index)}l3 3`, {
+      rotation: index * GOLDEN_ANGLE_DEGREES,
+    }),
   );
   return [
     createFilledPath('Shadow', createSolidPaint(CHAR, 0.22), drawCircle(-6, 12, 286)),

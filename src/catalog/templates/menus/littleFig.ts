@@ -5,11 +5,11 @@ import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
   mirrorPathData,
   repeatPathData,
   transformPathData,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle } from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
 import { createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { createRadialGradient } from '../paintBuilder';

@@ -2,17 +2,17 @@ import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
-import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import { createFilledPath, createOutlinedPath, createStrokedPath } from '../artwork/pathNodes';
+import { copyPathData, mirrorPathData, repeatPathData } from '../artwork/pathPlacement';
 import {
-  copyPathData,
+  drawArch,
   drawCircle,
   drawEllipse,
+  drawNotchedRect,
   drawRect,
-  mirrorPathData,
-  repeatPathData,
 } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
-import { createLinearGradient } from '../paintBuilder';
+import { createLinearGradient, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
 const WINE = '#2B0C1C';
@@ -22,6 +22,7 @@ const COPPER = '#EBAE86';
 const BLUSH = '#FBEDE4';
 
 const LINE_WIDTH = 2.5;
+const OUTLINE = createStroke(COPPER, LINE_WIDTH, { lineJoin: 'round' });
 const LEAF_PLACEMENTS = [
   { x: 272, y: 136, rotation: -24, scale: 0.68 },
   { x: 170, y: 176, rotation: -44, scale: 0.95 },
@@ -61,15 +62,12 @@ const SECTIONS = [
   },
 ];
 
-function createOutlinedPath(name: string, fill: string, pathData: string): NodeData {
-  return { ...createStrokedPath(name, COPPER, LINE_WIDTH, pathData), fill: createSolidPaint(fill) };
-}
-
 function createBottle(): NodeData {
   return createGroup({ name: 'Bottle' }, [
     createOutlinedPath(
       'Glass',
       WINE,
+      OUTLINE,
       'M-14 -312H14V-240C14 -212 44 -214 44 -172V-10Q44 0 34 0H-34Q-44 0 -44 -10V-172C-44 -214 -14 -212 -14 -240Z',
     ),
     createFilledPath(
@@ -87,7 +85,7 @@ function createWineGlass(): NodeData {
   const outline = 'M33 -196C42 -170 48 -150 46 -132C43 -100 3 -96 3 -76V-24C3 -8 22 -8 38 -2V0H0';
   return createGroup({ name: 'Wine glass' }, [
     createFilledPath('Wine', WINE, 'M-45 -148H45C52 -108 20 -98 0 -88C-20 -98 -52 -108 -45 -148Z'),
-    createOutlinedPath('Surface', BERRY, drawEllipse(0, -148, 45, 6)),
+    createOutlinedPath('Surface', BERRY, OUTLINE, drawEllipse(0, -148, 45, 6)),
     createStrokedPath(
       'Glass',
       COPPER,
@@ -106,7 +104,7 @@ function createCandle(): NodeData {
       BLUSH,
       'M1 -202C4 -186 10 -182 10 -172C10 -158 -10 -158 -10 -172C-10 -182 -2 -188 1 -202Z',
     ),
-    createOutlinedPath('Wax', WINE, 'M-12 -60V-152Q0 -146 12 -150V-60Z'),
+    createOutlinedPath('Wax', WINE, OUTLINE, 'M-12 -60V-152Q0 -146 12 -150V-60Z'),
     createStrokedPath(
       'Wick and drip',
       COPPER,
@@ -126,6 +124,7 @@ function createGrapes(): NodeData {
     createOutlinedPath(
       'Grape row',
       BERRY,
+      OUTLINE,
       repeatPathData(grapeCount, (index) =>
         drawCircle((index - (grapeCount - 1) / 2) * 30, 104 - rowIndex * 22, 15),
       ),
@@ -144,18 +143,14 @@ function createVine(): NodeData {
   return createGroup({ name: 'Grapevine' }, [
     createStrokedPath('Stems', COPPER, LINE_WIDTH, stems),
     applyPlacement(createGrapes(), { x: 244, y: 266 }),
-    createOutlinedPath('Leaves', PLUM, copyPathData(leaf, LEAF_PLACEMENTS)),
+    createOutlinedPath('Leaves', PLUM, OUTLINE, copyPathData(leaf, LEAF_PLACEMENTS)),
     createStrokedPath('Veins', COPPER, 1.5, copyPathData(veins, LEAF_PLACEMENTS)),
   ]);
 }
 
 function createStillLife(): NodeData {
   return createGroup({ name: 'Still life' }, [
-    createFilledPath(
-      'Arch',
-      createLinearGradient(90, [BERRY, PLUM]),
-      'M340 470V266a160 160 0 0 1 320 0V470Z',
-    ),
+    createFilledPath('Arch', createLinearGradient(90, [BERRY, PLUM]), drawArch(340, 106, 320, 364)),
     createStrokedPath(
       'Arch outline',
       COPPER,
@@ -197,12 +192,7 @@ export const velvetHour: Template = {
   background: WINE,
   createNodes: () => [
     {
-      ...createStrokedPath(
-        'Frame',
-        COPPER,
-        1.5,
-        'M76 44H924a32 32 0 0 0 32 32V1343a32 32 0 0 0 -32 32H76a32 32 0 0 0 -32 -32V76a32 32 0 0 0 32 -32Z',
-      ),
+      ...createStrokedPath('Frame', COPPER, 1.5, drawNotchedRect(44, 44, 912, 1331, 32)),
       locked: true,
     },
     createStillLife(),

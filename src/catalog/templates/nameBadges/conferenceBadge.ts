@@ -1,7 +1,8 @@
 import { type NodeData } from '../../../document/nodeData';
 import { WHITE } from '../../../document/paint';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, drawCircle } from '../artwork/pathShapes';
+import { copyPathData } from '../artwork/pathPlacement';
+import { drawCircle } from '../artwork/pathShapes';
 import { createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

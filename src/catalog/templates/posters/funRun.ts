@@ -2,10 +2,12 @@ import { type NodeData } from '../../../document/nodeData';
 import { type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { drawRect, mirrorPathData, repeatPathData, transformPathData } from '../artwork/pathShapes';
+import { mirrorPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawRect } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createGroup, createPath, createStar, createText } from '../nodeBuilder';
-import { createStroke } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
+import { createHardShadow, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
 const CREAM = '#FCEFD2';
@@ -38,14 +40,11 @@ function drawLane(index: number): string {
 }
 
 function createTrack(): NodeData {
-  const rays = repeatPathData(14, (index) =>
-    transformPathData('M0 0L-32 -290H32Z', {
-      x: 500,
-      y: 600,
-      scale: 1.25,
-      rotation: (index * 360) / 14,
-    }),
-  );
+  const rays = transformPathData(drawRadialCopies('M0 0L-32 -290H32Z', 14), {
+    x: 500,
+    y: 600,
+    scale: 1.25,
+  });
   return createGroup({ name: 'Rainbow track', locked: true }, [
     createFilledPath('Sky', TEAL, 'M230 560A270 270 0 0 1 770 560V760L940 912H60L230 760Z'),
     { ...createFilledPath('Rays', CREAM, rays), opacity: 0.16 },
@@ -173,7 +172,7 @@ export const funRun: Template = {
       weight: 400,
       lineHeight: 1,
       stroke: createStroke(BROWN, 15),
-      shadow: { color: RUST, alpha: 1, offsetX: 12, offsetY: 14, blur: 0 },
+      shadow: createHardShadow(RUST, 12, 14),
     }),
     createText({
       ...CENTERED,

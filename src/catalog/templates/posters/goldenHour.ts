@@ -3,15 +3,15 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
   mirrorPathData,
   repeatPathData,
   transformPathData,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { createLinearGradient } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const NIGHT = '#1B0B36';
@@ -30,12 +30,8 @@ const RAISED_ARM = 'M17 -22L29 -52L26 -88';
 const BIRD = 'M-24 -6Q-10 -14 0 0Q10 -16 26 -10Q10 -9 0 7Q-10 -7 -24 -6Z';
 
 function createFairground(): NodeData[] {
-  const spokes = repeatPathData(12, (index) =>
-    transformPathData('M0 0V-122', { ...WHEEL, rotation: index * 30 }),
-  );
-  const cabins = repeatPathData(12, (index) =>
-    transformPathData(drawCircle(0, -134, 12), { ...WHEEL, rotation: index * 30 }),
-  );
+  const spokes = transformPathData(drawRadialCopies('M0 0V-122', 12), WHEEL);
+  const cabins = transformPathData(drawRadialCopies(drawCircle(0, -134, 12), 12), WHEEL);
   return [
     createStrokedPath(
       'Wheel',

@@ -1,14 +1,8 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
-  mirrorPathData,
-  repeatPathData,
-} from '../artwork/pathShapes';
+import { copyPathData, mirrorPathData, repeatPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

@@ -1,7 +1,8 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath } from '../artwork/pathNodes';
-import { drawCircle, drawRect, repeatPathData, transformPathData } from '../artwork/pathShapes';
+import { repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createGroup, createPath, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 

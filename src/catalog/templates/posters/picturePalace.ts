@@ -3,12 +3,12 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawRect,
   mirrorPathData,
   repeatPathData,
   transformPathData,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawRect } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
 import { createGroup, createPath, createText } from '../nodeBuilder';
 import { createLinearGradient, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
@@ -70,10 +70,8 @@ function createBorder(): NodeData {
 }
 
 function createReel(): NodeData {
-  const drawRadially = (count: number, pathData: string) =>
-    repeatPathData(count, (index) =>
-      transformPathData(pathData, { ...REEL, rotation: (index * 360) / count }),
-    );
+  const openings = drawRadialCopies(drawCircle(136, 0, 56), 6);
+  const perforations = drawRadialCopies(drawRect(210, -4, 11, 8), 60);
   const rays = repeatPathData(41, (index) => {
     const ray =
       index % 2 === 0 ? 'M-2 -262L-7 -340L0 -356L7 -340L2 -262Z' : drawRect(-1, -322, 2, 60);
@@ -83,8 +81,8 @@ function createReel(): NodeData {
     createFilledPath('Rays', GOLD_LEAF, rays),
     createStrokedPath('Halo', GOLD, 2, drawCircle(REEL.x, REEL.y, 248)),
     createFilledPath('Reel', GOLD_LEAF, drawCircle(REEL.x, REEL.y, 234)),
-    createFilledPath('Openings', GREEN, drawRadially(6, drawCircle(136, 0, 56))),
-    createFilledPath('Perforations', GREEN, drawRadially(60, drawRect(210, -4, 11, 8))),
+    createFilledPath('Openings', GREEN, transformPathData(openings, REEL)),
+    createFilledPath('Perforations', GREEN, transformPathData(perforations, REEL)),
   ]);
 }
 

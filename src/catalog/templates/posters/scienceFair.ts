@@ -1,18 +1,18 @@
 import { type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
+import { WHITE, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
-  drawCircle,
-  drawEllipse,
   mirrorPathData,
   repeatPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createGroup, createRect, createText } from '../nodeBuilder';
 import { createLinearGradient } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const NAVY = '#0D1440';
@@ -21,7 +21,6 @@ const VIOLET = '#8F8AFF';
 const MINT = '#6FF0CF';
 const YELLOW = '#FFC857';
 const CORAL = '#FF5C7A';
-const WHITE = '#FFFFFF';
 
 const PLANET = { x: 610, y: 330, rotation: 16 };
 const PLANET_RADIUS = 215;
@@ -167,9 +166,10 @@ function createAtom(): NodeData {
   const shells = repeatPathData(3, (index) =>
     transformPathData(drawEllipse(0, 0, 108, 40), { ...center, rotation: 15 + index * 60 }),
   );
-  const electrons = repeatPathData(3, (index) =>
-    transformPathData(drawCircle(94, 20, 10), { ...center, rotation: 15 + index * 120 }),
-  );
+  const electrons = transformPathData(drawRadialCopies(drawCircle(94, 20, 10), 3), {
+    ...center,
+    rotation: 15,
+  });
   return createGroup({ name: 'Atom' }, [
     createStrokedPath('Shells', VIOLET, 5, shells),
     createFilledPath('Electrons', MINT, electrons),

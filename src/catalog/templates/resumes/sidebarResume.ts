@@ -1,15 +1,10 @@
 import { type Artwork } from '../../../document/artwork';
 import { type NodeData } from '../../../document/nodeData';
-import { createSolidPaint, WHITE } from '../../../document/paint';
+import { createSolidPaint, WHITE, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  drawCircle,
-  drawEllipse,
-  drawRect,
-  mirrorPathData,
-  transformPathData,
-} from '../artwork/pathShapes';
+import { mirrorPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawArch, drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { drawWavyCircle } from '../artwork/polarCurve';
 import { createArtwork, createGroup, createPhotoFrame, createText } from '../nodeBuilder';
 import { type Template } from '../template';
@@ -97,7 +92,7 @@ const JOBS = [
 ];
 
 function createPortrait(): Artwork {
-  const mirror = (pathData: string) => mirrorPathData(pathData, 120);
+  const mirrorHalf = (pathData: string) => mirrorPathData(pathData, 120);
   return createArtwork({ width: 240, height: 320 }, [
     { fill: PEACH, pathData: drawRect(0, 0, 240, 320) },
     { fill: INK, pathData: transformPathData(drawWavyCircle(86, 92, 15), { x: 120, y: 132 }) },
@@ -105,8 +100,11 @@ function createPortrait(): Artwork {
     { fill: WHITE, pathData: 'M94 240H146L142 320H98Z' },
     { fill: SKIN, pathData: 'M102 196H138V230L146 242C140 274 100 274 94 242L102 230Z' },
     { fill: SKIN_SHADOW, pathData: 'M102 196H138V218Q120 236 102 226Z' },
-    { fill: createSolidPaint(INK, 0.22), pathData: mirror('M95 238L68 262L80 274L72 284L98 320Z') },
-    { fill: SKIN_SHADOW, pathData: mirror(drawEllipse(72, 160, 9, 13)) },
+    {
+      fill: createSolidPaint(INK, 0.22),
+      pathData: mirrorHalf('M95 238L68 262L80 274L72 284L98 320Z'),
+    },
+    { fill: SKIN_SHADOW, pathData: mirrorHalf(drawEllipse(72, 160, 9, 13)) },
     {
       fill: SKIN,
       pathData:
@@ -115,12 +113,14 @@ function createPortrait(): Artwork {
     {
       fill: PEACH,
       fillRule: 'evenodd',
-      pathData: mirror(drawCircle(70, 184, 13) + drawCircle(70, 184, 9.5)),
+      pathData: mirrorHalf(drawCircle(70, 184, 13) + drawCircle(70, 184, 9.5)),
     },
-    { fill: createSolidPaint(RUST, 0.45), pathData: mirror(drawEllipse(91, 175, 10, 7)) },
+    { fill: createSolidPaint(RUST, 0.45), pathData: mirrorHalf(drawEllipse(91, 175, 10, 7)) },
     {
       fill: INK,
-      pathData: mirror(`${drawEllipse(100, 156, 4.5, 5.5)}M88 143Q99 134 111 141Q99 139 88 143Z`),
+      pathData: mirrorHalf(
+        `${drawEllipse(100, 156, 4.5, 5.5)}M88 143Q99 134 111 141Q99 139 88 143Z`,
+      ),
     },
     { fill: SKIN_SHADOW, pathData: 'M112 173Q120 178 128 173Q120 185 112 173Z' },
     { fill: RUST, pathData: 'M102 186Q120 188 138 186C132 207 108 207 102 186Z' },
@@ -140,7 +140,7 @@ function createSidebar(): NodeData[] {
       y: 64,
       width: 240,
       height: 320,
-      pathData: 'M0 320V120a120 120 0 0 1 240 0V320Z',
+      pathData: drawArch(0, 0, 240, 320),
       placeholder: createPortrait(),
     }),
     ...SIDEBAR_SECTIONS.flatMap(({ title, y, listStyle, lines }) => [
@@ -160,7 +160,7 @@ function createSidebar(): NodeData[] {
 function createHeading(
   title: string,
   y: number,
-  column: { x: number; width: number; fill: string },
+  column: { x: number; width: number; fill: Color },
 ): NodeData[] {
   return [
     createText({ content: title, ...column, ...HEADING, y }),

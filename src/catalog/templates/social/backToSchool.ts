@@ -1,20 +1,17 @@
 import { type GroupData, type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
-import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import { createFilledPath, createOutlinedPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
   mirrorPathData,
   repeatPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { createGroup, createPath, createText } from '../nodeBuilder';
-import { createStroke } from '../paintBuilder';
+import { createHardShadow, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
 const PAPER = '#FFFBF0';
@@ -25,7 +22,7 @@ const CORAL = '#F4553F';
 const TEAL = '#27B5A6';
 const PINK = '#FFB0BC';
 
-const LINE_WIDTH = 7;
+const OUTLINE = createStroke(INK, 7, { lineJoin: 'round' });
 const GRID_SPACING = 50;
 const DESK_Y = 1010;
 const CENTERED_TEXT = { fontId: 'baloo-2', weight: 800, align: 'center' } as const;
@@ -65,7 +62,7 @@ export const backToSchool: Template = {
       lineHeight: 0.9,
       fill: YELLOW,
       stroke: createStroke(INK, 9),
-      shadow: { color: INK, alpha: 1, offsetX: 6, offsetY: 12, blur: 0 },
+      shadow: createHardShadow(INK, 6, 12),
     }),
     createText({
       ...CENTERED_TEXT,
@@ -89,15 +86,6 @@ export const backToSchool: Template = {
   ],
 };
 
-function createOutlinedPath(name: string, fill: Color, pathData: string): NodeData {
-  return createPath({
-    name,
-    fill,
-    pathData,
-    stroke: createStroke(INK, LINE_WIDTH, { lineJoin: 'round' }),
-  });
-}
-
 function createBackdrop(): GroupData {
   const columns = repeatPathData(20, (index) => `M${(index + 0.5) * GRID_SPACING} 0V${DESK_Y}`);
   const rows = repeatPathData(20, (index) => `M0 ${(index + 0.5) * GRID_SPACING}H1000`);
@@ -105,7 +93,7 @@ function createBackdrop(): GroupData {
     createStrokedPath('Grid', SKY, 2.5, columns + rows),
     createFilledPath('Circle', SKY, drawCircle(500, 850, 390)),
     createFilledPath('Desk', INK, drawRect(-10, DESK_Y, 1020, 250)),
-    createOutlinedPath('Ruler', YELLOW, drawRect(-10, DESK_Y, 1020, 40)),
+    createOutlinedPath('Ruler', YELLOW, OUTLINE, drawRect(-10, DESK_Y, 1020, 40)),
     createStrokedPath(
       'Ruler marks',
       INK,
@@ -123,11 +111,17 @@ function createDoodles(): GroupData {
       pathData: 'M676 570C700 626 776 622 828 560',
       stroke: createStroke(INK, 5, { lineCap: 'round', dashPattern: [1.5, 2.6] }),
     }),
-    createOutlinedPath('Plane fold', TEAL, 'M846 504L846 544L944 452Z'),
-    createOutlinedPath('Paper plane', PAPER, 'M806 484L944 452L846 504ZM862 514L944 452L904 540Z'),
+    createOutlinedPath('Plane fold', TEAL, OUTLINE, 'M846 504L846 544L944 452Z'),
+    createOutlinedPath(
+      'Paper plane',
+      PAPER,
+      OUTLINE,
+      'M806 484L944 452L846 504ZM862 514L944 452L904 540Z',
+    ),
     createOutlinedPath(
       'Pink stars',
       PINK,
+      OUTLINE,
       copyPathData(star, [
         { x: 160, y: 122, rotation: -14, scale: 1.3 },
         { x: 70, y: 850, rotation: 10, scale: 0.8 },
@@ -136,6 +130,7 @@ function createDoodles(): GroupData {
     createOutlinedPath(
       'Teal stars',
       TEAL,
+      OUTLINE,
       copyPathData(star, [
         { x: 838, y: 112, rotation: 16 },
         { x: 262, y: 482, rotation: 12, scale: 0.75 },
@@ -163,16 +158,19 @@ function createBackpack(): GroupData {
     createOutlinedPath(
       'Handle',
       CORAL,
+      OUTLINE,
       'M-66 -440C-70 -540 70 -540 66 -440H38C40 -502 -40 -502 -38 -440Z',
     ),
     createOutlinedPath(
       'Side pockets',
       CORAL,
+      OUTLINE,
       mirrorPathData('M160 -200H194Q208 -200 208 -184V-70Q208 -36 160 -36Z'),
     ),
     createOutlinedPath(
       'Bag',
       TEAL,
+      OUTLINE,
       'M-174 -50V-290C-174 -404 -100 -456 0 -456S174 -404 174 -290V-50Q174 0 124 0H-124Q-174 0 -174 -50Z',
     ),
     createPath({
@@ -183,30 +181,43 @@ function createBackpack(): GroupData {
     createOutlinedPath(
       'Front pocket',
       YELLOW,
+      OUTLINE,
       'M-100 -204H100Q124 -204 124 -180V-70Q124 -38 92 -38H-92Q-124 -38 -124 -70V-180Q-124 -204 -100 -204Z',
     ),
     createOutlinedPath(
       'Pocket flap',
       PAPER,
+      OUTLINE,
       'M-100 -204H100Q124 -204 124 -180V-160Q124 -130 92 -130H-92Q-124 -130 -124 -160V-180Q-124 -204 -100 -204Z',
     ),
-    createOutlinedPath('Straps', CORAL, mirrorPathData('M46 -160h32v54a16 16 0 0 1 -32 0Z')),
+    createOutlinedPath(
+      'Straps',
+      CORAL,
+      OUTLINE,
+      mirrorPathData('M46 -160h32v54a16 16 0 0 1 -32 0Z'),
+    ),
     createFace({ y: -316, scale: 1.15 }),
   ]);
 }
 
 function createPencil(): GroupData {
   return createGroup({ name: 'Pencil' }, [
-    createOutlinedPath('Eraser', PINK, 'M-56 -66H56V-30Q56 0 26 0H-26Q-56 0 -56 -30Z'),
-    createOutlinedPath('Barrel', YELLOW, drawRect(-56, -390, 112, 290)),
+    createOutlinedPath('Eraser', PINK, OUTLINE, 'M-56 -66H56V-30Q56 0 26 0H-26Q-56 0 -56 -30Z'),
+    createOutlinedPath('Barrel', YELLOW, OUTLINE, drawRect(-56, -390, 112, 290)),
     createStrokedPath('Facets', INK, 5, mirrorPathData('M19 -110V-236')),
-    createOutlinedPath('Ferrule', SKY, drawRect(-59, -104, 118, 22) + drawRect(-59, -82, 118, 22)),
+    createOutlinedPath(
+      'Ferrule',
+      SKY,
+      OUTLINE,
+      drawRect(-59, -104, 118, 22) + drawRect(-59, -82, 118, 22),
+    ),
     createOutlinedPath(
       'Wood',
       PAPER,
+      OUTLINE,
       'M0 -510L56 -390Q38 -360 19 -386Q0 -358 -19 -386Q-38 -360 -56 -390Z',
     ),
-    createOutlinedPath('Lead', INK, 'M0 -510L18 -470Q0 -460 -18 -470Z'),
+    createOutlinedPath('Lead', INK, OUTLINE, 'M0 -510L18 -470Q0 -460 -18 -470Z'),
     createFace({ y: -306, scale: 0.44 }),
   ]);
 }
@@ -222,7 +233,7 @@ function createBooks(): GroupData {
   return createGroup(
     { name: 'Books' },
     books.flatMap(({ color, ...placement }) => [
-      createOutlinedPath('Cover', color, transformPathData(cover, placement)),
+      createOutlinedPath('Cover', color, OUTLINE, transformPathData(cover, placement)),
       createPath({
         name: 'Pages',
         pathData: transformPathData(pages, placement),
@@ -236,10 +247,16 @@ function createBooks(): GroupData {
 function createApple(): GroupData {
   return createGroup({ name: 'Apple' }, [
     createStrokedPath('Stem', INK, 9, 'M0 -136Q0 -166 -14 -182'),
-    createOutlinedPath('Leaf', TEAL, 'M4 -156C8 -188 36 -198 62 -192C58 -164 32 -150 4 -156Z'),
+    createOutlinedPath(
+      'Leaf',
+      TEAL,
+      OUTLINE,
+      'M4 -156C8 -188 36 -198 62 -192C58 -164 32 -150 4 -156Z',
+    ),
     createOutlinedPath(
       'Fruit',
       CORAL,
+      OUTLINE,
       'M0 -136C40 -162 88 -138 88 -84C88 -36 54 12 0 -4C-54 12 -88 -36 -88 -84C-88 -138 -40 -162 0 -136Z',
     ),
     createStrokedPath('Shine', PAPER, 7, 'M-66 -98Q-62 -118 -46 -124'),

@@ -4,11 +4,11 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch } from '../artwork/foliage';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, mirrorPathData, transformPathData } from '../artwork/pathShapes';
+import { copyPathData, mirrorPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createGroup, createPath, createRect, createStar, createText } from '../nodeBuilder';
-import { createStroke } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
+import { createHardShadow, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
 const BLUE = '#1F3BE0';
@@ -56,7 +56,7 @@ export const bigSale: Template = {
       height: 98,
       cornerRadius: 49,
       fill: WHITE,
-      shadow: createHardShadow(9),
+      shadow: createHardShadow(NAVY, 9),
     }),
     createText({
       content: 'Shop in store',
@@ -70,10 +70,6 @@ export const bigSale: Template = {
     }),
   ],
 };
-
-function createHardShadow(offset: number): NodeData['shadow'] {
-  return { color: NAVY, alpha: 1, offsetX: offset, offsetY: offset, blur: 0 };
-}
 
 function createBackdrop(): GroupData {
   const rays = transformPathData(drawRadialCopies('M0 0L-74 -750H74Z', 16), { x: 500, y: 500 });
@@ -105,7 +101,7 @@ function createHeadline(): NodeData[] {
       align: 'center',
       fill: LIME,
       stroke: createStroke(NAVY, 7),
-      shadow: createHardShadow(14),
+      shadow: createHardShadow(NAVY, 14),
     }),
     createText({
       content: 'Summer',
@@ -115,7 +111,7 @@ function createHeadline(): NodeData[] {
       size: 128,
       fontId: 'pacifico',
       fill: WHITE,
-      shadow: createHardShadow(6),
+      shadow: createHardShadow(NAVY, 6),
     }),
   ];
 }
@@ -131,7 +127,7 @@ function createDiscountBadge(): NodeData[] {
       pointCount: 20,
       innerRadiusRatio: 0.87,
       fill: PINK,
-      shadow: createHardShadow(9),
+      shadow: createHardShadow(NAVY, 9),
     }),
     createText({ ...label, content: '50%', y: -66, size: 94, lineHeight: 1, weight: 900 }),
     createText({ ...label, content: 'OFF', y: 30, size: 40, weight: 800, letterSpacing: 0.16 }),
@@ -140,7 +136,7 @@ function createDiscountBadge(): NodeData[] {
 
 function createIcePop(): GroupData {
   const body = 'M-50 44V-44A50 50 0 0 1 50 -44V44Q50 58 36 58H-36Q-50 58 -50 44Z';
-  const shadow = createHardShadow(8);
+  const shadow = createHardShadow(NAVY, 8);
   return createGroup({ name: 'Ice pop' }, [
     createPath({
       name: 'Stick',
@@ -165,7 +161,7 @@ function createSunglasses(): GroupData {
   const lens = 'M36 -12C46 -34 122 -40 136 -24C144 14 122 42 86 42C54 42 34 18 36 -12Z';
   const glint = 'M62 10L90 -16M86 18L106 0';
   return createGroup({ name: 'Sunglasses' }, [
-    createPath({ name: 'Frame', pathData: frame, fill: PINK, shadow: createHardShadow(9) }),
+    createPath({ name: 'Frame', pathData: frame, fill: PINK, shadow: createHardShadow(NAVY, 9) }),
     createFilledPath('Lenses', NAVY, mirrorPathData(lens)),
     createStrokedPath('Glints', WHITE, 8, copyPathData(glint, [{ x: 0 }, { x: -172 }])),
   ]);

@@ -5,14 +5,13 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
   repeatPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCheckerboard, drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { drawRadialCopies, drawScallopedCircle } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import {
   createArtwork,
   createCircle,
@@ -22,7 +21,6 @@ import {
   createText,
 } from '../nodeBuilder';
 import { createLinearGradient, createStroke } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const RED = '#C9300F';
@@ -35,7 +33,6 @@ const GREEN = '#0F5A3E';
 
 const FRAME = { x: 180, y: 356, width: 760, height: 760 };
 const SCALLOP_COUNT = 14;
-const CHECK_SIZE = 40;
 /** Each bubble is its center and radius in the frame. */
 const BUBBLES = [
   [330, 560, 7],
@@ -118,9 +115,7 @@ export const citrusFizz: Template = {
 };
 
 function createCheckeredBorder(): NodeData {
-  const pathData = repeatPathData(25, (index) =>
-    drawRect(index * CHECK_SIZE, 1170 + (index % 2) * CHECK_SIZE, CHECK_SIZE, CHECK_SIZE),
-  );
+  const pathData = drawCheckerboard(0, 1170, 40, 25);
   return createPath({ name: 'Checkered border', pathData, fill: PINK, locked: true });
 }
 

@@ -3,11 +3,11 @@ import { WHITE, type Color } from '../../../document/paint';
 import { clampNumber, convertToRadians } from '../../../geometry/scalar';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { repeatPathData, transformPathData } from '../artwork/pathShapes';
+import { repeatPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawRadialCopies } from '../artwork/radialShapes';
+import { createSparkle } from '../artwork/sparkle';
 import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { createLinearGradient, createRadialGradient, createStroke } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const NIGHT = '#0C0524';

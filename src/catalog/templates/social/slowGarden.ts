@@ -5,13 +5,11 @@ import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
-  drawCircle,
-  drawEllipse,
-  drawRect,
   mirrorPathData,
   transformPathData,
   type Placement,
-} from '../artwork/pathShapes';
+} from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
 import { createCircle, createGroup, createText } from '../nodeBuilder';
 import { createLinearGradient } from '../paintBuilder';

@@ -5,7 +5,9 @@ import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch } from '../artwork/foliage';
 import { mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, drawCircle, drawRect, mirrorPathData } from '../artwork/pathShapes';
+import { copyPathData, mirrorPathData } from '../artwork/pathPlacement';
+import { drawArch, drawCircle, drawRect } from '../artwork/pathShapes';
+import { createSparkle } from '../artwork/sparkle';
 import {
   createArtwork,
   createGroup,
@@ -15,7 +17,6 @@ import {
   createText,
 } from '../nodeBuilder';
 import { createLinearGradient, createStroke } from '../paintBuilder';
-import { createSparkle } from '../sparkle';
 import { type Template } from '../template';
 
 const MIST = '#E6ECE4';
@@ -29,42 +30,40 @@ const SPRUCE = '#356468';
 const PINE = '#16383C';
 
 const FRAME = { x: 130, y: 250, width: 740, height: 880 };
-const ARCH = 'M0 880V370A370 370 0 0 1 740 370V880Z';
 const PINE_TREE =
   'M0 -100Q5 -84 13 -74L6 -75Q11 -61 19 -53L9 -54Q15 -39 25 -31L12 -32Q19 -17 30 -10Q14 -8 2 -11V4H-2V-11' +
   'Q-14 -8 -30 -10Q-19 -17 -12 -32L-25 -31Q-15 -39 -9 -54L-19 -53Q-11 -61 -6 -75L-13 -74Q-5 -84 0 -100Z';
-type PlacementRow = readonly [x: number, y: number, scale: number];
-const FAR_TREES: PlacementRow[] = [
-  [20, 552, 0.7],
-  [58, 556, 0.9],
-  [98, 562, 0.66],
-  [134, 570, 0.74],
-  [170, 580, 0.52],
-  [204, 588, 0.4],
-  [540, 588, 0.4],
-  [574, 580, 0.56],
-  [612, 574, 0.7],
+const FAR_TREES = [
+  { x: 20, y: 552, scale: 0.7 },
+  { x: 58, y: 556, scale: 0.9 },
+  { x: 98, y: 562, scale: 0.66 },
+  { x: 134, y: 570, scale: 0.74 },
+  { x: 170, y: 580, scale: 0.52 },
+  { x: 204, y: 588, scale: 0.4 },
+  { x: 540, y: 588, scale: 0.4 },
+  { x: 574, y: 580, scale: 0.56 },
+  { x: 612, y: 574, scale: 0.7 },
 ];
-const NEAR_TREES: PlacementRow[] = [
-  [44, 850, 3.3],
-  [146, 866, 1.9],
-  [700, 866, 3.9],
-  [594, 874, 1.8],
+const NEAR_TREES = [
+  { x: 44, y: 850, scale: 3.3 },
+  { x: 146, y: 866, scale: 1.9 },
+  { x: 700, y: 866, scale: 3.9 },
+  { x: 594, y: 874, scale: 1.8 },
 ];
-const RIPPLES: PlacementRow[] = [
-  [400, 618, 1.7],
-  [384, 640, 1.2],
-  [416, 662, 1.4],
-  [392, 686, 0.8],
-  [236, 690, 0.6],
-  [530, 722, 0.7],
-  [366, 792, 1.8],
-  [392, 812, 1],
+const RIPPLES = [
+  { x: 400, y: 618, scale: 1.7 },
+  { x: 384, y: 640, scale: 1.2 },
+  { x: 416, y: 662, scale: 1.4 },
+  { x: 392, y: 686, scale: 0.8 },
+  { x: 236, y: 690, scale: 0.6 },
+  { x: 530, y: 722, scale: 0.7 },
+  { x: 366, y: 792, scale: 1.8 },
+  { x: 392, y: 812, scale: 1 },
 ];
-const BIRDS: PlacementRow[] = [
-  [470, 150, 1.1],
-  [522, 186, 0.8],
-  [440, 196, 0.6],
+const BIRDS = [
+  { x: 470, y: 150, scale: 1.1 },
+  { x: 522, y: 186, scale: 0.8 },
+  { x: 440, y: 196, scale: 0.6 },
 ];
 const DETAILS = [
   { label: 'When', value: '9–11 May' },
@@ -86,14 +85,14 @@ export const stillwater: Template = {
     createBackdrop(),
     createPath({
       name: 'Arch outline',
-      pathData: 'M110 1150V620A390 390 0 0 1 890 620V1150Z',
+      pathData: drawArch(110, 230, 780, 920),
       stroke: createStroke(RUST, 2.5),
       locked: true,
     }),
     createPhotoFrame({
       name: 'Landscape photo',
       ...FRAME,
-      pathData: ARCH,
+      pathData: drawArch(0, 0, FRAME.width, FRAME.height),
       fill: PEACH,
       placeholder: createLandscape(),
     }),
@@ -177,13 +176,6 @@ function createBackdrop(): GroupData {
   return createGroup({ name: 'Backdrop', locked: true }, mirrorAcrossPage(branches));
 }
 
-function drawCopies(pathData: string, rows: readonly PlacementRow[]): string {
-  return copyPathData(
-    pathData,
-    rows.map(([x, y, scale]) => ({ x, y, scale })),
-  );
-}
-
 function createLandscape(): Artwork {
   return createArtwork(FRAME, [
     ...createSkyLayers(),
@@ -203,14 +195,14 @@ function createSkyLayers() {
     { pathData: drawCircle(400, 360, 140), fill: createSolidPaint(CREAM, 0.28) },
     { pathData: drawCircle(400, 360, 92), fill: CREAM },
     {
-      pathData: drawCopies(cloud, [
-        [210, 190, 1],
-        [630, 270, 0.8],
+      pathData: copyPathData(cloud, [
+        { x: 210, y: 190, scale: 1 },
+        { x: 630, y: 270, scale: 0.8 },
       ]),
       fill: createSolidPaint(CREAM, 0.65),
     },
     {
-      pathData: drawCopies('M-22 -6Q-8 -12 0 0Q8 -14 24 -10Q8 -7 0 7Q-8 -5 -22 -6Z', BIRDS),
+      pathData: copyPathData('M-22 -6Q-8 -12 0 0Q8 -14 24 -10Q8 -7 0 7Q-8 -5 -22 -6Z', BIRDS),
       fill: PINE,
     },
   ];
@@ -253,8 +245,8 @@ function createLakeLayers() {
       pathData: 'M0 536C100 536 200 584 300 602H0ZM740 544V602H470C560 580 640 548 740 544Z',
       fill: SPRUCE,
     },
-    { pathData: drawCopies(PINE_TREE, FAR_TREES), fill: SPRUCE },
-    { pathData: drawCopies('M-50 0Q0 -5 50 0Q0 5 -50 0Z', RIPPLES), fill: CREAM },
+    { pathData: copyPathData(PINE_TREE, FAR_TREES), fill: SPRUCE },
+    { pathData: copyPathData('M-50 0Q0 -5 50 0Q0 5 -50 0Z', RIPPLES), fill: CREAM },
     { pathData: paddler, fill: PINE },
     {
       pathData:
@@ -266,6 +258,6 @@ function createLakeLayers() {
       pathData: 'M0 790C90 790 190 850 290 880H0ZM740 796V880H470C560 856 650 800 740 796Z',
       fill: PINE,
     },
-    { pathData: drawCopies(PINE_TREE, NEAR_TREES), fill: PINE },
+    { pathData: copyPathData(PINE_TREE, NEAR_TREES), fill: PINE },
   ];
 }

@@ -1,6 +1,6 @@
-import { type LeafData } from '../../document/nodeData';
-import { createPath } from './nodeBuilder';
-import { type PaintInput } from './paintBuilder';
+import { type LeafData } from '../../../document/nodeData';
+import { createPath } from '../nodeBuilder';
+import { type PaintInput } from '../paintBuilder';
 
 /** Returns a four-pointed star with concave sides, centered on (`x`, `y`). */
 export function createSparkle(
