@@ -15,13 +15,34 @@ export interface DetailLimits {
   tolerancePx: number;
   /** A region with fewer pixels is merged into a neighbor, whatever its contrast. */
   minRegionArea: number;
-  /** A region is merged when its area times its squared color distance to a neighbor is less. */
+  /** Two regions are merged when that adds less to the summed squared color error. */
   minMergeCost: number;
+  /** Beyond this count, regions are merged at a higher cost. */
+  maxRegionCount: number;
+  /** Beyond this count, the smallest shapes of each color share one path. */
   maxPathCount: number;
 }
 
 export const DETAIL_LIMITS: Record<TraceDetail, DetailLimits> = {
-  low: { tolerancePx: 1, minRegionArea: 10, minMergeCost: 100_000, maxPathCount: 300 },
-  medium: { tolerancePx: 0.65, minRegionArea: 3, minMergeCost: 30_000, maxPathCount: 1500 },
-  high: { tolerancePx: 0.4, minRegionArea: 2, minMergeCost: 4000, maxPathCount: 3000 },
+  low: {
+    tolerancePx: 1,
+    minRegionArea: 10,
+    minMergeCost: 100_000,
+    maxRegionCount: 500,
+    maxPathCount: 300,
+  },
+  medium: {
+    tolerancePx: 0.65,
+    minRegionArea: 3,
+    minMergeCost: 30_000,
+    maxRegionCount: 3000,
+    maxPathCount: 1500,
+  },
+  high: {
+    tolerancePx: 0.4,
+    minRegionArea: 2,
+    minMergeCost: 4000,
+    maxRegionCount: 5000,
+    maxPathCount: 3000,
+  },
 };

@@ -188,14 +188,37 @@ describe('colors', () => {
     ]);
   });
 
-  test.each([2, 5, 16])(
-    'a gradient is traced with the %d colors that were asked for',
-    (colorCount) => {
-      const image = generateImage(SIZE, SIZE, (x, y) => [2 * x, 2 * y, 128, 255]);
+  test('a thin antialiased line is one path of its own color', () => {
+    const image = drawShapes('white', [
+      ['#000000', 'M40 10H41.2L71.2 110H70Z'],
+      ['#808080', 'M0 0H16V16H0Z'],
+      ['#000000', 'M104 0H120V16H104Z'],
+    ]);
 
-      expect(new Set(getColors(tracePaths(image, { colorCount }))).size).toBe(colorCount);
-    },
-  );
+    expect(getColors(tracePaths(image, { colorCount: 3 })).sort()).toEqual([
+      '#000000',
+      '#000000',
+      '#808080',
+      '#FFFFFF',
+    ]);
+  });
+
+  test('a blurred ink line is a few unbroken shades at 16 colors', () => {
+    const image = generateImage(SIZE, SIZE, (x, y) => {
+      const gray = 255 * (1 - Math.exp(-((Math.hypot(x - 60, y - 60) - 40) ** 2) / 12));
+      return [gray, gray, gray, 255];
+    });
+
+    const [, ...rings] = tracePaths(image, { colorCount: 16 });
+
+    expect(rings.map(({ subpaths }) => subpaths.length)).toEqual([2, 2, 2, 2]);
+  });
+
+  test.each([2, 5, 16])('a gradient is traced with a color count of %d', (colorCount) => {
+    const image = generateImage(SIZE, SIZE, (x, y) => [2 * x, 2 * y, 128, 255]);
+
+    expect(new Set(getColors(tracePaths(image, { colorCount }))).size).toBe(colorCount);
+  });
 
   test('a small mark on a large empty image keeps its color', () => {
     const isOnMark = (x, y) => Math.hypot(x - 300, y - 200) < 4;
@@ -248,13 +271,27 @@ test('a transparent image has nothing to trace', () => {
   expect(tracePaths(drawShapes('transparent', []))).toEqual([]);
 });
 
-test('900 equal dots are reduced to nearly the 300 paths of low detail', () => {
-  const image = generateImage(240, 240, (x, y) => [0, 0, 0, x % 8 < 5 && y % 8 < 5 ? 255 : 0]);
+describe('limits of low detail', () => {
+  const generateDots = (rowCount) =>
+    generateImage(8 * rowCount, 8 * rowCount, (x, y) => [
+      0,
+      0,
+      0,
+      x % 8 < 5 && y % 8 < 5 ? 255 : 0,
+    ]);
 
-  const paths = tracePaths(image, { detail: 'low' });
+  test('400 dots are all kept in 300 paths', () => {
+    const paths = tracePaths(generateDots(20), { detail: 'low' });
 
-  expect(paths.length).toBeLessThanOrEqual(300);
-  expect(paths.length).toBeGreaterThan(200);
+    expect(paths).toHaveLength(300);
+    expect(paths.flatMap(({ subpaths }) => subpaths)).toHaveLength(400);
+  });
+
+  test('900 dots and their background are reduced to 500 regions', () => {
+    const paths = tracePaths(generateDots(30), { detail: 'low' });
+
+    expect(paths.flatMap(({ subpaths }) => subpaths)).toHaveLength(499);
+  });
 });
 
 test('progress rises from 0 to 1', () => {

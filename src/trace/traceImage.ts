@@ -5,6 +5,8 @@ import { labelPixels } from './colors/labels';
 import { normalizeLighting } from './colors/lighting';
 import { buildPalette, type Palette } from './colors/palette';
 import { traceContours } from './outlines/contours';
+import { createFitSettings } from './outlines/fitSettings';
+import { limitShapeCount } from './outlines/shapeLimit';
 import { fitShapePaths } from './outlines/shapePaths';
 import { removeEdgeBlends } from './regions/edgeBlends';
 import { stackLayers } from './regions/layers';
@@ -64,15 +66,15 @@ export function* traceImage(
   const regions = yield* runStage('speckles', mergeSpeckles(runs, bitmap, palette, limits));
   const stack = yield* runStage('layers', stackLayers(regions, bitmap.width, palette));
   const shapes = yield* runStage('contours', traceContours(stack, bitmap.width));
-  const layers = yield* runStage(
-    'curves',
-    fitShapePaths(shapes, bitmap, stack, limits.tolerancePx),
-  );
+  const pathShapes = limitShapeCount(shapes, limits.maxPathCount);
+  const fitSettings = createFitSettings(limits.tolerancePx, palette);
+  const layers = yield* runStage('curves', fitShapePaths(pathShapes, bitmap, stack, fitSettings));
   return { width: image.width, height: image.height, layers };
 }
 
 function* cleanEdges(bitmap: Bitmap, labels: Uint8Array, palette: Palette): Task<Runs> {
   const runs = yield* findRuns(labels);
+  if (!palette.isFlat) return runs;
   yield* removeEdgeBlends(bitmap, labels, runs, palette);
   yield* connectThinLines(bitmap, labels, runs, palette);
   return yield* findRuns(labels);

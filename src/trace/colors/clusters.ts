@@ -8,6 +8,12 @@ const BINS_PER_CHUNK = 1000;
 const MIN_COLOR_DISTANCE = 12;
 /** The least that one more color must take off the mean squared error of the image. */
 const MIN_ERROR_REDUCTION = 4;
+/** Colors whose distance apart from brightness is less are shades of one hue. */
+const MAX_SHADE_CHROMA_DISTANCE = 15;
+/** Two shades must differ by this many times the brightness step between neighboring pixels. */
+const MIN_SHADE_WIDTH_PX = 3.5;
+/** A palette grows to this many colors even if their shades are thin. */
+const MIN_SHADE_COUNT = 4;
 
 /** Similar histogram bins and their mean color. */
 export interface Cluster extends Rgb {
@@ -16,18 +22,26 @@ export interface Cluster extends Rgb {
   /** The sum over all samples of the squared distance to the mean. */
   squaredError: number;
   widestChannel: keyof Rgb;
+  /** The mean brightness step between neighboring pixels. */
+  meanGradient: number;
 }
 
 /** Splits the cluster with the largest error until there are `maxCount` or no split is visible. */
-export function* splitClusters(bins: ColorBin[], maxCount: number): Task<Cluster[]> {
+export function* splitClusters(
+  bins: ColorBin[],
+  maxCount: number,
+  isFlat: boolean,
+): Task<Cluster[]> {
   const finalClusters: Cluster[] = [];
   const openClusters = bins.length > 0 ? [createCluster(bins)] : [];
   const minErrorReduction = MIN_ERROR_REDUCTION * (openClusters[0]?.sampleCount ?? 0);
   while (finalClusters.length + openClusters.length < maxCount) {
+    const allowsThinShades = isFlat || finalClusters.length + openClusters.length < MIN_SHADE_COUNT;
     const cluster = openClusters.sort((a, b) => a.squaredError - b.squaredError).pop();
     if (!cluster) break;
     const halves = splitCluster(cluster, minErrorReduction);
-    if (halves) openClusters.push(...halves);
+    if (halves && (allowsThinShades || !areThinShades(halves, cluster.meanGradient)))
+      openClusters.push(...halves);
     else finalClusters.push(cluster);
     yield;
   }
@@ -64,12 +78,24 @@ function splitCluster(cluster: Cluster, minErrorReduction: number): [Cluster, Cl
   return getSquaredDistance(lower, upper) < MIN_COLOR_DISTANCE ** 2 ? null : [lower, upper];
 }
 
+/** Shades that are close along a steep edge, such as that of an ink line, trace as ragged bands. */
+function areThinShades([lower, upper]: [Cluster, Cluster], meanGradient: number): boolean {
+  const brightnessStep = Math.abs(upper.r + upper.g + upper.b - lower.r - lower.g - lower.b);
+  const squaredChromaDistance = getSquaredDistance(lower, upper) - brightnessStep ** 2 / 3;
+  return (
+    squaredChromaDistance < MAX_SHADE_CHROMA_DISTANCE ** 2 &&
+    brightnessStep < MIN_SHADE_WIDTH_PX * meanGradient
+  );
+}
+
 function createCluster(bins: ColorBin[]): Cluster {
   const sums = { r: 0, g: 0, b: 0 };
   const squareSums = { r: 0, g: 0, b: 0 };
   let sampleCount = 0;
-  for (const { r, g, b, sampleCount: weight } of bins) {
+  let totalGradient = 0;
+  for (const { r, g, b, sampleCount: weight, gradientSum } of bins) {
     sampleCount += weight;
+    totalGradient += gradientSum;
     sums.r += weight * r;
     sums.g += weight * g;
     sums.b += weight * b;
@@ -85,6 +111,7 @@ function createCluster(bins: ColorBin[]): Cluster {
     b: sums.b / sampleCount,
     sampleCount,
     bins,
+    meanGradient: totalGradient / sampleCount,
     squaredError: Math.max(0, getError('r') + getError('g') + getError('b')),
     widestChannel: getError('b') > getError(widerChannel) ? 'b' : widerChannel,
   };

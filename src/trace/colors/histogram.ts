@@ -1,56 +1,60 @@
-import { clampNumber } from '../../geometry/scalar';
 import { type Bitmap } from '../bitmap';
+import { MIN_COLOR_COUNT } from '../settings';
 import { processInChunks, type Task } from '../task';
 import { getBrightness, unpackPixel, type Rgb } from './rgb';
+import { SAMPLES_PER_CHUNK, samplePixels, type PixelSamples } from './samples';
 
-const PIXELS_PER_SAMPLE = 64;
-const MIN_SAMPLE_COUNT = 2000;
-const MAX_SAMPLE_COUNT = 10_000;
-const SAMPLES_PER_CHUNK = 2000;
-/** Multiples of the golden ratio spread evenly and never align with a pattern in the image. */
-const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 /** Keeps the top five bits of each color channel. */
 const BIN_MASK = 0xf8f8f8;
-const MIN_EDGE_BRIGHTNESS_STEP = 90;
 const SCAN_SPACING_PX = 4;
+const MAX_ARTWORK_BIN_COUNT = 400;
+const MIN_ARTWORK_NOISELESS_RATIO = 0.6;
+const MAX_ARTWORK_SOFT_EDGE_RATIO = 0.4;
 
-export const MAX_ARTWORK_BIN_COUNT = 250;
 /** A color with fewer samples is a stray pixel. */
 export const MIN_COLOR_SAMPLE_COUNT = 3;
 
 /** The mean of `sampleCount` similar pixels. */
 export interface ColorBin extends Rgb {
   sampleCount: number;
-  /** The samples that equal the pixel to their right, as in artwork and unlike in a photo. */
-  noiselessCount: number;
+  /** The sum over all samples of the brightness step to a neighboring pixel. */
+  gradientSum: number;
 }
 
-/** Samples the opaque pixels. It skips antialiased edges, whose blends are no color of the image. */
-export function* sampleHistogram({ pixels, width }: Bitmap): Task<ColorBin[]> {
+export interface ImageTraits {
+  /** True for digital artwork, and false for a photo or a scan. */
+  isArtwork: boolean;
+  /** True when colors meet at sharp edges, as in artwork and in any two-color trace. */
+  isFlat: boolean;
+}
+
+interface Histogram extends ImageTraits {
+  bins: ColorBin[];
+}
+
+/** The blends along the edges between flat colors are no colors of their own, and are left out. */
+export function* buildHistogram(bitmap: Bitmap, colorCount: number): Task<Histogram> {
+  const samples = yield* samplePixels(bitmap);
   const bins = new Map<number, ColorBin>();
-  const sampleCount = clampNumber(
-    Math.floor(pixels.length / PIXELS_PER_SAMPLE),
-    MIN_SAMPLE_COUNT,
-    MAX_SAMPLE_COUNT,
+  yield* addSamples(bins, bitmap, samples.interiorIndexes);
+  const isArtwork = isDigitalArtwork(samples, bins.size);
+  const isFlat = isArtwork || colorCount === MIN_COLOR_COUNT;
+  if (isArtwork) yield* addMissedColors(bins, bitmap);
+  if (!isFlat) yield* addSamples(bins, bitmap, samples.edgeIndexes);
+  return { bins: [...bins.values()], isArtwork, isFlat };
+}
+
+/** Unlike a photo or a scan, digital artwork has few colors, no noise and sharp edges. */
+function isDigitalArtwork(samples: PixelSamples, binCount: number): boolean {
+  return (
+    binCount <= MAX_ARTWORK_BIN_COUNT &&
+    samples.noiselessCount >= MIN_ARTWORK_NOISELESS_RATIO * samples.interiorIndexes.length &&
+    samples.softEdgeCount <= MAX_ARTWORK_SOFT_EDGE_RATIO * samples.edgeIndexes.length
   );
-  yield* processInChunks(sampleCount, SAMPLES_PER_CHUNK, (startIndex, endIndex) => {
-    for (let sampleIndex = startIndex; sampleIndex < endIndex; sampleIndex++) {
-      const index = Math.floor(sampleIndex * GOLDEN_RATIO * pixels.length) % pixels.length;
-      const pixel = pixels[index] ?? 0;
-      if (pixel >= 0 || isOnEdge(pixels, index, 1) || isOnEdge(pixels, index, width)) continue;
-      addSample(bins, pixel, pixel === pixels[index + 1]);
-    }
-  });
-  if (bins.size <= MAX_ARTWORK_BIN_COUNT) yield* addMissedColors(bins, pixels, width);
-  return [...bins.values()];
 }
 
 /** Finds the small solid marks, such as a colored dot in a logo, that fell between the samples. */
-function* addMissedColors(
-  bins: Map<number, ColorBin>,
-  pixels: Int32Array,
-  width: number,
-): Task<void> {
+function* addMissedColors(bins: Map<number, ColorBin>, { pixels, width }: Bitmap): Task<void> {
   for (let rowStart = 0; rowStart < pixels.length; rowStart += SCAN_SPACING_PX * width) {
     let previousKey;
     for (let index = rowStart; index < rowStart + width; index += SCAN_SPACING_PX) {
@@ -63,7 +67,7 @@ function* addMissedColors(
         bins.set(key, {
           ...unpackPixel(pixel),
           sampleCount: MIN_COLOR_SAMPLE_COUNT,
-          noiselessCount: MIN_COLOR_SAMPLE_COUNT,
+          gradientSum: 0,
         });
       }
     }
@@ -78,28 +82,27 @@ function isSolid(pixels: Int32Array, index: number, width: number): boolean {
   );
 }
 
-/** Tells whether the pixel is strictly between two very different neighbors, `step` away. */
-function isOnEdge(pixels: Int32Array, index: number, step: number): boolean {
-  const pixel = pixels[index] ?? 0;
-  const previousPixel = pixels[index - step] ?? 0;
-  const nextPixel = pixels[index + step] ?? 0;
-  if (previousPixel === pixel || previousPixel >= 0 || nextPixel >= 0) return false;
-  const previous = getBrightness(previousPixel);
-  const next = getBrightness(nextPixel);
-  if (Math.abs(next - previous) < MIN_EDGE_BRIGHTNESS_STEP) return false;
-  const current = getBrightness(pixel);
-  return (current - previous) * (next - current) > 0;
+function addSamples(
+  bins: Map<number, ColorBin>,
+  bitmap: Bitmap,
+  indexes: readonly number[],
+): Task<void> {
+  return processInChunks(indexes.length, SAMPLES_PER_CHUNK, (startIndex, endIndex) =>
+    indexes.slice(startIndex, endIndex).forEach((index) => addSample(bins, bitmap, index)),
+  );
 }
 
-function addSample(bins: Map<number, ColorBin>, pixel: number, isNoiseless: boolean): void {
+function addSample(bins: Map<number, ColorBin>, { pixels, width }: Bitmap, index: number): void {
+  const pixel = pixels[index] ?? 0;
   let bin = bins.get(pixel & BIN_MASK);
   if (!bin) {
-    bin = { r: 0, g: 0, b: 0, sampleCount: 0, noiselessCount: 0 };
+    bin = { r: 0, g: 0, b: 0, sampleCount: 0, gradientSum: 0 };
     bins.set(pixel & BIN_MASK, bin);
   }
-  if (isNoiseless) bin.noiselessCount++;
   const sampleCount = ++bin.sampleCount;
   bin.r += ((pixel & 255) - bin.r) / sampleCount;
   bin.g += (((pixel >> 8) & 255) - bin.g) / sampleCount;
   bin.b += (((pixel >> 16) & 255) - bin.b) / sampleCount;
+  const neighbor = pixels[index + (index % 2 === 0 ? 1 : width)] ?? 0;
+  if (neighbor < 0) bin.gradientSum += Math.abs(getBrightness(neighbor) - getBrightness(pixel));
 }

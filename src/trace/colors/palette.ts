@@ -2,14 +2,13 @@ import { type Bitmap } from '../bitmap';
 import { type TraceSettings } from '../settings';
 import { type Task } from '../task';
 import { refineClusters, splitClusters, type Cluster } from './clusters';
-import { MAX_ARTWORK_BIN_COUNT, sampleHistogram, type ColorBin } from './histogram';
+import { buildHistogram, type ImageTraits } from './histogram';
 import { getSquaredDistance, type Rgb } from './rgb';
 
 /** The label of pixels that no path covers: transparent ones, and white ones when it is ignored. */
 export const BLANK_LABEL = 0;
 
 const MIN_WHITE_CHANNEL = 235;
-const MIN_NOISELESS_RATIO = 0.5;
 
 export interface PaletteColor extends Rgb {
   sampleCount: number;
@@ -25,33 +24,30 @@ export const BLANK_COLOR: PaletteColor = {
   spread: 0,
 };
 
-export interface Palette {
+export interface Palette extends ImageTraits {
   /** Indexed by label, starting with `BLANK_COLOR`. */
   colors: PaletteColor[];
   isWhiteBlank: boolean;
-  /** True for digital artwork and for a drawing on clean paper, and false for a photo. */
-  isArtwork: boolean;
   /** The squared distance between two colors, indexed by their labels. */
   squaredDistances: number[][];
 }
 
 export function* buildPalette(bitmap: Bitmap, settings: TraceSettings): Task<Palette> {
-  const allBins = yield* sampleHistogram(bitmap);
+  const { bins: allBins, isArtwork, isFlat } = yield* buildHistogram(bitmap, settings.colorCount);
   const isWhiteBlank = settings.ignoreWhite && allBins.some(isWhite);
   const bins = isWhiteBlank ? allBins.filter((bin) => !isWhite(bin)) : allBins;
   const fixedColors = isWhiteBlank ? [BLANK_COLOR] : [];
-  const initialClusters = yield* splitClusters(bins, settings.colorCount - fixedColors.length);
+  const initialClusters = yield* splitClusters(
+    bins,
+    settings.colorCount - fixedColors.length,
+    isFlat,
+  );
   const clusters = yield* refineClusters(initialClusters, bins, fixedColors);
   const colors = [BLANK_COLOR, ...clusters.map(createPaletteColor)];
   const squaredDistances = colors.map((first) =>
     colors.map((second) => getSquaredDistance(first, second)),
   );
-  return {
-    colors,
-    isWhiteBlank,
-    isArtwork: allBins.length <= MAX_ARTWORK_BIN_COUNT && isMostlyNoiseless(allBins),
-    squaredDistances,
-  };
+  return { colors, isWhiteBlank, isArtwork, isFlat, squaredDistances };
 }
 
 function isWhite({ r, g, b }: Rgb): boolean {
@@ -61,11 +57,4 @@ function isWhite({ r, g, b }: Rgb): boolean {
 function createPaletteColor({ r, g, b, sampleCount, squaredError }: Cluster): PaletteColor {
   const spread = Math.sqrt(squaredError / sampleCount);
   return { r: Math.round(r), g: Math.round(g), b: Math.round(b), sampleCount, spread };
-}
-
-function isMostlyNoiseless(bins: readonly ColorBin[]): boolean {
-  const sampleCount = bins.reduce((sum, bin) => sum + bin.sampleCount, 0);
-  return (
-    bins.reduce((sum, bin) => sum + bin.noiselessCount, 0) >= MIN_NOISELESS_RATIO * sampleCount
-  );
 }

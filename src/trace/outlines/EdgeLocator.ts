@@ -7,11 +7,15 @@ import { type EdgePoint } from './edgePoint';
 const SHARP_STEP_RATIO = 2;
 const MIN_COLOR_NOISE = 16;
 const MAX_COLOR_NOISE = 45;
+/** The tolerance of a point grows with the blur of its edge, between these factors. */
 const MIN_TOLERANCE_FACTOR = 0.77;
 const ALIASED_TOLERANCE_FACTOR = 1.4;
 const MAX_TOLERANCE_FACTOR = 3;
+/** How far an outline extends beneath the layers that hide it. */
 const MAX_OVERLAP_PX = 4;
 const MIN_OVERLAP_PX = 0.6;
+const MIN_LINE_RADIUS_PX = 0.35;
+/** The outward normal of each pixel side, in the order of `Contour`. */
 const NORMALS_X = [-1, 0, 1, 0];
 const NORMALS_Y = [0, -1, 0, 1];
 /** From a pixel's column or row in the bitmap to its center in the source image. */
@@ -51,7 +55,8 @@ export class EdgeLocator {
     const side = entry & 3;
     const index = entry >> 2;
     const innerPixel = pixels[index] ?? 0;
-    const outerPixel = pixels[index + (this.neighborOffsets[side] ?? 0)] ?? 0;
+    const neighborOffset = this.neighborOffsets[side] ?? 0;
+    const outerPixel = pixels[index + neighborOffset] ?? 0;
     let offset;
     let toleranceFactor = 0;
     if (innerPixel >= 0 || outerPixel >= 0) {
@@ -77,6 +82,7 @@ export class EdgeLocator {
     const column = index % width;
     // Without antialiasing every offset is one half, and a close fit would follow the pixel steps.
     const isAliased = offset === 0.5;
+    offset = this.widenThinLine(index, neighborOffset, offset);
     const minFactor = isAliased ? ALIASED_TOLERANCE_FACTOR : MIN_TOLERANCE_FACTOR;
     return {
       x: column + CENTER_OFFSET + offset * (NORMALS_X[side] ?? 0),
@@ -129,5 +135,17 @@ export class EdgeLocator {
       kind: 'hidden',
       isAliased: false,
     };
+  }
+
+  /** A line or a gap of one pixel barely reaches the halfway color, and would get no width. */
+  private widenThinLine(index: number, neighborOffset: number, offset: number): number {
+    const { pixelLayers } = this;
+    if (offset < MIN_LINE_RADIUS_PX) {
+      const isLine = pixelLayers[index - neighborOffset] === pixelLayers[index + neighborOffset];
+      return isLine ? MIN_LINE_RADIUS_PX : offset;
+    }
+    if (offset <= 1 - MIN_LINE_RADIUS_PX) return offset;
+    const isGap = pixelLayers[index] === pixelLayers[index + 2 * neighborOffset];
+    return isGap ? 1 - MIN_LINE_RADIUS_PX : offset;
   }
 }

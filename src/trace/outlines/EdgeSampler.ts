@@ -4,10 +4,10 @@ import { type Task } from '../task';
 import { getNeighborOffsets, type Contour } from './contours';
 import { EdgeLocator } from './EdgeLocator';
 import { type EdgePoint } from './edgePoint';
+import { type FitSettings } from './fitSettings';
 
 const POINTS_PER_CHUNK = 1024;
-/** The number of pixel sides from one sample to the next. A sharp edge is sampled at every side. */
-const BLURRED_STEP = 4;
+/** The number of pixel sides between hidden samples. A sharp edge is sampled at every side. */
 const HIDDEN_STEP = 6;
 const MIN_POINT_COUNT = 6;
 const OPAQUE_ALPHA = 255;
@@ -19,9 +19,9 @@ export class EdgeSampler {
   constructor(
     private readonly bitmap: Bitmap,
     private readonly stack: LayerStack,
-    tolerancePx: number,
+    private readonly settings: FitSettings,
   ) {
-    this.locator = new EdgeLocator(bitmap, stack.pixelLayers, tolerancePx);
+    this.locator = new EdgeLocator(bitmap, stack.pixelLayers, settings.tolerancePx);
   }
 
   *sampleContour(contour: Contour, layer: Layer): Task<EdgePoint[]> {
@@ -30,7 +30,7 @@ export class EdgeSampler {
     const { length } = contour;
     const layerIndex = layer.index;
     const neighborOffsets = getNeighborOffsets(bitmap.width);
-    const blurredStep = Math.min(BLURRED_STEP, Math.ceil(length / MIN_POINT_COUNT));
+    const blurredStep = Math.min(this.settings.blurredStep, Math.ceil(length / MIN_POINT_COUNT));
     const hiddenStep = Math.min(HIDDEN_STEP, Math.ceil(length / MIN_POINT_COUNT));
     const points: EdgePoint[] = [];
     let nextVisiblePosition = -1;

@@ -1,13 +1,11 @@
 import { ORIGIN, type Point } from '../../geometry/point';
 import { getDirection, getPoint, type EdgePoint } from './edgePoint';
 
-/** A fit to this many points rejects most long ranges cheaply. */
-const COARSE_SAMPLE_COUNT = 6;
 /** A longer range that one cubic fits is smooth, so some of its points describe it. */
 const MAX_UNTHINNED_COUNT = 17;
 const THINNED_STEP = 2;
-/** A fit this many tolerances off does not converge, so iterating on it wastes time. */
-const MAX_RECOVERABLE_ERROR = 1.8;
+/** Repeating a fit divides its error by about this factor at best. */
+const MAX_REFIT_IMPROVEMENT = 1.7;
 /** Pulls the handles toward the chord, which keeps a fit through very few points determined. */
 const REGULARIZATION_WEIGHT = 0.01;
 /** Handle lengths relative to the arc length. */
@@ -31,14 +29,12 @@ interface Handles {
 export interface CubicFit extends Handles {
   /** The greatest distance from a point to the curve, relative to the point's tolerance. */
   error: number;
-  worstIndex: number;
 }
 
 /** A point relative to the start of the curve, and the curve parameter `t` that is nearest to it. */
 interface Sample extends Point {
   t: number;
   tolerancePx: number;
-  index: number;
 }
 
 interface SampleSet {
@@ -49,22 +45,18 @@ interface SampleSet {
 }
 
 /** Fits one cubic to the range by least squares (Schneider's method). */
-export function fitCubic(points: readonly EdgePoint[], range: CurveRange): CubicFit {
-  const pointCount = range.endIndex - range.startIndex;
-  const fineStep = pointCount > MAX_UNTHINNED_COUNT ? THINNED_STEP : 1;
-  const coarseStep = Math.floor(pointCount / COARSE_SAMPLE_COUNT);
-  if (coarseStep >= 2 * fineStep) {
-    const coarseFit = fitSamples(collectSamples(points, range, coarseStep), range);
-    if (coarseFit.error > MAX_RECOVERABLE_ERROR) return coarseFit;
+export function fitCubic(
+  points: readonly EdgePoint[],
+  range: CurveRange,
+  maxRefitCount: number,
+): CubicFit {
+  const step = range.endIndex - range.startIndex > MAX_UNTHINNED_COUNT ? THINNED_STEP : 1;
+  const { samples, chord, arcLength } = collectSamples(points, range, step);
+  for (let refitCount = maxRefitCount; ; refitCount--) {
+    const fit = projectSamples(samples, chord, solveHandles(samples, chord, arcLength, range));
+    const isRecoverable = fit.error > 1 && fit.error <= MAX_REFIT_IMPROVEMENT ** refitCount;
+    if (!isRecoverable) return fit;
   }
-  const sampleSet = collectSamples(points, range, fineStep);
-  const fit = fitSamples(sampleSet, range);
-  return fit.error > 1 && fit.error <= MAX_RECOVERABLE_ERROR ? fitSamples(sampleSet, range) : fit;
-}
-
-/** Each call improves the parameters of the samples, so a second call fits them better. */
-function fitSamples({ samples, chord, arcLength }: SampleSet, range: CurveRange): CubicFit {
-  return projectSamples(samples, chord, solveHandles(samples, chord, arcLength, range));
 }
 
 function collectSamples(
@@ -89,7 +81,7 @@ function collectSamples(
     x += stepX;
     y += stepY;
     arcLength += Math.sqrt(stepX * stepX + stepY * stepY);
-    samples.push({ x, y, t: arcLength, tolerancePx: point.tolerancePx, index });
+    samples.push({ x, y, t: arcLength, tolerancePx: point.tolerancePx });
   }
   arcLength = arcLength + Math.hypot(chord.x - x, chord.y - y) || 1;
   for (let index = 0, sample = samples[0]; sample; sample = samples[++index]) sample.t /= arcLength;
@@ -165,8 +157,7 @@ function projectSamples(
   const by = 3 * (chord.y + endHandle.y) - 2 * cy;
   const ax = chord.x - bx - cx;
   const ay = chord.y - by - cy;
-  let maxSquaredError = -1;
-  let worstIndex = 0;
+  let maxSquaredError = 0;
   for (let index = 0, sample = samples[0]; sample; sample = samples[++index]) {
     const { x, y, tolerancePx } = sample;
     let { t } = sample;
@@ -182,10 +173,7 @@ function projectSamples(
     const errorX = ((ax * t + bx) * t + cx) * t - x;
     const errorY = ((ay * t + by) * t + cy) * t - y;
     const squaredError = (errorX * errorX + errorY * errorY) / (tolerancePx * tolerancePx);
-    if (squaredError > maxSquaredError) {
-      maxSquaredError = squaredError;
-      worstIndex = sample.index;
-    }
+    if (squaredError > maxSquaredError) maxSquaredError = squaredError;
   }
-  return { startHandle, endHandle, error: Math.sqrt(Math.max(0, maxSquaredError)), worstIndex };
+  return { startHandle, endHandle, error: Math.sqrt(maxSquaredError) };
 }

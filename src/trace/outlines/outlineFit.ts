@@ -1,17 +1,16 @@
 import { type PathPoint, type Subpath } from '../../geometry/path';
 import { type Point } from '../../geometry/point';
 import { type Task } from '../task';
-import { fitCubic, type CubicFit, type CurveRange } from './cubicFit';
+import { type CubicFit, type CurveRange } from './cubicFit';
 import { getDirection, getPoint, type EdgePoint } from './edgePoint';
+import { type FitSettings } from './fitSettings';
+import { findLongestCurve, getTangent } from './longestCurve';
 import { findStraightEdges, isStraight } from './straightEdges';
 
-const FITS_PER_CHUNK = 16;
-/** Points on a sharp edge are one pixel apart, so their tangent is measured over several. */
-const SHARP_TANGENT_REACH = 3;
-const ALIASED_TANGENT_REACH = 8;
+const POINTS_PER_CHUNK = 256;
 
 /** Fits lines and cubics to a closed outline. */
-export function* fitOutline(outline: readonly EdgePoint[]): Task<Subpath> {
+export function* fitOutline(outline: readonly EdgePoint[], settings: FitSettings): Task<Subpath> {
   const firstCornerIndex = Math.max(0, outline.findIndex(isCorner));
   const points = outline.slice(firstCornerIndex).concat(outline.slice(0, firstCornerIndex));
   const firstPoint = getPoint(points, 0);
@@ -22,12 +21,9 @@ export function* fitOutline(outline: readonly EdgePoint[]): Task<Subpath> {
   let startIndex = 0;
   for (let endIndex = 1; endIndex <= points.length; endIndex++) {
     if (endIndex < points.length && points[endIndex]?.kind !== 'corner') continue;
-    yield* appendSection(pathPoints, points, {
-      startIndex,
-      endIndex,
-      startTangent: seamTangent,
-      endTangent: seamTangent,
-    });
+    const section = { startIndex, endIndex, startTangent: seamTangent, endTangent: seamTangent };
+    yield* appendSection(pathPoints, points, section, settings);
+    if (crossesChunkBoundary(startIndex, endIndex)) yield;
     startIndex = endIndex;
   }
   return closeSubpath(pathPoints);
@@ -42,6 +38,7 @@ function* appendSection(
   pathPoints: PathPoint[],
   points: readonly EdgePoint[],
   section: CurveRange,
+  settings: FitSettings,
 ): Task<void> {
   let { startIndex, startTangent } = section;
   const { endIndex, endTangent } = section;
@@ -52,52 +49,34 @@ function* appendSection(
   for (const edge of yield* findStraightEdges(points, startIndex, endIndex)) {
     const edgeEnd = getPoint(points, edge.endIndex);
     const direction = getDirection(getPoint(points, edge.startIndex), edgeEnd);
-    yield* appendCurves(pathPoints, points, {
-      startIndex,
-      endIndex: edge.startIndex,
-      startTangent,
-      endTangent: direction,
-    });
+    const range = { startIndex, endIndex: edge.startIndex, startTangent, endTangent: direction };
+    yield* appendCurves(pathPoints, points, range, settings);
     pathPoints.push(createPathPoint(edgeEnd));
     startIndex = edge.endIndex;
     startTangent = direction;
   }
-  yield* appendCurves(pathPoints, points, { startIndex, endIndex, startTangent, endTangent });
+  const lastRange = { startIndex, endIndex, startTangent, endTangent };
+  yield* appendCurves(pathPoints, points, lastRange, settings);
 }
 
-/** Splits the range at its worst point until a cubic fits each part. */
 function* appendCurves(
   pathPoints: PathPoint[],
   points: readonly EdgePoint[],
-  fullRange: CurveRange,
+  { startIndex, endIndex, startTangent, endTangent }: CurveRange,
+  settings: FitSettings,
 ): Task<void> {
-  if (fullRange.startIndex === fullRange.endIndex) return;
-  const pendingRanges = [fullRange];
-  for (let range = pendingRanges.pop(), fitCount = 1; range; range = pendingRanges.pop()) {
-    const { startIndex, endIndex, startTangent, endTangent } = range;
-    const fit = fitCubic(points, range);
-    const isWholeOutline = endIndex - startIndex === points.length && points.length > 1;
-    if (fit.error <= 1 && !isWholeOutline) {
-      appendCubic(pathPoints, getPoint(points, endIndex), fit, startTangent !== null);
-    } else {
-      const index = fit.worstIndex;
-      const tangent = getTangent(points, index, Math.min(index - startIndex, endIndex - index));
-      pendingRanges.push(
-        { startIndex: index, endIndex, startTangent: tangent, endTangent },
-        { startIndex, endIndex: index, startTangent, endTangent: tangent },
-      );
-    }
-    if (fitCount++ % FITS_PER_CHUNK === 0) yield;
+  while (startIndex < endIndex) {
+    const remainingRange = { startIndex, endIndex, startTangent, endTangent };
+    const { range, fit } = findLongestCurve(points, remainingRange, settings);
+    appendCubic(pathPoints, getPoint(points, range.endIndex), fit, startTangent !== null);
+    if (crossesChunkBoundary(startIndex, range.endIndex)) yield;
+    startIndex = range.endIndex;
+    startTangent = range.endTangent;
   }
 }
 
-/** Returns null for a hidden point, where a corner is invisible and saves segments. */
-function getTangent(points: readonly EdgePoint[], index: number, maxReach: number): Point | null {
-  const { kind, isAliased } = getPoint(points, index);
-  if (kind === 'hidden') return null;
-  const sharpReach = isAliased ? ALIASED_TANGENT_REACH : SHARP_TANGENT_REACH;
-  const reach = kind === 'sharp' ? Math.min(sharpReach, maxReach) : 1;
-  return getDirection(getPoint(points, index - reach), getPoint(points, index + reach));
+function crossesChunkBoundary(startIndex: number, endIndex: number): boolean {
+  return Math.floor(endIndex / POINTS_PER_CHUNK) > Math.floor(startIndex / POINTS_PER_CHUNK);
 }
 
 function appendCubic(

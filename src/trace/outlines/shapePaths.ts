@@ -9,6 +9,7 @@ import { type Task } from '../task';
 import { type Shape } from './contours';
 import { detectCorners } from './corners';
 import { EdgeSampler } from './EdgeSampler';
+import { type FitSettings } from './fitSettings';
 import { markJunctions } from './junctions';
 import { fitOutline } from './outlineFit';
 
@@ -17,9 +18,9 @@ export function* fitShapePaths(
   shapes: readonly Shape[],
   bitmap: Bitmap,
   stack: LayerStack,
-  tolerancePx: number,
+  settings: FitSettings,
 ): Task<ArtworkLayer[]> {
-  const sampler = new EdgeSampler(bitmap, stack, tolerancePx);
+  const sampler = new EdgeSampler(bitmap, stack, settings);
   const fills = stack.layers.map(({ color: { r, g, b } }) =>
     createSolidPaint(colord({ r, g, b }).toHex().toUpperCase()),
   );
@@ -34,7 +35,7 @@ export function* fitShapePaths(
       const points = yield* sampler.sampleContour(contour, layer);
       const outline = yield* detectCorners(points);
       yield* markJunctions(outline);
-      const subpath = yield* fitOutline(outline);
+      const subpath = yield* fitOutline(outline, settings);
       if (enclosesArea(subpath)) subpaths.push(subpath);
       fittedLength += contour.length;
       yield fittedLength / totalLength;

@@ -1,11 +1,9 @@
-import { BLANK_LABEL, type Palette } from '../colors/palette';
-import { findNearestColor } from '../colors/rgb';
+import { BLANK_COLOR, BLANK_LABEL, type Palette } from '../colors/palette';
+import { findNearestColor, getSquaredDistance, type Rgb } from '../colors/rgb';
 import { type Regions } from './regions';
 
 /** Making a pixel transparent or opaque costs more than any change of its color. */
-const OPACITY_CHANGE_COST = 4 * 255 ** 2;
-const TIE_BREAKER_MULTIPLIER = 157;
-const TIE_BREAKER_MASK = 255;
+const OPACITY_CHANGE_COST = 16 * 255 ** 2;
 
 /** The area and the summed source color of each region, which merges accumulate. */
 export class RegionColors {
@@ -49,36 +47,51 @@ export class RegionColors {
     blueSums[target] = (blueSums[target] ?? 0) + (blueSums[source] ?? 0);
   }
 
-  /** Returns the label nearest to the region's mean color. In artwork a mean is a false color. */
+  /** Returns the label nearest to the region's mean color. Flat colors are never mixed. */
   getBestLabel(region: number): number {
-    const { colors, isArtwork } = this.palette;
+    const { colors, isFlat } = this.palette;
     const label = this.regions.labels[region] ?? 0;
-    if (isArtwork || label === BLANK_LABEL) return label;
-    const area = this.areas[region] ?? 1;
-    const r = (this.redSums[region] ?? 0) / area;
-    const g = (this.greenSums[region] ?? 0) / area;
-    const b = (this.blueSums[region] ?? 0) / area;
-    return findNearestColor({ r, g, b }, colors, BLANK_LABEL + 1);
+    if (isFlat || label === BLANK_LABEL) return label;
+    return findNearestColor(this.getMeanColor(region), colors, BLANK_LABEL + 1);
   }
 
-  /** Returns how much the summed squared error grows when `region` is painted with `label`. */
-  getRecolorCost(region: number, label: number): number {
+  /** Returns how much the summed squared error grows when `source` joins the larger `target`. */
+  getMergeCost(source: number, target: number): number {
+    const { labels } = this.regions;
+    const keepsLabel =
+      this.palette.isFlat || labels[source] === BLANK_LABEL || labels[target] === BLANK_LABEL;
+    return keepsLabel ? this.getRecolorCost(source, target) : this.getMixCost(source, target);
+  }
+
+  /** Ward's criterion: the cost of painting both regions with their common mean color. */
+  private getMixCost(source: number, target: number): number {
+    const { areas, redSums, greenSums, blueSums } = this;
+    const sourceArea = areas[source] ?? 1;
+    const targetArea = areas[target] ?? 1;
+    const r = (redSums[source] ?? 0) / sourceArea - (redSums[target] ?? 0) / targetArea;
+    const g = (greenSums[source] ?? 0) / sourceArea - (greenSums[target] ?? 0) / targetArea;
+    const b = (blueSums[source] ?? 0) / sourceArea - (blueSums[target] ?? 0) / targetArea;
+    return ((r * r + g * g + b * b) * sourceArea * targetArea) / (sourceArea + targetArea);
+  }
+
+  /** The cost of painting `source` with the palette color of `target`. */
+  private getRecolorCost(source: number, target: number): number {
     const { colors, isWhiteBlank } = this.palette;
-    const area = this.areas[region] ?? 0;
-    const ownLabel = this.regions.labels[region] ?? 0;
-    const own = colors[ownLabel];
-    const other = colors[label];
-    if (!own || !other || own === other) return 0;
-    // The regions of a regular pattern would otherwise all pass a cost limit together.
-    const tieBreaker = (region * TIE_BREAKER_MULTIPLIER) & TIE_BREAKER_MASK;
-    if (!isWhiteBlank && Math.min(label, ownLabel) === BLANK_LABEL) {
-      return tieBreaker + area * OPACITY_CHANGE_COST;
-    }
-    return (
-      tieBreaker +
-      (own.r - other.r) * (2 * (this.redSums[region] ?? 0) - area * (own.r + other.r)) +
-      (own.g - other.g) * (2 * (this.greenSums[region] ?? 0) - area * (own.g + other.g)) +
-      (own.b - other.b) * (2 * (this.blueSums[region] ?? 0) - area * (own.b + other.b))
-    );
+    const area = this.areas[source] ?? 0;
+    const sourceColor = colors[this.regions.labels[source] ?? 0] ?? BLANK_COLOR;
+    const targetColor = colors[this.regions.labels[target] ?? 0] ?? BLANK_COLOR;
+    const changesOpacity = (sourceColor === BLANK_COLOR) !== (targetColor === BLANK_COLOR);
+    if (changesOpacity && !isWhiteBlank) return area * OPACITY_CHANGE_COST;
+    const mean = this.getMeanColor(source);
+    return area * (getSquaredDistance(mean, targetColor) - getSquaredDistance(mean, sourceColor));
+  }
+
+  private getMeanColor(region: number): Rgb {
+    const area = this.areas[region] ?? 1;
+    return {
+      r: (this.redSums[region] ?? 0) / area,
+      g: (this.greenSums[region] ?? 0) / area,
+      b: (this.blueSums[region] ?? 0) / area,
+    };
   }
 }

@@ -2,7 +2,10 @@ import { processInChunks, type Task } from '../task';
 import { RUNS_PER_CHUNK, type Runs } from './runs';
 import { uniteSets } from './unionFind';
 
-/** The 4-connected areas of one label. Region 0 contains the padding. */
+/** The blank region that surrounds the image. */
+export const PADDING_REGION = 0;
+
+/** The 4-connected areas of one label. */
 export interface Regions {
   count: number;
   runs: Runs;

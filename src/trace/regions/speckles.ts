@@ -2,86 +2,57 @@ import { type Bitmap } from '../bitmap';
 import { type Palette } from '../colors/palette';
 import { type DetailLimits } from '../settings';
 import { processInChunks, type Task } from '../task';
-import { findMergeTargets, NO_TARGET } from './mergeTargets';
+import { findNeighborPairs } from './neighbors';
 import { RegionColors } from './RegionColors';
+import { RegionMerger } from './RegionMerger';
 import { findRegions, type Regions } from './regions';
 import { RUNS_PER_CHUNK, type Runs } from './runs';
 import { findRoot } from './unionFind';
 
 const NO_LABEL = -1;
-const MAX_COST_SAMPLE_COUNT = 1000;
-/** Aiming a little below the path limit avoids many rounds that each merge a few regions. */
-const PATH_LIMIT_MARGIN = 0.9;
-/** Merging more in one round would erase textures whose pieces only matter together. */
-const MIN_SURVIVOR_RATIO = 0.05;
+/** The cost limits of the first passes, relative to `minMergeCost`. */
+const INITIAL_COST_RATIOS = [1 / 25, 1 / 5];
+const COST_GROWTH_FACTOR = 1.6;
 
 /**
- * Merges regions that add little to the picture into a neighbor, until at most `maxPathCount`
+ * Merges regions that add little to the picture into a neighbor, until at most `maxRegionCount`
  * remain. The cost of a merge grows with contrast, so thin lines and the dot of an i survive while
- * larger patches of noise do not. It rewrites `runs`.
+ * larger patches of noise do not. The cost limit rises from pass to pass, so that the fragments of a
+ * soft edge join each other before either side can absorb them. It rewrites `runs`.
  */
 export function* mergeSpeckles(
   runs: Runs,
   { pixels, width }: Bitmap,
   palette: Palette,
-  { minRegionArea, minMergeCost, maxPathCount }: DetailLimits,
+  { minRegionArea: minArea, minMergeCost, maxRegionCount }: DetailLimits,
 ): Task<Regions> {
-  let regions = yield* findRegions(runs, width);
-  let previousCount;
-  do {
-    previousCount = regions.count;
-    const colors = new RegionColors(regions, palette);
-    yield* processInChunks(runs.count, RUNS_PER_CHUNK, (startRun, endRun) =>
-      colors.addRuns(pixels, startRun, endRun),
-    );
-    const { targets, costs } = yield* findMergeTargets(regions, colors, pixels);
-    const maxCost = Math.max(minMergeCost, estimateCostLimit(costs, maxPathCount));
-    const parents = yield* mergeRegions(regions, colors, targets, minRegionArea, maxCost);
-    yield* relabelRuns(regions, yield* chooseLabels(colors, parents));
-    regions = yield* findRegions(runs, width);
-  } while (regions.count > maxPathCount && regions.count < previousCount);
-  return regions;
+  const regions = yield* findRegions(runs, width);
+  const colors = new RegionColors(regions, palette);
+  yield* processInChunks(runs.count, RUNS_PER_CHUNK, (startRun, endRun) =>
+    colors.addRuns(pixels, startRun, endRun),
+  );
+  const parents = yield* createSingletonSets(regions.count);
+  const pairs = yield* findNeighborPairs(regions, palette.isWhiteBlank);
+  const merger = new RegionMerger(parents, pairs, colors);
+
+  for (const ratio of INITIAL_COST_RATIOS) {
+    yield* merger.mergePairs({ maxCost: ratio * minMergeCost, minArea: 0, minRegionCount: 0 });
+  }
+  let maxCost = minMergeCost;
+  yield* merger.mergePairs({ maxCost, minArea, minRegionCount: 0 });
+  while (merger.regionCount > maxRegionCount && pairs.count > 0) {
+    maxCost *= COST_GROWTH_FACTOR;
+    yield* merger.mergePairs({ maxCost, minArea, minRegionCount: maxRegionCount });
+  }
+
+  yield* relabelRuns(regions, yield* chooseLabels(colors, parents));
+  return yield* findRegions(runs, width);
 }
 
-/** Returns the merge cost that the regions which are to survive this round exceed. */
-function estimateCostLimit(costs: Float64Array, maxPathCount: number): number {
-  if (costs.length <= maxPathCount) return 0;
-  const survivorRatio = Math.max(
-    MIN_SURVIVOR_RATIO,
-    (PATH_LIMIT_MARGIN * maxPathCount) / costs.length,
-  );
-  const step = costs.length / MAX_COST_SAMPLE_COUNT;
-  const samples = new Float64Array(MAX_COST_SAMPLE_COUNT).map(
-    (_, index) => costs[Math.floor(index * step)] ?? 0,
-  );
-  return samples.sort()[Math.floor(samples.length * (1 - survivorRatio))] ?? 0;
-}
-
-/**
- * Returns the merged sets. A cost is measured again at its merge, because a chain of cheap merges
- * would otherwise dissolve a highlight ring by ring.
- */
-function* mergeRegions(
-  { count, labels }: Regions,
-  colors: RegionColors,
-  targets: Int32Array,
-  minArea: number,
-  maxCost: number,
-): Task<Int32Array> {
+function* createSingletonSets(count: number): Task<Int32Array> {
   const parents = new Int32Array(count);
   yield* processInChunks(count, RUNS_PER_CHUNK, (startRegion, endRegion) => {
     for (let region = startRegion; region < endRegion; region++) parents[region] = region;
-  });
-  yield* processInChunks(count, RUNS_PER_CHUNK, (startRegion, endRegion) => {
-    for (let region = startRegion; region < endRegion; region++) {
-      const neighbor = targets[region] ?? NO_TARGET;
-      const target = neighbor === NO_TARGET ? region : findRoot(parents, neighbor);
-      if (target === region) continue;
-      const isTiny = (colors.areas[region] ?? 0) < minArea;
-      if (!isTiny && colors.getRecolorCost(region, labels[target] ?? 0) > maxCost) continue;
-      parents[region] = target;
-      colors.addRegion(region, target);
-    }
   });
   return parents;
 }

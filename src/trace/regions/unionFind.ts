@@ -1,4 +1,4 @@
-/** Returns the lowest index in the set of `index`. A root is its own entry in `parents`. */
+/** Returns the root of the set of `index`, which is its own entry in `parents`. */
 export function findRoot(parents: Int32Array, index: number): number {
   let root = index;
   for (let parent = parents[root] ?? 0; parent !== root; parent = parents[root] ?? 0) {
@@ -7,6 +7,7 @@ export function findRoot(parents: Int32Array, index: number): number {
   return root;
 }
 
+/** The lower of the two roots becomes the root of the union. */
 export function uniteSets(parents: Int32Array, firstIndex: number, secondIndex: number): void {
   const firstRoot = findRoot(parents, firstIndex);
   const secondRoot = findRoot(parents, secondIndex);

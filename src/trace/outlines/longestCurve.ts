@@ -1,0 +1,88 @@
+import { type Point } from '../../geometry/point';
+import { fitCubic, type CubicFit, type CurveRange } from './cubicFit';
+import { getDirection, getPoint, type EdgePoint } from './edgePoint';
+import { type FitSettings } from './fitSettings';
+
+/** The typical number of points that one cubic spans, at which the search starts. */
+const INITIAL_SHARP_SPAN = 12;
+const INITIAL_BLURRED_SPAN = 5;
+/** The search ends when it could lengthen the span by less than this share. */
+const MIN_SPAN_GAIN_RATIO = 0.1;
+/** Points on a sharp edge are one pixel apart, so their tangent is measured over several. */
+const SHARP_TANGENT_REACH = 3;
+const ALIASED_TANGENT_REACH = 8;
+
+interface Curve {
+  range: CurveRange;
+  fit: CubicFit;
+}
+
+/**
+ * Returns a cubic from the start of `range` that spans nearly as many points as their tolerances
+ * allow. It doubles the span until a fit fails, and then bisects.
+ */
+export function findLongestCurve(
+  points: readonly EdgePoint[],
+  range: CurveRange,
+  { minSpanGain, maxRefitCount }: FitSettings,
+): Curve {
+  const fitSpan = (span: number): Curve => {
+    const subrange = getSubrange(points, range, span);
+    return { range: subrange, fit: fitCubic(points, subrange, maxRefitCount) };
+  };
+  const rangeSpan = range.endIndex - range.startIndex;
+  // A cubic that spans a whole outline would enclose no area.
+  const maxSpan = rangeSpan === points.length ? Math.ceil(rangeSpan / 2) : rangeSpan;
+  const isSharp = points[range.startIndex + 1]?.kind === 'sharp';
+  let span = Math.min(maxSpan, isSharp ? INITIAL_SHARP_SPAN : INITIAL_BLURRED_SPAN);
+  let failedSpan = Infinity;
+  let curve = fitSpan(span);
+  while (curve.fit.error > 1) {
+    failedSpan = span;
+    span = Math.ceil(span / 2);
+    curve = fitSpan(span);
+  }
+  while (span < maxSpan) {
+    // The error of a fit grows with about the square of its span.
+    const estimatedSpan = Math.min(failedSpan - 1, span / Math.sqrt(curve.fit.error));
+    const minGain = Math.max(minSpanGain, MIN_SPAN_GAIN_RATIO * span);
+    if (estimatedSpan < Math.min(maxSpan, span + minGain)) break;
+    const nextSpan = Math.min(maxSpan, 2 * span, Math.floor((span + failedSpan) / 2));
+    const nextCurve = fitSpan(nextSpan);
+    if (nextCurve.fit.error > 1) {
+      failedSpan = nextSpan;
+    } else {
+      span = nextSpan;
+      curve = nextCurve;
+    }
+  }
+  return curve;
+}
+
+function getSubrange(
+  points: readonly EdgePoint[],
+  fullRange: CurveRange,
+  span: number,
+): CurveRange {
+  const { startIndex, startTangent } = fullRange;
+  const endIndex = startIndex + span;
+  const remainingSpan = fullRange.endIndex - endIndex;
+  const endTangent =
+    remainingSpan === 0
+      ? fullRange.endTangent
+      : getTangent(points, endIndex, Math.min(span, remainingSpan));
+  return { startIndex, endIndex, startTangent, endTangent };
+}
+
+/** Returns null for a hidden point, where a corner is invisible and saves segments. */
+export function getTangent(
+  points: readonly EdgePoint[],
+  index: number,
+  maxReach: number,
+): Point | null {
+  const { kind, isAliased } = getPoint(points, index);
+  if (kind === 'hidden') return null;
+  const sharpReach = isAliased ? ALIASED_TANGENT_REACH : SHARP_TANGENT_REACH;
+  const reach = kind === 'sharp' ? Math.min(sharpReach, maxReach) : 1;
+  return getDirection(getPoint(points, index - reach), getPoint(points, index + reach));
+}
