@@ -13,6 +13,7 @@ type TextColors = Partial<Pick<TextData, 'fill' | 'stroke' | 'shadow'>>;
 
 /** Lengths are for a square page of `LAYOUT_WIDTH`. */
 export interface TextPreset {
+  id: string;
   name: string;
   text: TextData;
   /** The alternatives for light and dark backdrops. */
@@ -157,7 +158,8 @@ function createPreset(
   fields: Partial<TextData> & Pick<TextData, 'content' | 'size'>,
   colorVariants: readonly TextColors[] = PLAIN_COLOR_VARIANTS,
 ): TextPreset {
-  return { name, text: { ...TEXT_DEFAULTS, align: 'center', ...fields }, colorVariants };
+  const id = name.toLowerCase().replaceAll(' ', '-');
+  return { id, name, text: { ...TEXT_DEFAULTS, align: 'center', ...fields }, colorVariants };
 }
 
 function createFillVariants(...colors: Color[]): TextColors[] {

@@ -2,12 +2,11 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { ELEVATION, RADIUS, SPACING } from '../../ui/theme/tokens';
 
-// The images are pre-rendered, so that launch loads no template and no design font.
 // Back to front; `side` is -1 for the left page, 1 for the right page and 0 for the middle one.
 const PAGES = [
-  { side: -1, source: require('../../../assets/home/little-fig.jpg') },
-  { side: 1, source: require('../../../assets/home/jazz-night.jpg') },
-  { side: 0, source: require('../../../assets/home/golden-hour.jpg') },
+  { side: -1, source: require('../../../assets/previews/templates/little-fig.jpg') },
+  { side: 1, source: require('../../../assets/previews/templates/jazz-night.jpg') },
+  { side: 0, source: require('../../../assets/previews/templates/golden-hour.jpg') },
 ];
 
 export function TemplateFan({ height }: { height: number }) {

@@ -1,4 +1,3 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Plus from 'lucide-react-native/icons/plus';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
@@ -8,9 +7,9 @@ import { type PageSizeInput } from '../../document/pageSize';
 import { Icon } from '../../ui/components/Icon';
 import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
+import { PREVIEW_IMAGES } from '../../ui/previewImages.generated';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/theme/tokens';
-import { useTemplateThumbnail } from './useTemplateThumbnail';
 
 interface GalleryCardProps {
   /** Null shows a blank page. */
@@ -30,7 +29,11 @@ export function GalleryCard({ template, size, width, busy, onPress }: GalleryCar
     <Touchable label={name} accessibilityHint={sizeLabel} aria-busy={busy} onPress={onPress}>
       <View style={[styles.page, { height: Math.round((width * size.height) / size.width) }]}>
         {template ? (
-          <TemplateThumbnail template={template} />
+          <Image
+            key={template.id}
+            source={PREVIEW_IMAGES[`templates/${template.id}.jpg`]}
+            style={styles.preview}
+          />
         ) : (
           <Icon icon={Plus} size={32} color="accent" />
         )}
@@ -50,15 +53,6 @@ export function GalleryCard({ template, size, width, busy, onPress }: GalleryCar
   );
 }
 
-function TemplateThumbnail({ template }: { template: Template }) {
-  const uri = useTemplateThumbnail(template);
-  if (uri === undefined) return <View aria-busy style={StyleSheet.absoluteFill} />;
-  if (uri === null) return <Icon icon={ImageOff} size={28} color="textMuted" />;
-  return (
-    <Image key={uri} testID="template-thumbnail" source={{ uri }} style={StyleSheet.absoluteFill} />
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   page: {
     alignItems: 'center',
@@ -67,6 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },
+  preview: { width: '100%', height: '100%' },
   outline: {
     justifyContent: 'center',
     borderRadius: RADIUS.control,

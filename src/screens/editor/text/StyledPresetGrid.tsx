@@ -5,18 +5,14 @@ import { Image, StyleSheet } from 'react-native';
 
 import { STYLED_PRESETS, type TextPreset } from '../../../catalog/text/textPresets';
 import { isDarkBackdrop } from '../../../editor/color/visibleColor';
-import {
-  chooseReadableVariant,
-  sampleInsertionBackdrop,
-} from '../../../editor/text/readableColors';
-import { Text } from '../../../ui/components/Text';
+import { sampleInsertionBackdrop } from '../../../editor/text/readableColors';
 import { TileGrid } from '../../../ui/components/TileGrid';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { PREVIEW_IMAGES } from '../../../ui/previewImages.generated';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { THEMES } from '../../../ui/theme/themes';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
-import { useTextPreviews } from './useTextPreviews';
 
 interface StyledPresetGridProps {
   onSelect: (preset: TextPreset) => void;
@@ -34,32 +30,23 @@ export const StyledPresetGrid = observer(function StyledPresetGrid({
   ).get();
   const pageScheme = isPageDark ? 'dark' : 'light';
   const { colors } = theme.scheme === pageScheme ? theme : THEMES[pageScheme];
-  const texts = useMemo(
-    () => STYLED_PRESETS.map((preset) => chooseReadableVariant(preset, [colors.surfaceMuted])),
-    [colors],
-  );
-  const uris = useTextPreviews(texts);
 
   return (
     <TileGrid columnCount={2}>
-      {STYLED_PRESETS.map((preset, index) => {
-        const uri = uris[index];
-        return (
-          <Touchable
-            key={preset.name}
-            label={preset.name}
-            onPress={() => onSelect(preset)}
-            style={[styles.tile, { backgroundColor: colors.surfaceMuted }]}
-          >
-            {uri && <Image source={{ uri }} resizeMode="contain" style={styles.preview} />}
-            {uri === null && (
-              <Text align="center" style={{ color: colors.text }}>
-                {preset.name}
-              </Text>
-            )}
-          </Touchable>
-        );
-      })}
+      {STYLED_PRESETS.map((preset) => (
+        <Touchable
+          key={preset.id}
+          label={preset.name}
+          onPress={() => onSelect(preset)}
+          style={[styles.tile, { backgroundColor: colors.surfaceMuted }]}
+        >
+          <Image
+            source={PREVIEW_IMAGES[`text/${preset.id}-${pageScheme}.png`]}
+            resizeMode="contain"
+            style={styles.preview}
+          />
+        </Touchable>
+      ))}
     </TileGrid>
   );
 });
@@ -72,5 +59,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  preview: { flex: 1 },
+  preview: { width: '100%', height: '100%' },
 });
