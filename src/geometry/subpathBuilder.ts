@@ -28,11 +28,17 @@ export class SubpathBuilder implements PathSink {
   }
 
   quadTo(controlX: number, controlY: number, x: number, y: number): void {
+    this.conicTo(controlX, controlY, x, y, 1);
+  }
+
+  /** Adds one cubic curve, which is exact for a `weight` of 1 and close for an arc of up to 90°. */
+  conicTo(controlX: number, controlY: number, x: number, y: number, weight: number): void {
+    const ratio = (4 * weight) / (3 * (1 + weight));
     const control = { x: controlX, y: controlY };
     const end = { x, y };
     this.addSegment(
-      interpolatePoints(this.currentPoint, control, 2 / 3),
-      interpolatePoints(end, control, 2 / 3),
+      interpolatePoints(this.currentPoint, control, ratio),
+      interpolatePoints(end, control, ratio),
       end,
     );
   }

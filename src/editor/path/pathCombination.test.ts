@@ -1,4 +1,6 @@
 import { createTestEditor } from '../../../test/support/createTestEditor';
+import { getAsset } from '../../catalog/assets/assetCatalog';
+import { createAssetNode } from '../../catalog/assets/assetNodes';
 import { createPath } from '../../catalog/templates/nodeBuilder';
 import { createStroke } from '../../catalog/templates/paintBuilder';
 import { createSolidPaint } from '../../document/paint';
@@ -59,17 +61,46 @@ test('a result inside a rotated group stays where the shapes were', () => {
   });
 });
 
-test('subtracting a line removes the area of its stroke', () => {
-  const editor = createTestEditor();
-  const squareId = editor.addRect({ fill: createSolidPaint(RED) });
-  const lineId = editor.addNode(
-    createPath({ name: '', pathData: 'M50 0V100', stroke: createStroke('#000000', 20) }),
-  );
-  editor.selection.selectNodes([squareId, lineId]);
+describe('subtracting a stroke', () => {
+  function subtractFromSquare(data, side = 100) {
+    const editor = createTestEditor();
+    const squareId = editor.addRect({ width: side, height: side, fill: createSolidPaint(RED) });
+    editor.selection.selectNodes([squareId, editor.addNode(data)]);
+    combineSelection(editor, 'subtract');
+    return editor;
+  }
 
-  combineSelection(editor, 'subtract');
+  const createLine = (pathData, strokeFields) =>
+    createPath({ name: '', pathData, stroke: { ...createStroke('#000000', 20), ...strokeFields } });
 
-  expect(readColors(editor, [30, 50, 70])).toEqual([RED, WHITE, RED]);
+  test('removes the area of a line', () => {
+    const editor = subtractFromSquare(createLine('M50 0V100'));
+
+    expect(readColors(editor, [30, 50, 70])).toEqual([RED, WHITE, RED]);
+  });
+
+  test('keeps the gaps of a dashed line', () => {
+    const line = createLine('M0 50H100', { dashPattern: [1, 1], lineCap: 'butt' });
+
+    const editor = subtractFromSquare(line);
+
+    expect(readColors(editor, [10, 30, 50])).toEqual([WHITE, RED, WHITE]);
+  });
+
+  test('gives each round end three points', () => {
+    const editor = subtractFromSquare(createLine('M30 50H70', { lineCap: 'round' }));
+
+    const pointCounts = editor.selection.singleNode.subpaths.map(({ points }) => points.length);
+    expect(pointCounts.sort()).toEqual([4, 6]);
+  });
+
+  test('keeps the inside of an icon whose strokes overlap', () => {
+    const icon = createAssetNode(getAsset('icon:pill'), { size: 200, color: '#000000' });
+
+    const editor = subtractFromSquare(icon, 300);
+
+    expect(readColors(editor, [40, 90, 135])).toEqual([RED, WHITE, RED]);
+  });
 });
 
 test('a hidden node in the selection is neither combined nor deleted', () => {

@@ -1,7 +1,7 @@
 import { type Design } from '../../document/design';
 import { type LeafNode, type NodeId } from '../../document/node';
 import { getLeafData, type LeafData } from '../../document/nodeData';
-import { isStrokeVisible, NO_STROKE } from '../../document/paint';
+import { NO_STROKE } from '../../document/paint';
 import { convertToMatrix, IDENTITY_TRANSFORM } from '../../document/transform';
 import {
   getLeafNodes,
@@ -10,15 +10,18 @@ import {
   isNodeHidden,
   sortInPaintOrder,
 } from '../../document/tree';
+import { createBounds } from '../../geometry/bounds';
 import { invertMatrix, multiplyMatrices, type Matrix } from '../../geometry/matrix';
 import { transformSubpaths, type PathGeometry } from '../../geometry/path';
 import { stretchSubpaths } from '../../geometry/pathBounds';
+import { resolveStroke } from '../../render/displayPaint';
 import { type LayoutResources } from '../../render/resources';
 import {
   combineGeometries,
   getStrokeGeometry,
   type BooleanOperation,
 } from '../../render/skia/pathOperations';
+import { type Skia } from '../../services/skia';
 import { deleteNodes, replaceNode } from '../commands/nodes';
 import { isStrokeOnly } from '../commands/style';
 import { type Editor } from '../editor';
@@ -78,20 +81,28 @@ function getPageArea(design: Design, nodeId: NodeId, resources: LayoutResources)
     const paths = getLeafData(data ? [data] : []).filter(
       (part): part is LeafData<'path'> => part.type === 'path',
     );
-    return paths.map((path) => {
-      const geometry = { subpaths: stretchSubpaths(path.subpaths, path), fillRule: path.fillRule };
-      const usesStroke = isStrokeOnly(leaf) && isStrokeVisible(path.stroke);
-      const area = usesStroke ? getStrokeGeometry(resources.skia, geometry, path.stroke) : geometry;
-      return transformGeometry(
-        area,
-        multiplyMatrices(getParentMatrix(design, leaf.id), convertToMatrix(path.transform)),
-      );
+    const parentMatrix = getParentMatrix(design, leaf.id);
+    return paths.flatMap((path) => {
+      const matrix = multiplyMatrices(parentMatrix, convertToMatrix(path.transform));
+      const localAreas = getLocalAreas(resources.skia, path, isStrokeOnly(leaf));
+      return localAreas.map((area) => transformGeometry(area, matrix));
     });
   });
   const [firstArea] = areas;
   return firstArea && areas.length === 1
     ? firstArea
     : combineGeometries(resources.skia, areas, 'union');
+}
+
+function getLocalAreas(skia: Skia, path: LeafData<'path'>, usesStroke: boolean): PathGeometry[] {
+  const { fillRule } = path;
+  const subpaths = stretchSubpaths(path.subpaths, path);
+  const stroke = usesStroke && resolveStroke(path.stroke, createBounds(path));
+  if (!stroke) return [{ subpaths, fillRule }];
+  // Skia resolves overlaps between two paths more reliably than overlaps within one.
+  return subpaths.map((subpath) =>
+    getStrokeGeometry(skia, { subpaths: [subpath], fillRule }, stroke),
+  );
 }
 
 function transformGeometry({ subpaths, fillRule }: PathGeometry, matrix: Matrix): PathGeometry {

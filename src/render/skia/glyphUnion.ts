@@ -2,11 +2,11 @@ import { expandBounds, transformBounds, type Bounds } from '../../geometry/bound
 import { createScale, invertMatrix, multiplyMatrices, type Matrix } from '../../geometry/matrix';
 import { transformSubpaths, writeSubpaths, type Subpath } from '../../geometry/path';
 import { getSubpathsBounds } from '../../geometry/pathBounds';
-import { parsePathData } from '../../geometry/pathData';
 import { PathOp, type Skia, type SkPath } from '../../services/skia';
 import { getGlyphMatrix } from '../../text/glyphOutlines';
 import { TextCache } from '../../text/TextCache';
 import { type GlyphRun } from '../../text/textLayout';
+import { readSkiaPath } from './skiaPath';
 
 /** Skia's path operations have absolute tolerances, so they always run at this font size. */
 const UNION_SIZE_PX = 1000;
@@ -89,7 +89,7 @@ function computeUnion(skia: Skia, shapes: readonly GlyphShape[]): Subpath[] {
   const path = createQuadraticPath(skia, subpaths);
   const emptyPath = createQuadraticPath(skia, []);
   const unionPath = skia.Path.MakeFromOp(path, emptyPath, PathOp.Union);
-  const union = unionPath ? parsePathData(unionPath.toSVGString()) : subpaths;
+  const union = unionPath ? readSkiaPath(unionPath).subpaths : subpaths;
   unionPath?.dispose();
   emptyPath.dispose();
   path.dispose();

@@ -1,9 +1,8 @@
 import { type PathGeometry } from '../../geometry/path';
-import { parsePathData } from '../../geometry/pathData';
-import { FillType, PathOp, type Skia, type SkPath } from '../../services/skia';
+import { PathOp, type Skia, type SkPath } from '../../services/skia';
 import { MITER_LIMIT, type DisplayStroke } from '../displayList';
 import { SKIA_LINE_CAPS, SKIA_LINE_JOINS } from './skiaPaint';
-import { createSkiaPath } from './skiaPath';
+import { createSkiaPath, readSkiaPath } from './skiaPath';
 
 const SKIA_PATH_OPERATIONS = {
   union: PathOp.Union,
@@ -52,27 +51,28 @@ function createCombinedPath(
   }
 }
 
-/** Returns the area that a continuous stroke along `geometry` covers. */
+/** Returns the area that a stroke along `geometry` covers. */
 export function getStrokeGeometry(
   skia: Skia,
   geometry: PathGeometry,
-  { width, lineCap, lineJoin }: Pick<DisplayStroke, 'width' | 'lineCap' | 'lineJoin'>,
+  { width, lineCap, lineJoin, dashLengths }: DisplayStroke,
 ): PathGeometry {
   const path = createSkiaPath(skia, geometry);
-  const result = skia.Path.Stroke(path, {
+  const dashedPath = dashLengths && skia.Path.Dash(path, ...dashLengths, 0);
+  const result = skia.Path.Stroke(dashedPath ?? path, {
     width,
     cap: SKIA_LINE_CAPS[lineCap],
     join: SKIA_LINE_JOINS[lineJoin],
     miter_limit: MITER_LIMIT,
   });
+  dashedPath?.dispose();
   path.dispose();
   if (!result) throw new PathOperationError(`stroking with width ${width} failed`);
   return readAndDisposePath(result);
 }
 
 function readAndDisposePath(path: SkPath): PathGeometry {
-  const subpaths = parsePathData(path.toSVGString());
-  const fillRule = path.getFillType() === FillType.EvenOdd ? 'evenodd' : 'nonzero';
+  const geometry = readSkiaPath(path);
   path.dispose();
-  return { subpaths, fillRule };
+  return geometry;
 }
