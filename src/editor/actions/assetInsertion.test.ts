@@ -32,6 +32,15 @@ test.each([
   },
 );
 
+test('does not fill a shape with white when part of it lies on white paper', async () => {
+  const editor = createTestEditor();
+  editor.addRect({ x: 0, y: 0, width: 520, height: 1000, fill: createSolidPaint('#6C4CF1') });
+
+  const nodeId = await insertAsset(editor, getAsset('shape:heart'));
+
+  expect(editor.getNode(nodeId).fill.color).toBe('#1B1B2F');
+});
+
 test('strokes an icon in white over dark artwork on a white page', async () => {
   const editor = createTestEditor();
   editor.addRect({ x: 0, y: 0, width: 1000, height: 1000, fill: createSolidPaint('#000000') });

@@ -10,17 +10,17 @@ export const STROKE_COLORS: readonly Color[] = ['#1B1B2F', WHITE];
 /** The WCAG minimum for graphics is 3. */
 const MIN_CONTRAST_RATIO = 4;
 
-/** Returns the first of the candidates that contrast with the artwork at the most `pagePoints`. */
+/** Returns the first of the candidates that stands out at all `pagePoints`, or else the closest. */
 export function chooseVisibleColor(
   editor: Editor,
   candidates: readonly Color[],
   pagePoints: readonly Point[],
 ): Color {
   const backdrops = pagePoints.map((pagePoint) => readBackdropColor(editor, pagePoint));
-  const countContrasts = (color: Color) =>
-    backdrops.filter((backdrop) => getContrastRatio(color, backdrop) >= MIN_CONTRAST_RATIO).length;
+  const getLeastContrast = (color: Color) =>
+    Math.min(MIN_CONTRAST_RATIO, ...backdrops.map((backdrop) => getContrastRatio(color, backdrop)));
   return candidates.reduce((best, color) =>
-    countContrasts(color) > countContrasts(best) ? color : best,
+    getLeastContrast(color) > getLeastContrast(best) ? color : best,
   );
 }
 
