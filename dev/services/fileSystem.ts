@@ -21,7 +21,7 @@ export const fileSystem: FileSystem = {
     return new Uint8Array(await blob.arrayBuffer());
   },
   async writeFile(path, bytes) {
-    await waitWhileSimulated('storageStalled');
+    await waitWhileSimulated('filesStalled');
     assertFreeSpace();
     const cache = await openCache();
     await cache.put(getCacheKey(path), new Response(new Uint8Array(bytes)));

@@ -11,7 +11,7 @@ export async function openDatabase(): Promise<Database> {
   return {
     ...database,
     async queryRows(sql, parameters) {
-      await waitWhileSimulated('storageStalled');
+      await waitWhileSimulated('databaseStalled');
       return database.queryRows(sql, parameters);
     },
     async runStatement(sql, parameters) {

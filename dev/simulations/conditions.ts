@@ -7,7 +7,7 @@ import {
 const STALL_POLL_INTERVAL_MS = 50;
 
 /** The operations wait until the condition is removed, which keeps a loading state on screen. */
-type StallCondition = 'storageStalled' | 'timersStalled';
+type StallCondition = 'databaseStalled' | 'filesStalled' | 'timersStalled';
 /** These are read once, at launch. */
 type LaunchCondition = 'paidTier' | 'pro' | 'largeText' | 'manyDesigns';
 

@@ -20,7 +20,8 @@ const STYLE_SHEET = `
     place-items: center;
     height: var(--keyboard-height, 0);
     overflow: hidden;
-    background: #8e909a;
+    /* Behind an opaque element, Chromium skips the wrong part of a WebGL canvas. */
+    background: #8e909afe;
     color: white;
     font: 15px sans-serif;
   }`;

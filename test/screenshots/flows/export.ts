@@ -20,11 +20,11 @@ export const EXPORT_FLOWS: Flow[] = [
       'export-design-file': [pressControls('Design')],
       'export-jpg': [pressControls('JPG')],
       'export-progress': [
-        startSimulation('storageStalled'),
+        startSimulation('filesStalled'),
         pressControls('Save to device'),
         waitForText('Cancel'),
       ],
-      'export-saved': [stopSimulation('storageStalled'), waitForText('Saved to Photos')],
+      'export-saved': [stopSimulation('filesStalled'), waitForText('Saved to Photos')],
       'export-permission-denied': [
         startSimulation('saveToPhotosDenied'),
         pressControls('Save to device'),

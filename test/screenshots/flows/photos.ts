@@ -32,7 +32,7 @@ export const PHOTO_FLOWS: Flow[] = [
       'trace-unreadable-image': [chooseFile('Files', createCorruptFile)],
       'trace-nothing': [
         chooseFile('Files', createWhitePhoto),
-        pressControls('Next'),
+        pressControls('Next', 'Ignore white'),
         waitForText('Nothing to trace'),
       ],
       'trace-crop': [

@@ -29,11 +29,11 @@ export const SAVING_FLOWS: Flow[] = [
       'editor-loading': [
         pressControls('New', 'Golden Hour'),
         waitForCanvas,
-        startSimulation('storageStalled'),
+        startSimulation('databaseStalled'),
         pressControls('Back', 'Golden Hour'),
       ],
       'editor-unsaved-dot': [
-        stopSimulation('storageStalled'),
+        stopSimulation('databaseStalled'),
         waitForCanvas,
         pressControls('Settings', 'Auto save', 'Back'),
         tapPage([0.5, 0.2]),

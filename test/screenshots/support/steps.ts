@@ -33,7 +33,7 @@ export const dismissKeyboard: Step = ({ page }) => page.locator(':focus').blur()
 
 export function scrollToControl(label: string | RegExp): Step {
   return ({ page }) =>
-    getControl(page, label).evaluate((element) => element.scrollIntoView({ block: 'nearest' }));
+    getControl(page, label).evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 export function waitForText(text: string | RegExp): Step {
