@@ -104,7 +104,7 @@ describe('paint', () => {
 
     await pressControl('Opacity');
     await pressControl('Blend mode');
-    await pressControl('Multiply', 'menuitem');
+    await pressControl('Multiply');
     await flushUpdates(CAMERA_ANIMATION_MS);
 
     expect(canvas.readPixel({ x: 300, y: 300 })).toEqual([0, 255, 0, 255]);

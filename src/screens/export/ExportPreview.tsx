@@ -50,7 +50,11 @@ export function ExportPreview({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: colors.workspace },
+const useStyles = createThemedStyles((colors, scheme) => ({
+  frame: {
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: scheme === 'dark' ? colors.surface : colors.workspace,
+  },
   pager: { marginBottom: -SPACING.lg },
 }));

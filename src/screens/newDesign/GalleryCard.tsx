@@ -9,7 +9,7 @@ import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
 import { PREVIEW_IMAGES } from '../../ui/previewImages.generated';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/theme/tokens';
+import { FIXED_COLORS, RADIUS } from '../../ui/theme/tokens';
 
 interface GalleryCardProps {
   /** Null shows a blank page. */
@@ -69,12 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: FIXED_COLORS.hairline,
   },
   busy: { backgroundColor: FIXED_COLORS.scrim },
-  labels: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-    paddingHorizontal: 2,
-    paddingVertical: 6,
-  },
+  labels: { paddingHorizontal: 2, paddingVertical: 6 },
 }));

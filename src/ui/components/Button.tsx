@@ -13,13 +13,14 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'secondary' | 'ghost' | 'danger';
+export type ButtonVariant = 'primary' | 'secondary' | 'ghost' | 'danger' | 'secondaryDanger';
 
 const CONTENT_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onAccent',
   secondary: 'text',
   ghost: 'accent',
   danger: 'onAccent',
+  secondaryDanger: 'danger',
 };
 
 interface ButtonProps {
@@ -90,5 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.surfaceMuted },
   ghost: {},
   danger: { backgroundColor: colors.danger },
+  secondaryDanger: { backgroundColor: colors.surfaceMuted },
   label: { flexShrink: 1 },
 }));

@@ -30,7 +30,9 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon icon={icon} />}
-      <View style={[styles.labels, disabled && !onPress && styles.disabled]}>
+      <View
+        style={[styles.labels, icon && styles.afterIcon, disabled && !onPress && styles.disabled]}
+      >
         <Text>{label}</Text>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
   },
   labels: { flex: 1, paddingVertical: 6 },
+  afterIcon: { marginLeft: SPACING.xs },
   value: { maxWidth: '50%' },
   disabled: { opacity: STATE_OPACITY.disabled },
 });

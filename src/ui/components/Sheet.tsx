@@ -50,7 +50,7 @@ export function Sheet<Tab>({
 
   const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
   const maxHeight = Math.max(MIN_SHEET_HEIGHT, (windowHeight - keyboardHeight) / 2);
-  const fittedHeight = Math.ceil(SHEET_HEADER_HEIGHT + contentHeight + bottomInset);
+  const fittedHeight = Math.ceil(SHEET_HEADER_HEIGHT + contentHeight);
   const height = scrollable ? Math.min(fittedHeight, maxHeight) : maxHeight;
   const snapPoints = useMemo(() => [height], [height]);
 
@@ -91,14 +91,19 @@ export function Sheet<Tab>({
         >
           <View
             style={{
-              height: height - SHEET_HEADER_HEIGHT - bottomInset,
+              height: height - SHEET_HEADER_HEIGHT,
+              paddingBottom: scrollable ? 0 : bottomInset,
               marginLeft: insets.left,
               marginRight: insets.right,
             }}
           >
             {scrollable ? (
               // The key scrolls each tab or panel back to its top.
-              <SheetScrollView key={title} onContentHeightChange={setContentHeight}>
+              <SheetScrollView
+                key={title}
+                bottomInset={bottomInset}
+                onContentHeightChange={setContentHeight}
+              >
                 {children}
               </SheetScrollView>
             ) : (

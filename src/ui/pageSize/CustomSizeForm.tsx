@@ -28,7 +28,7 @@ export function CustomSizeForm({ initialSize, submitLabel, onSubmit }: CustomSiz
   const [unit, setUnit] = useState<Unit>(initialSize.unit);
   // Choosing another unit converts the initial values, and leaves what the user typed as it is.
   const [typedTexts, setTypedTexts] = useState<Partial<Record<SizeFieldName, string>>>({});
-  // A half-typed number, such as the 1 of 1080, is not reported as an error.
+  // A half-typed number, such as the 1 of 1080, gets a hint instead of an error.
   const [typingFieldName, setTypingFieldName] = useState<SizeFieldName | null>(null);
 
   const fields = { ...createCustomSizeFields(initialSize, unit), ...typedTexts };
@@ -75,7 +75,9 @@ export function CustomSizeForm({ initialSize, submitLabel, onSubmit }: CustomSiz
         ))}
         {invalidFieldNames.length === 0 && (
           <Text variant="caption" color="textMuted" align="center" tabular>
-            {size ? `${size.widthPx} × ${size.heightPx} px` : '…'}
+            {size
+              ? `${size.widthPx} × ${size.heightPx} px`
+              : typingFieldName && errors[typingFieldName]}
           </Text>
         )}
       </View>

@@ -23,12 +23,12 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { ButtonGroup } from './ButtonGroup';
 
 const ALIGNMENT_ICONS = [
-  { alignment: 'left', icon: AlignStartVertical },
-  { alignment: 'center', icon: AlignCenterVertical },
-  { alignment: 'right', icon: AlignEndVertical },
-  { alignment: 'top', icon: AlignStartHorizontal },
-  { alignment: 'middle', icon: AlignCenterHorizontal },
-  { alignment: 'bottom', icon: AlignEndHorizontal },
+  { alignment: 'left', caption: 'Left', icon: AlignStartVertical },
+  { alignment: 'center', caption: 'Center', icon: AlignCenterVertical },
+  { alignment: 'right', caption: 'Right', icon: AlignEndVertical },
+  { alignment: 'top', caption: 'Top', icon: AlignStartHorizontal },
+  { alignment: 'middle', caption: 'Middle', icon: AlignCenterHorizontal },
+  { alignment: 'bottom', caption: 'Bottom', icon: AlignEndHorizontal },
 ] as const;
 
 export const AlignPanel = observer(function AlignPanel() {
@@ -38,18 +38,18 @@ export const AlignPanel = observer(function AlignPanel() {
     {
       title: 'Align to page',
       minNodeCount: 1,
-      buttons: ALIGNMENT_ICONS.map(({ alignment, icon }) => ({
+      buttons: ALIGNMENT_ICONS.map(({ alignment, ...button }) => ({
+        ...button,
         label: `Align to page ${alignment}`,
-        icon,
         onPress: () => alignSelectionToPage(editor, alignment),
       })),
     },
     {
       title: 'Align to each other',
       minNodeCount: MIN_ALIGN_NODE_COUNT,
-      buttons: ALIGNMENT_ICONS.map(({ alignment, icon }) => ({
+      buttons: ALIGNMENT_ICONS.map(({ alignment, ...button }) => ({
+        ...button,
         label: `Align ${alignment}`,
-        icon,
         onPress: () => alignSelection(editor, alignment),
       })),
     },
@@ -59,11 +59,13 @@ export const AlignPanel = observer(function AlignPanel() {
       buttons: [
         {
           label: 'Distribute horizontally',
+          caption: 'Horizontally',
           icon: AlignHorizontalSpaceAround,
           onPress: () => distributeSelection(editor, 'x'),
         },
         {
           label: 'Distribute vertically',
+          caption: 'Vertically',
           icon: AlignVerticalSpaceAround,
           onPress: () => distributeSelection(editor, 'y'),
         },

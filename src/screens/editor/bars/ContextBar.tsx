@@ -25,7 +25,7 @@ export const ContextBar = observer(function ContextBar() {
   return (
     <View style={styles.bar}>
       {/* The key scrolls the row back to its start for each selection. */}
-      <ChipRow key={selection.nodeIds[0]}>
+      <ChipRow key={selection.nodeIds.length > 1 ? 'several' : selection.nodeIds[0]}>
         {entries.map(({ label, icon, preview, isChipLabelHidden, onPress }) => (
           <Chip
             key={label}

@@ -17,6 +17,12 @@ interface Hint {
 /** Each is shown, when it is relevant, until the user dismisses it. */
 const FIRST_USE_TIPS = [
   {
+    id: 'blankPage',
+    message: 'Add text, shapes or photos below',
+    isRelevant: ({ document, selection }: Editor) =>
+      getPage(document.design, selection.pageId).rootLayerIds.length === 0,
+  },
+  {
     id: 'longPress',
     message: 'Touch and hold an object for more',
     isRelevant: ({ document, selection }: Editor) =>

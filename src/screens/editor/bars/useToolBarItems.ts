@@ -33,7 +33,9 @@ export function useToolBarItems(): ToolBarItem[] {
     document.runTransaction('Color', (draft) =>
       setMainColor(draft, selection.unlockedNodeIds, color),
     );
-    toast.showToast({ message: `${color} added to recent colors`, icon: Pipette });
+    const message =
+      selection.unlockedNodeIds.length > 0 ? `Picked ${color}` : `${color} added to recent colors`;
+    toast.showToast({ message, icon: Pipette });
   }
 
   return [

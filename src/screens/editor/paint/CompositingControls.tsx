@@ -1,6 +1,10 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { BLEND_MODES, type BlendMode } from '../../../document/paint';
+import { ChoiceChips } from '../../../ui/components/inputs/ChoiceChips';
 import { ListRow } from '../../../ui/components/ListRow';
-import { getPressAnchor, useMenu } from '../../../ui/overlays/useMenu';
+import { SPACING } from '../../../ui/theme/tokens';
 import { mapLiveEdit, type LiveEdit } from '../useLiveEdit';
 import { PercentSlider } from '../ValueSliders';
 
@@ -16,6 +20,8 @@ const BLEND_MODE_LABELS: Record<BlendMode, string> = {
   difference: 'Difference',
 };
 
+const BLEND_MODE_OPTIONS = BLEND_MODES.map((value) => ({ value, label: BLEND_MODE_LABELS[value] }));
+
 interface Compositing {
   opacity: number;
   blendMode: BlendMode;
@@ -27,12 +33,7 @@ interface CompositingControlsProps {
 }
 
 export function CompositingControls({ value, edit }: CompositingControlsProps) {
-  const menu = useMenu();
-  const items = BLEND_MODES.map((blendMode) => ({
-    label: BLEND_MODE_LABELS[blendMode],
-    selected: blendMode === value.blendMode,
-    onPress: () => edit.onChange({ blendMode }),
-  }));
+  const [isChoosingMode, setIsChoosingMode] = useState(false);
   return (
     <>
       <PercentSlider
@@ -40,11 +41,26 @@ export function CompositingControls({ value, edit }: CompositingControlsProps) {
         ratio={value.opacity}
         edit={mapLiveEdit(edit, (opacity: number) => ({ opacity }))}
       />
-      <ListRow
-        label="Blend mode"
-        value={BLEND_MODE_LABELS[value.blendMode]}
-        onPress={(event) => menu.showMenu({ anchor: getPressAnchor(event), sections: [{ items }] })}
-      />
+      {isChoosingMode ? (
+        // Unlike a menu, the chips leave the page in view and stay while the user compares modes.
+        <View style={styles.fullWidth}>
+          <ChoiceChips
+            options={BLEND_MODE_OPTIONS}
+            value={value.blendMode}
+            onChange={(blendMode) => edit.onChange({ blendMode })}
+          />
+        </View>
+      ) : (
+        <ListRow
+          label="Blend mode"
+          value={BLEND_MODE_LABELS[value.blendMode]}
+          onPress={() => setIsChoosingMode(true)}
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.xs },
+});

@@ -67,36 +67,38 @@ function getNodeEntries(editor: Editor, node: DesignNode): PropertyEntry[] {
     case 'text':
       return getTextEntries(editor, node);
     case 'rect':
-      return [
-        ...getPaintEntries(editor, node),
+      return getShapeEntries(editor, node, [
         createPanelEntry(editor, 'shapeParameters', 'Corners', SquareRoundCorner),
-      ];
+      ]);
     case 'polygon':
-      return [
-        ...getPaintEntries(editor, node),
+      return getShapeEntries(editor, node, [
         createPanelEntry(editor, 'shapeParameters', 'Sides', Hexagon),
-      ];
+      ]);
     case 'star':
-      return [
-        ...getPaintEntries(editor, node),
+      return getShapeEntries(editor, node, [
         createPanelEntry(editor, 'shapeParameters', 'Star points', Star),
-      ];
+      ]);
     case 'path':
-      return [...getPaintEntries(editor, node), ...getPathEntries(editor, node)];
+      return getShapeEntries(editor, node, getPathEntries(editor, node));
     case 'ellipse':
     case 'icon':
-      return getPaintEntries(editor, node);
+      return getShapeEntries(editor, node, []);
     case 'image':
       return getImageEntries(editor, node);
   }
 }
 
-function getPaintEntries(editor: Editor, node: LeafNode): PropertyEntry[] {
+function getShapeEntries(
+  editor: Editor,
+  node: LeafNode,
+  geometryEntries: PropertyEntry[],
+): PropertyEntry[] {
   const strokePaint = isStrokeVisible(node.stroke) ? node.stroke.paint : NO_PAINT;
   if (isStrokeOnly(node)) return [createPaintEntry(editor, 'stroke', 'Color', strokePaint)];
   return [
     createPaintEntry(editor, 'fill', 'Fill', node.fill),
     createPaintEntry(editor, 'stroke', 'Stroke', strokePaint),
+    ...geometryEntries,
     ...getAddPhotoEntries(editor, node),
   ];
 }

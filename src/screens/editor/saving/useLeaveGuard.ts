@@ -55,7 +55,7 @@ function askToSave({ state }: EditorSession, dialog: Dialogs): Promise<LeaveChoi
     message: `“${state.design.name}” has changes that aren't saved yet.`,
     actions: [
       { value: 'save', label: 'Save' },
-      { value: 'discard', label: 'Discard' },
+      { value: 'discard', label: 'Discard', variant: 'secondaryDanger' },
     ],
   });
 }
@@ -65,7 +65,7 @@ function askToRetry(error: unknown, dialog: Dialogs): Promise<LeaveChoice> {
     ...describeSaveError(error),
     actions: [
       { value: 'save', label: 'Try again' },
-      { value: 'discard', label: 'Discard changes' },
+      { value: 'discard', label: 'Discard changes', variant: 'secondaryDanger' },
     ],
     cancelLabel: 'Keep editing',
   });

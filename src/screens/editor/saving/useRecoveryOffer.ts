@@ -18,7 +18,7 @@ async function offerRecovery(saver: DesignSaver, dialog: Dialogs): Promise<void>
     message: 'The app closed before your latest changes to this design were saved.',
     actions: [
       { value: 'restore', label: 'Restore' },
-      { value: 'discard', label: 'Discard' },
+      { value: 'discard', label: 'Discard', variant: 'secondaryDanger' },
     ],
     cancelLabel: 'Decide later',
   });
