@@ -11,7 +11,7 @@ import { createPart, type LayoutContext, type Part } from './parts';
 import { getPageOutline } from './reshapeNode';
 
 /** Overlap is tested on a grid, so that the cost grows with the number of parts, not of pairs. */
-const CELLS_PER_SIDE = 64;
+const CELLS_PER_SIDE = 128;
 const NO_OWNER = -1;
 
 /** Parts that overlap or touch, directly or through each other. */

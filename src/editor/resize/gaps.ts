@@ -42,7 +42,7 @@ export function widenGaps(gaps: readonly Interval[], growth: Growth): GetOffset 
   };
 }
 
-export function sumValues<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+function sumValues<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 

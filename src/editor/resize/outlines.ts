@@ -43,6 +43,18 @@ export function hasLongParallelLine(subpaths: readonly Subpath[], growth: Growth
     .some((segment) => isParallel(segment, growth.axis) && isLongLine(segment, growth));
 }
 
+/** True when a straight line of the outline runs along the page edge on `side`, or beyond it. */
+export function isCutAtEdge(subpaths: readonly Subpath[], side: -1 | 1, growth: Growth): boolean {
+  const { axis, length } = growth;
+  return subpaths
+    .flatMap(getSegments)
+    .some(
+      (segment) =>
+        isParallel(segment, getCrossAxis(axis)) &&
+        getPageSide(segment.start[axis], length) === side,
+    );
+}
+
 /** Returns the intervals of the curves and slanted lines that an uneven offset would distort. */
 export function getDetailIntervals(subpaths: readonly Subpath[], growth: Growth): Interval[] {
   return subpaths

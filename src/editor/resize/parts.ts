@@ -190,7 +190,7 @@ export function isReadable({ node }: Part): boolean {
   return node.type === 'text' || node.type === 'qr';
 }
 
-/** True for large, faint artwork, such as a glow or thin rings. Content may slide over it. */
+/** True for large, faint artwork, such as a glow or thin rings. */
 export function isBackdrop(part: Part, context: LayoutContext): boolean {
   const { design, growth } = context;
   const isLarge = (leaf: LeafNode) =>
