@@ -2,8 +2,7 @@ import { assertWithinLimit } from '../document/limits';
 import { type MergeList } from '../document/mergeList';
 import { getColumnKind, isNameLabel } from './list/columnKind';
 import { EmptyListError } from './list/errors';
-
-const TOTAL_PATTERN = /^(grand )?totals?:?$/i;
+import { endsWithTotal } from './list/totalRow';
 
 type ListRows = Pick<MergeList, 'rows' | 'headerRowIndex'>;
 
@@ -16,35 +15,45 @@ export interface MergeTable {
   nameColumnIndex: number;
 }
 
+interface PrintedTable extends MergeTable {
+  /** Every row that is neither the header nor printed, so that the screen can name it. */
+  omittedRows: string[][];
+}
+
 /** A list with columns of first and last names gains a last column that joins them. */
 export function getMergeTable({ rows, headerRowIndex }: ListRows): MergeTable {
   const header = headerRowIndex === null ? undefined : rows[headerRowIndex];
   const columnNames = header ?? rows[0]?.map(() => '') ?? [];
   const records = headerRowIndex === null ? rows : rows.slice(headerRowIndex + 1);
-  const partIndexes = findNamePartIndexes(columnNames);
+  const partIndexes = findNamePartIndexes(columnNames, records);
   if (!partIndexes) {
     return { columnNames, records, nameColumnIndex: findNameColumnIndex(columnNames, records) };
   }
-  const getFullName = (record: string[]) => partIndexes.map((index) => record[index]).join(' ');
+  const getFullName = (record: string[]) =>
+    partIndexes
+      .map((index) => record[index])
+      .filter(Boolean)
+      .join(' ');
   return {
     columnNames: [...columnNames, partIndexes.map((index) => columnNames[index]).join(' + ')],
-    records: records.map((record) => [...record, getFullName(record).trim()]),
+    records: records.map((record) => [...record, getFullName(record)]),
     nameColumnIndex: columnNames.length,
   };
 }
 
 /** Leaves out a spreadsheet's total, and records that would leave every field empty. */
-export function getPrintedTable(list: MergeList): MergeTable & { omittedCount: number } {
+export function getPrintedTable(list: MergeList): PrintedTable {
   const table = getMergeTable(list);
+  const titleRows = list.rows.slice(0, list.headerRowIndex ?? 0);
   const columnIndexes = Object.values(list.columnIndexByNodeId);
-  const records = table.records.filter(
-    (record, index) =>
-      columnIndexes.some((columnIndex) => record[columnIndex]) &&
-      !(index === table.records.length - 1 && TOTAL_PATTERN.test(record[0] ?? '')),
-  );
+  const totalRecord = endsWithTotal(table.records) ? table.records.at(-1) : null;
+  const isPrinted = (record: string[]) =>
+    record !== totalRecord && columnIndexes.some((columnIndex) => record[columnIndex]);
+  const records = table.records.filter(isPrinted);
   // Without a usable field, the user needs every record to choose one.
-  if (records.length === 0) return { ...table, omittedCount: 0 };
-  return { ...table, records, omittedCount: table.records.length - records.length };
+  if (records.length === 0) return { ...table, omittedRows: titleRows };
+  const omittedRecords = table.records.filter((record) => !isPrinted(record));
+  return { ...table, records, omittedRows: [...titleRows, ...omittedRecords] };
 }
 
 /** Returns `table`, or throws when it has no record or exceeds a limit. */
@@ -56,15 +65,30 @@ export function validateTable(table: MergeTable): MergeTable {
 }
 
 /** "Name" beside a column of one part holds the other part, as in "Name, Surname". */
-function findNamePartIndexes(columnNames: string[]): number[] | null {
+function findNamePartIndexes(columnNames: string[], records: string[][]): number[] | null {
   const kinds = columnNames.map(getColumnKind);
   const nameIndex = kinds.indexOf('name');
-  const partIndexes = [kinds.indexOf('firstName'), kinds.indexOf('lastName')];
-  const partCount = partIndexes.filter((index) => index !== -1).length;
-  if (nameIndex === -1) return partCount === 2 ? partIndexes : null;
-  // A longer label, such as "Full name", is never one part.
-  if (partCount !== 1 || /[ _]|full/i.test(columnNames[nameIndex] ?? '')) return null;
-  return partIndexes.map((index) => (index === -1 ? nameIndex : index));
+  let firstIndex = kinds.indexOf('firstName');
+  let lastIndex = kinds.indexOf('lastName');
+  if (nameIndex !== -1) {
+    // A longer label, such as "Full name", is never one part.
+    if (/[ _]|full/i.test(columnNames[nameIndex] ?? '')) return null;
+    if (containsColumn(records, nameIndex, Math.max(firstIndex, lastIndex))) return null;
+    if (firstIndex === -1) firstIndex = nameIndex;
+    else if (lastIndex === -1) lastIndex = nameIndex;
+    else return null;
+  }
+  if (firstIndex === -1 || lastIndex === -1) return null;
+  return [firstIndex, kinds.indexOf('middleName'), lastIndex].filter((index) => index !== -1);
+}
+
+/** True when most names already start or end with their part, as in "Ana Lee, Lee". */
+function containsColumn(records: string[][], nameIndex: number, partIndex: number): boolean {
+  const matches = records.filter(
+    ({ [nameIndex]: name = '', [partIndex]: part = '' }) =>
+      name.startsWith(`${part} `) || name.endsWith(` ${part}`),
+  );
+  return matches.length > records.length / 2;
 }
 
 function findNameColumnIndex(columnNames: string[], records: string[][]): number {

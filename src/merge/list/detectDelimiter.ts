@@ -26,8 +26,8 @@ export function detectDelimiter(text: string): Delimiter | null {
   return candidate?.delimiter ?? null;
 }
 
-function hasColumns(rows: string[][], minColumnCount = 2): boolean {
-  const splitRowCount = rows.filter((row) => row.length >= minColumnCount).length;
+function hasColumns(rows: string[][]): boolean {
+  const splitRowCount = rows.filter((row) => row.length > 1).length;
   return splitRowCount > 0 && splitRowCount >= rows.length / 2;
 }
 
@@ -36,9 +36,11 @@ function hasHeaderColumns(rows: string[][]): boolean {
   return headerRowIndex !== null && (rows[headerRowIndex]?.length ?? 0) > 1;
 }
 
-/** A name seldom has two commas, and its comma is followed by a space and more of the name. */
+/** A name's comma is followed by a space and more of the name. Few names in a list have two. */
 function hasCommasInNames(rows: string[][]): boolean {
   const continuesName = (cell: string) => /^\s+\S/.test(cell);
   const laterCells = rows.flatMap((row) => row.slice(1));
-  return !hasColumns(rows, 3) && laterCells.filter(continuesName).length > laterCells.length / 2;
+  const wideRowCount = rows.filter((row) => row.length > 2).length;
+  const isWideTable = wideRowCount > Math.max(1, rows.length / 2);
+  return !isWideTable && laterCells.filter(continuesName).length > laterCells.length / 2;
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { assertWithinLimit } from '../../document/limits';
 import { UnclosedQuoteError } from './errors';
 import { HEADER_SEARCH_ROW_COUNT } from './headerRow';
+import { LIST_MARKER_PATTERN, removeListMarkers } from './listMarkers';
 
 /** In order of precedence: a cell is least likely to contain the first. */
 export const DELIMITERS = ['\t', ';', ','] as const;
@@ -19,7 +20,6 @@ export interface ListText {
 export const SEPARATOR_LINE_PATTERN = /^\uFEFF?"?sep=(.)"?[\t;,]*$/im;
 /** Chat apps put these lines around a copied table. */
 const CODE_FENCE_PATTERN = /^```\w*$/gm;
-const LIST_MARKER_PATTERN = /^ *(?:(\d+)[.)]|[-–•*])[ \t]+/;
 
 /** Returns trimmed cells in rows of equal length, without empty rows and columns. */
 export function parseListText({ text, delimiter }: ListText): string[][] {
@@ -62,18 +62,6 @@ export function formatListText(rows: string[][]): ListText {
 
 export function splitLines(text: string): string[] {
   return text.split(/\r\n|[\n\r\u2028\u2029]/);
-}
-
-/** Removes the bullets or the consecutive numbers of a list that was copied from a document. */
-function removeListMarkers(lines: string[]): string[] {
-  const filledLines = lines.filter((line) => line.trim() !== '');
-  const markers = filledLines
-    .map((line) => LIST_MARKER_PATTERN.exec(line))
-    .filter((marker) => marker !== null);
-  const isMarkedList =
-    markers.length > filledLines.length / 2 &&
-    markers.every(([, number], index) => number === undefined || Number(number) === index + 1);
-  return isMarkedList ? lines.map((line) => line.replace(LIST_MARKER_PATTERN, '')) : lines;
 }
 
 /**

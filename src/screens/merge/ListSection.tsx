@@ -27,6 +27,7 @@ import { describeListError } from './describeListError';
 import { shortenLabel } from './labels';
 import { RecordTable, type RecordSelectionProps } from './RecordTable';
 
+const MAX_NAMED_ROW_COUNT = 5;
 const DELIMITER_LABELS = {
   '\t': 'Split at tabs',
   ';': 'Split at semicolons',
@@ -65,7 +66,7 @@ export function ListSection({
   }));
   const headerOptions = list.rows
     .slice(0, Math.min(HEADER_SEARCH_ROW_COUNT, list.rows.length - 1))
-    .map((row, index) => ({ value: index, label: shortenLabel(row.filter(Boolean).join(', ')) }));
+    .map((row, index) => ({ value: index, label: getRowLabel(row) }));
 
   function runChange(changeList: () => void) {
     try {
@@ -117,12 +118,22 @@ export function ListSection({
           />
         )}
       </Card>
-      {table.omittedCount > 0 && (
-        <InfoNote>{`Left out as blank or a total: ${formatRowCount(table.omittedCount)}.`}</InfoNote>
+      {table.omittedRows.length > 0 && (
+        <InfoNote>{describeOmittedRows(table.omittedRows)}</InfoNote>
       )}
       <RecordTable table={table} {...recordProps} />
     </Section>
   );
+}
+
+function getRowLabel(row: string[]): string {
+  return shortenLabel(row.filter(Boolean).join(', '));
+}
+
+function describeOmittedRows(rows: string[][]): string {
+  const labels = rows.slice(0, MAX_NAMED_ROW_COUNT).map((row) => `“${getRowLabel(row)}”`);
+  const remainder = rows.length > labels.length ? ` and ${rows.length - labels.length} more` : '';
+  return `Left out as a title, a blank or a total: ${labels.join(', ')}${remainder}.`;
 }
 
 function formatRowCount(count: number): string {
