@@ -40,6 +40,19 @@ test('reads a file once when two loads overlap', async () => {
   expect(readImage).toHaveBeenCalledTimes(1);
 });
 
+test('keeps only the two most recently used of the unused images', async () => {
+  const { cache, imageStore } = await createCache('canvas');
+  const imageIds = await Promise.all(
+    ['black', 'green', 'blue'].map((color) => imageStore.writeImage(encodeDisc(color))),
+  );
+  await cache.loadImages(imageIds);
+  cache.evictUnusedImages([imageIds[0]]);
+
+  cache.evictUnusedImages([]);
+
+  expect(imageIds.map((imageId) => cache.getImage(imageId) !== null)).toEqual([true, false, true]);
+});
+
 test('shows a missing image as gray on the canvas', async () => {
   const { cache, imageStore, imageId } = await createCache('canvas');
   await imageStore.deleteImage(imageId);

@@ -17,13 +17,16 @@ const MAX_PIXEL_COUNTS = {
   export: Infinity,
 };
 
+/** The last images to leave a design stay decoded, so that an undo shows them at once. */
+const MAX_UNUSED_IMAGE_COUNT = 2;
 const MISSING_IMAGE_COLOR = '#c8c8c8';
 
 type ImagePurpose = keyof typeof MAX_PIXEL_COUNTS;
 
-/** Holds stored images, decoded at the resolution that `purpose` needs, until it is disposed. */
+/** Holds stored images, decoded at the resolution that `purpose` needs. */
 export class ImageCache implements ImageSource {
-  private readonly images = new Map<ImageId, SkImage>();
+  /** In order of last use. */
+  private images = new Map<ImageId, SkImage>();
   private readonly pendingLoads = new Map<ImageId, Promise<void>>();
   private isDisposed = false;
 
@@ -46,6 +49,16 @@ export class ImageCache implements ImageSource {
 
   getImage(imageId: ImageId): SkImage | null {
     return this.images.get(imageId) ?? null;
+  }
+
+  /** Disposes the least recently used of the images that are not in `usedImageIds`. */
+  evictUnusedImages(usedImageIds: readonly ImageId[]): void {
+    const usedIds = new Set(usedImageIds);
+    const entries = [...this.images];
+    const usedEntries = entries.filter(([imageId]) => usedIds.has(imageId));
+    const unusedEntries = entries.filter(([imageId]) => !usedIds.has(imageId));
+    for (const [, image] of unusedEntries.slice(0, -MAX_UNUSED_IMAGE_COUNT)) image.dispose();
+    this.images = new Map([...unusedEntries.slice(-MAX_UNUSED_IMAGE_COUNT), ...usedEntries]);
   }
 
   dispose(): void {

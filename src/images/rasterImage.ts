@@ -91,6 +91,8 @@ export function drawScaledImage(
   image: SkImage,
   size: Size,
   sourceRect: Bounds = createBounds(getImageSize(image)),
+  // Native Skia accepts null for no paint, and throws on undefined.
+  paint: SkPaint | null = null,
 ): void {
   canvas.scale(size.width / sourceRect.width, size.height / sourceRect.height);
   canvas.drawImageOptions(
@@ -99,6 +101,7 @@ export function drawScaledImage(
     -sourceRect.y,
     FilterMode.Linear,
     MipmapMode.Nearest,
+    paint,
   );
 }
 

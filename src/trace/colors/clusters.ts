@@ -36,6 +36,7 @@ export function* splitClusters(
   const openClusters = bins.length > 0 ? [createCluster(bins)] : [];
   const minErrorReduction = MIN_ERROR_REDUCTION * (openClusters[0]?.sampleCount ?? 0);
   while (finalClusters.length + openClusters.length < maxCount) {
+    yield;
     const allowsThinShades = isFlat || finalClusters.length + openClusters.length < MIN_SHADE_COUNT;
     const cluster = openClusters.sort((a, b) => a.squaredError - b.squaredError).pop();
     if (!cluster) break;
@@ -43,7 +44,6 @@ export function* splitClusters(
     if (halves && (allowsThinShades || !areThinShades(halves, cluster.meanGradient)))
       openClusters.push(...halves);
     else finalClusters.push(cluster);
-    yield;
   }
   return [...finalClusters, ...openClusters];
 }

@@ -63,6 +63,7 @@ export class EdgeLocator {
       const innerAlpha = innerPixel >>> 24;
       offset = (innerAlpha - 127.5) / (innerAlpha - (outerPixel >>> 24));
     } else {
+      // Both pixels are projected onto the axis between the two palette colors.
       const r = inner.r - outer.r;
       const g = inner.g - outer.g;
       const b = inner.b - outer.b;
@@ -114,6 +115,7 @@ export class EdgeLocator {
     const nextSide = (contour[(position + 1) % length] ?? 0) & 3;
     const normalX = NORMALS_X[side] ?? 0;
     const normalY = NORMALS_Y[side] ?? 0;
+    // On a staircase the step is diagonal, so that it stays perpendicular to the edge.
     const stepX =
       direction *
       (normalX || Math.sign((NORMALS_X[previousSide] ?? 0) + (NORMALS_X[nextSide] ?? 0)));

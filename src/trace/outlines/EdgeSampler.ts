@@ -24,6 +24,7 @@ export class EdgeSampler {
     this.locator = new EdgeLocator(bitmap, stack.pixelLayers, settings.tolerancePx);
   }
 
+  /** A side is hidden when a later layer is painted on either of its two pixels. */
   *sampleContour(contour: Contour, layer: Layer): Task<EdgePoint[]> {
     const { locator, bitmap } = this;
     const { pixelLayers, layers } = this.stack;

@@ -35,12 +35,9 @@ export function* traceContours(
   for (let run = 1; run < count; run++) {
     const start = starts[run] ?? 0;
     const leftIndex = pixelLayers[start - 1] ?? 0;
-    let layer = layers[pixelLayers[start] ?? 0] ?? null;
-    for (
-      ;
-      layer && (leftIndex < layer.index || leftIndex > layer.lastDescendantIndex);
-      layer = layer.parent
-    ) {
+    // The run starts on the outline of its layer and of each ancestor that ends there too.
+    for (let layer = layers[pixelLayers[start] ?? 0] ?? null; layer; layer = layer.parent) {
+      if (leftIndex >= layer.index && leftIndex <= layer.lastDescendantIndex) break;
       if ((visitedLayers[start] ?? 0) & (1 << (layer.index - 1))) continue;
       const shapeId = layer.shapeIds[regions.runRegions[run] ?? 0] ?? NO_SHAPE;
       if (shapeId === NO_SHAPE) continue;
@@ -57,6 +54,7 @@ export function* traceContours(
   return [...shapes.values()].sort((first, second) => first.layer.index - second.layer.index);
 }
 
+/** Walks along the pixel sides with the layer to its right, until it is back at `startPixel`. */
 function* followContour(
   pixelLayers: Uint8Array,
   visitedLayers: Uint16Array,

@@ -4,6 +4,7 @@ import { type Task } from '../task';
 import { getDirection, getPoint, type EdgePoint } from './edgePoint';
 
 const POINTS_PER_CHUNK = 1024;
+const CORNERS_PER_CHUNK = 128;
 /** Antialiasing rounds a corner, so its arms are straight only from this many points away. */
 const ARM_START = 2;
 const ARM_END = 5;
@@ -33,8 +34,9 @@ export function* detectCorners(points: EdgePoint[]): Task<EdgePoint[]> {
     const vertex = findVertex(points, index, gapBefore, gapAfter);
     const { x, y } = vertex ?? point;
     result[index] = { x, y, tolerancePx: point.tolerancePx, kind: 'corner', isAliased: false };
+    // The two neighbors lie on the rounding that the vertex replaces.
     if (vertex) result[(index + 1) % length] = result[(index + length - 1) % length] = null;
-    if (order % 128 === 127) yield;
+    if (order % CORNERS_PER_CHUNK === CORNERS_PER_CHUNK - 1) yield;
   }
   return result.filter((point) => point !== null);
 }

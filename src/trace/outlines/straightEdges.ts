@@ -57,7 +57,7 @@ export function* findStraightEdges(
   let flatStart = firstProbe;
   for (let probe = firstProbe; probe <= lastProbe + PROBE_STEP; probe += PROBE_STEP) {
     if (probe % (PROBES_PER_CHUNK * PROBE_STEP) < PROBE_STEP) yield;
-    if (probe <= lastProbe && isFlat(points, probe)) continue;
+    if (probe <= lastProbe && isPointFlat(points, probe)) continue;
     if (probe > flatStart) {
       // The outermost probes reach a little into the adjoining curves.
       const edgeStart = flatStart === firstProbe ? startIndex : flatStart - PROBE_STEP + 1;
@@ -70,7 +70,7 @@ export function* findStraightEdges(
   return edges;
 }
 
-function isFlat(points: readonly EdgePoint[], index: number): boolean {
+function isPointFlat(points: readonly EdgePoint[], index: number): boolean {
   const point = points[index];
   const before = points[index - PROBE_REACH];
   const after = points[index + PROBE_REACH];
@@ -90,12 +90,10 @@ function isStraightEdge(
   endIndex: number,
 ): boolean {
   const pointCount = endIndex - startIndex;
+  // A level edge can look aliased in any image, so the curve that follows it is tested.
   const { isAliased } = getPoint(points, endIndex + PROBE_REACH + PROBE_STEP);
-  if (
-    pointCount < (isAliased ? MIN_ALIASED_EDGE_POINT_COUNT : MIN_EDGE_POINT_COUNT) ||
-    !isStraight(points, startIndex, endIndex)
-  )
-    return false;
+  const minPointCount = isAliased ? MIN_ALIASED_EDGE_POINT_COUNT : MIN_EDGE_POINT_COUNT;
+  if (pointCount < minPointCount || !isStraight(points, startIndex, endIndex)) return false;
   const start = getPoint(points, startIndex);
   const direction = getDirection(start, getPoint(points, endIndex));
   const bulgeArea = points

@@ -7,6 +7,8 @@ import { getSquaredDistance, unpackPixel, type Rgb } from '../colors/rgb';
 const MAX_BLEND_REACH_PX = 3;
 /** Compression noise moves a blend 12 levels from the line between its two colors. */
 const BLEND_SQUARED_TOLERANCE = 12 ** 2;
+/** A line that straddles two pixels covers less than half of each, and must not break there. */
+const MIN_LINE_PEAK_RATIO = 0.3;
 
 interface LabeledBitmap extends Bitmap {
   labels: Uint8Array;
@@ -61,33 +63,29 @@ function resolveLineBlend(source: LabeledBitmap, index: number, step: number): n
   if (startIndex === index || backgroundLabel !== labels[endIndex]) return null;
 
   const background = palette.colors[backgroundLabel] ?? BLANK_COLOR;
-  const getColor = (pixelIndex: number) => unpackPixel(pixels[pixelIndex] ?? 0);
   let peakIndex = index;
   let peakContrast = 0;
   for (let lineIndex = startIndex + step; lineIndex < endIndex; lineIndex += step) {
-    const contrast = getSquaredDistance(getColor(lineIndex), background);
+    const contrast = getSquaredDistance(unpackPixel(pixels[lineIndex] ?? 0), background);
     if (contrast <= peakContrast) continue;
     peakIndex = lineIndex;
     peakContrast = contrast;
   }
-  const lineLabel = findLineLabel(
-    getColor(peakIndex),
-    labels[peakIndex] ?? 0,
-    backgroundLabel,
-    palette,
-  );
+  const lineLabel = findLineLabel(source, peakIndex, backgroundLabel);
   const ratio = findBlendRatio(source, index, backgroundLabel, lineLabel);
   if (ratio === null) return null;
-  return ratio >= 0.5 || index === peakIndex ? lineLabel : backgroundLabel;
+  const minRatio = index === peakIndex ? MIN_LINE_PEAK_RATIO : 0.5;
+  return ratio >= minRatio ? lineLabel : backgroundLabel;
 }
 
-/** Returns the label whose blend with the background matches `peak`, preferring `peakLabel`. */
+/** Returns the label whose blend with the background matches the peak, preferring its own. */
 function findLineLabel(
-  peak: Rgb,
-  peakLabel: number,
+  { pixels, labels, palette }: LabeledBitmap,
+  peakIndex: number,
   backgroundLabel: number,
-  palette: Palette,
 ): number {
+  const peak = unpackPixel(pixels[peakIndex] ?? 0);
+  const peakLabel = labels[peakIndex] ?? 0;
   let lineLabel = peakLabel;
   let minError =
     fitBlend(peak, backgroundLabel, peakLabel, palette).squaredError - BLEND_SQUARED_TOLERANCE;

@@ -17,8 +17,8 @@ const COST_GROWTH_FACTOR = 1.6;
 /**
  * Merges regions that add little to the picture into a neighbor, until at most `maxRegionCount`
  * remain. The cost of a merge grows with contrast, so thin lines and the dot of an i survive while
- * larger patches of noise do not. The cost limit rises from pass to pass, so that the fragments of a
- * soft edge join each other before either side can absorb them. It rewrites `runs`.
+ * larger patches of noise do not. The cost limit rises from pass to pass, so that the fragments of
+ * a soft edge join each other before either side can absorb them. It rewrites `runs`.
  */
 export function* mergeSpeckles(
   runs: Runs,
