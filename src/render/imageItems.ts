@@ -61,7 +61,11 @@ function buildContentItems(node: ImageNode, bounds: Bounds): DisplayItem[] {
 }
 
 /** Applies saturation, then brightness as a gain, then contrast about middle gray. */
-function createColorMatrix({ brightness, contrast, saturation }: Adjustments): number[] | null {
+export function createColorMatrix({
+  brightness,
+  contrast,
+  saturation,
+}: Adjustments): number[] | null {
   if (brightness === 0 && contrast === 0 && saturation === 0) return null;
   const contrastGain = 2 ** contrast;
   const gain = 2 ** brightness * contrastGain;

@@ -1,9 +1,10 @@
 import { action, makeObservable, observableRef } from 'mobx';
 
 import { type Artwork } from '../../document/artwork';
-import { FULL_CROP_RECT } from '../../document/photo';
+import { FULL_CROP_RECT, NO_ADJUSTMENTS, type Adjustments } from '../../document/photo';
 import { type Bounds } from '../../geometry/bounds';
 import { readImagePixels } from '../../images/rasterImage';
+import { createColorMatrix } from '../../render/imageItems';
 import { type Services } from '../../services/services';
 import { type SkImage } from '../../services/skia';
 import { type TraceSettings } from '../../trace/settings';
@@ -36,8 +37,9 @@ export class TraceStore {
     private readonly services: Pick<Services, 'skia' | 'clock'>,
     private readonly sourceImage: SkImage,
     public cropRect: Bounds = FULL_CROP_RECT,
+    private readonly adjustments: Adjustments = NO_ADJUSTMENTS,
   ) {
-    this.overviewImage = createTraceInput(services.skia, sourceImage);
+    this.overviewImage = this.createInput(FULL_CROP_RECT);
     makeObservable<this, 'setState'>(this, {
       state: observableRef,
       progressPercent: observableRef,
@@ -61,7 +63,7 @@ export class TraceStore {
   }
 
   confirmCrop(): Promise<void> {
-    this.inputImage ??= createTraceInput(this.services.skia, this.sourceImage, this.cropRect);
+    this.inputImage ??= this.createInput(this.cropRect);
     return this.runTrace();
   }
 
@@ -108,6 +110,11 @@ export class TraceStore {
     this.returnToCrop();
     this.overviewImage.dispose();
     this.sourceImage.dispose();
+  }
+
+  private createInput(cropRect: Bounds): SkImage {
+    const colorMatrix = createColorMatrix(this.adjustments);
+    return createTraceInput(this.services.skia, this.sourceImage, cropRect, colorMatrix);
   }
 
   private setState(state: TraceState): void {

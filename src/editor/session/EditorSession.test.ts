@@ -6,7 +6,7 @@ import { getPixel, readRgbaImage } from '../../../test/support/pixels';
 import { createImageData, openTestSession } from '../../../test/support/testSession';
 import { createPage } from '../../document/design';
 import { TEXT_DEFAULTS } from '../../document/nodeData';
-import { insertNodes, updateNodesOfType } from '../commands/nodes';
+import { deleteNodes, insertNodes, updateNodesOfType } from '../commands/nodes';
 
 const TEXT_DATA = { ...TEXT_DEFAULTS, content: 'Open', size: 20 };
 
@@ -77,6 +77,33 @@ describe('resources', () => {
 
     expect(earlyImage).toBeNull();
     expect(getLoadedImage(context, photo).width()).toBe(4);
+  });
+
+  describe('after three photos are deleted', () => {
+    async function deleteThreePhotos() {
+      const context = await openTestSession();
+      const colors = ['#FF0000', '#00FF00', '#0000FF'];
+      const photos = await Promise.all(colors.map((color) => context.storePhoto(color)));
+      const nodeIds = context.addNodes(photos.map((photo) => createImageData(photo)));
+      await waitForResources(context);
+      context.document.runTransaction('Delete', (draft) => deleteNodes(draft, nodeIds));
+      return { context, firstPhoto: photos[0] };
+    }
+
+    test('the first is no longer decoded', async () => {
+      const { context, firstPhoto } = await deleteThreePhotos();
+
+      expect(getLoadedImage(context, firstPhoto)).toBeNull();
+    });
+
+    test('undo loads the first again', async () => {
+      const { context, firstPhoto } = await deleteThreePhotos();
+
+      context.document.undo();
+      await waitForResources(context);
+
+      expect(getLoadedImage(context, firstPhoto).width()).toBe(4);
+    });
   });
 
   test('keeps the revision after an edit that needs nothing new', async () => {

@@ -10,6 +10,7 @@ import { disposeGlyphRunPaths } from '../../render/skia/glyphPaths';
 import { type Services } from '../../services/services';
 import { type DesignRepository } from '../../storage/database/DesignRepository';
 import { type DesignState } from '../../storage/designState';
+import { getDesignImageIds } from '../../storage/imageReferences';
 import { type SettingsRecord } from '../../storage/records/settings';
 import { type TextEngine } from '../../text/textLayout';
 import { createEditor, type Editor } from '../editor';
@@ -86,6 +87,10 @@ export class EditorSession {
     this.disposers.push(
       startAutoSave(this.saver, settings, services),
       startResourceLoading(this.editor),
+      reaction(
+        () => this.editor.document.design,
+        (editedDesign) => imageCache.evictUnusedImages(getDesignImageIds(editedDesign)),
+      ),
       reaction(getUndoLimit, () => this.editor.document.applyUndoLimit()),
       () => this.editor.artworkRenderer.disposePictures(),
       () => imageCache.dispose(),

@@ -25,7 +25,8 @@ export function useTraceSource(initialNode: PhotoNode | null) {
   function openImage(image: SkImage, photoNode: PhotoNode | null) {
     if (!isMountedRef.current) return image.dispose();
     const cropRect = photoNode ? getVisibleSourceRect(photoNode.photo, photoNode) : undefined;
-    setSource({ status: 'open', store: new TraceStore(services, image, cropRect), photoNode });
+    const store = new TraceStore(services, image, cropRect, photoNode?.adjustments);
+    setSource({ status: 'open', store, photoNode });
   }
 
   const openInitialNode = useStableCallback(async () => {
