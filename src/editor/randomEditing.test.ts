@@ -8,7 +8,6 @@ import { getAssets } from '../catalog/assets/assetCatalog';
 import { PALETTES } from '../catalog/palettes';
 import { createDesignFromTemplate } from '../catalog/templates/template';
 import { TEMPLATES } from '../catalog/templates/templates';
-import { generateId } from '../device/system';
 import { FULL_CROP_RECT } from '../document/photo';
 import { getNodePage, getSubtreeNodes } from '../document/tree';
 import { parseDesign } from '../document/validation';

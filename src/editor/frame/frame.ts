@@ -15,7 +15,7 @@ import { getLocalBounds, getUnitedPageBounds } from '../../render/nodeBounds';
 import { type TextEngine } from '../../text/textLayout';
 import { type Editor } from '../editor';
 
-const LENGTH_TOLERANCE_PX = 1e-6;
+export const LENGTH_TOLERANCE_PX = 1e-6;
 
 /** An oriented box in page space. */
 export interface Frame extends Size {

@@ -85,3 +85,12 @@ test('a group around a line that was turned by 180° has a height of exactly 0',
 
   expect(getSelectionFrame(editor).height).toBe(0);
 });
+
+test('setFrameLength sets the height of a group of text', async () => {
+  const editor = createTestEditor();
+  editor.selection.selectNodes([editor.addGroup([await editor.addText()])]);
+
+  runCommand(editor, setFrameLength, { axis: 'y', length: 90, keepsAspectRatio: false });
+
+  expect(getSelectionFrame(editor).height).toBeCloseTo(90);
+});

@@ -7,9 +7,15 @@ import { createRotation, createScale } from '../../geometry/matrix';
 import { type Axis, type Point } from '../../geometry/point';
 import { clampNumber } from '../../geometry/scalar';
 import { type TextEngine } from '../../text/textLayout';
-import { getBaseDesign } from '../commands/command';
+import { applyCommands, getBaseDesign, type Command } from '../commands/command';
 import { moveNodes, transformNodes } from '../commands/transform';
-import { getFrameBounds, getFramePoint, getNodesFrame, TOP_LEFT } from './frame';
+import {
+  getFrameBounds,
+  getFramePoint,
+  getNodesFrame,
+  LENGTH_TOLERANCE_PX,
+  TOP_LEFT,
+} from './frame';
 import { getScaleRange, getStretchAxes, MIN_FRAME_LENGTH_PX } from './resizeLimits';
 import { stretchNodes } from './stretchNodes';
 
@@ -37,11 +43,18 @@ export function setFrameLength(
   const design = getBaseDesign(draft);
   const frame = getNodesFrame(design, nodeIds, textEngine);
   if (getAxisLength(frame, axis) === 0) return;
-  const scale = Math.max(length, MIN_FRAME_LENGTH_PX) / getAxisLength(frame, axis);
+  const targetLength = Math.max(length, MIN_FRAME_LENGTH_PX);
+  const scale = targetLength / getAxisLength(frame, axis);
   if (!keepsAspectRatio && getStretchAxes(design, nodeIds, frame).includes(axis)) {
     const pivot = getFramePoint(frame, { x: 0, y: 0, [axis]: -1 });
-    stretchNodes(draft, nodeIds, { axis, scale, pivot, rotation: frame.rotation }, textEngine);
-    return;
+    const applyStretch: Command = (target) =>
+      stretchNodes(target, nodeIds, { axis, scale, pivot, rotation: frame.rotation }, textEngine);
+    // Text keeps its size in a stretch, so a frame with text at its edge misses `targetLength`.
+    const stretchedFrame = getNodesFrame(applyCommands(design, applyStretch), nodeIds, textEngine);
+    if (Math.abs(getAxisLength(stretchedFrame, axis) - targetLength) < LENGTH_TOLERANCE_PX) {
+      applyStretch(draft);
+      return;
+    }
   }
   const { min, max } = getScaleRange(design, nodeIds, frame);
   const uniformScale = clampNumber(scale, min, max);
