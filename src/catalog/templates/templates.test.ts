@@ -1,13 +1,13 @@
 import { createSequentialIds } from '../../../test/fakes/createFakeServices';
 import { createTestEditor } from '../../../test/support/createTestEditor';
+import { getGlyphCenters, measureTextContrasts } from '../../../test/support/textContrast';
 import { getLeafData } from '../../document/nodeData';
 import { getPageRect, getPixelsPerUnit } from '../../document/pageSize';
 import { getPageMatrix } from '../../document/tree';
 import { parseDesign } from '../../document/validation';
 import { findPrintWarnings } from '../../export/preflight';
 import { containsBounds, expandBounds, transformBounds } from '../../geometry/bounds';
-import { transformPoint } from '../../geometry/matrix';
-import { getGlyphMatrix } from '../../text/glyphOutlines';
+import { slowGarden } from './social/slowGarden';
 import { createDesignFromTemplate } from './template';
 import { TEMPLATES } from './templates';
 
@@ -18,6 +18,10 @@ const TRIM_TOLERANCE_MM = 0.5;
 /** Italic and script glyphs extend past their advance by up to this much. */
 const GLYPH_OVERHANG_EM = 0.3;
 const PHONE_PAGE_WIDTH_SCREEN_PX = 340;
+/** The WCAG threshold for large text, applied to the page as a phone shows it. */
+const LARGE_TEXT_SCREEN_PX = 24;
+const MIN_CONTRAST_RATIO = 4.5;
+const MIN_LARGE_TEXT_CONTRAST_RATIO = 3;
 
 test('every template has its own id', () => {
   const ids = TEMPLATES.map(({ id }) => id);
@@ -51,6 +55,19 @@ test('the templates use all 12 fonts', () => {
   expect(fontIds.size).toBe(12);
 });
 
+test('a long quote typed on one line wraps at full size', async () => {
+  const { textEngine } = createTestEditor().resources;
+  const quote = {
+    ...slowGarden.createNodes().find(({ name }) => name === 'Quote'),
+    content: 'A garden asks for a little of your time each day and gives it all back in June.',
+  };
+  await textEngine.loadTexts([quote]);
+
+  const { bounds, drawnSize } = textEngine.layoutText(quote);
+
+  expect({ width: bounds.width, drawnSize }).toEqual({ width: 460, drawnSize: 76 });
+});
+
 describe.each(TEMPLATES)('template $id', (template) => {
   const context = { generateId: createSequentialIds(), now: new Date(0) };
   const design = createDesignFromTemplate(template, context);
@@ -80,13 +97,15 @@ describe.each(TEMPLATES)('template $id', (template) => {
 
   /** Taps the middle character of `text` with nothing selected, and returns the selected id. */
   function tapText(text) {
-    const { runs, drawnSize } = textEngine.layoutText(text);
-    const clusters = runs.flatMap((run) => run.clusters);
-    const glyphMatrix = getGlyphMatrix(clusters[Math.floor(clusters.length / 2)], drawnSize);
-    const localPoint = transformPoint({ x: 0.2, y: -0.3 }, glyphMatrix);
+    const centers = getGlyphCenters(design, text, textEngine);
     editor.selection.clearSelection();
-    editor.tapPointer(transformPoint(localPoint, getPageMatrix(design, text.id)));
+    editor.tapPointer(centers[Math.floor(centers.length / 2)]);
     return editor.selection.singleNode?.id;
+  }
+
+  function hasLowContrast({ drawnSize, ratio }) {
+    const isLarge = drawnSize * editor.viewport.zoom >= LARGE_TEXT_SCREEN_PX;
+    return ratio < (isLarge ? MIN_LARGE_TEXT_CONTRAST_RATIO : MIN_CONTRAST_RATIO);
   }
 
   function endsInsideBleed(node) {
@@ -110,6 +129,10 @@ describe.each(TEMPLATES)('template $id', (template) => {
 
   test('keeps every text inside the safe margin', () => {
     expect(getContents(texts.filter(crossesSafeMargin))).toEqual([]);
+  });
+
+  test('gives every text enough contrast against its backdrop', () => {
+    expect(measureTextContrasts(design, editor.resources).filter(hasLowContrast)).toEqual([]);
   });
 
   test('has no preflight warning', async () => {

@@ -1,10 +1,9 @@
 import { type GroupData } from '../../../document/nodeData';
 import { type Color } from '../../../document/paint';
-import { interpolatePoints } from '../../../geometry/point';
-import { convertToDegrees } from '../../../geometry/scalar';
 import { createGroup } from '../nodeBuilder';
 import { createFilledPath, createStrokedPath } from './pathNodes';
-import { copyPathData, type Placement } from './pathPlacement';
+import { copyPathData, transformPathData, type Placement } from './pathPlacement';
+import { drawQuadraticCurve, getCurvePlacement, type QuadraticCurve } from './quadraticCurve';
 
 const LEAF_SHAPE_LENGTH = 100;
 /** Each leaf points up from the origin. */
@@ -23,15 +22,8 @@ const TAPER_RATIO = 0.3;
 const STEM_WIDTH_RATIO = 0.045;
 
 export interface Branch {
-  /** A quadratic curve. */
-  stem: readonly [
-    baseX: number,
-    baseY: number,
-    controlX: number,
-    controlY: number,
-    tipX: number,
-    tipY: number,
-  ];
+  /** Runs from the base to the tip. */
+  stem: QuadraticCurve;
   leafShape: keyof typeof LEAF_SHAPES;
   leafCount: number;
   leafLength: number;
@@ -39,36 +31,43 @@ export interface Branch {
   veinColor?: Color;
 }
 
+/** The leaf points up from the origin. */
+export function drawLeaf(shape: Branch['leafShape'], length: number): string {
+  return transformPathData(LEAF_SHAPES[shape], { scale: length / LEAF_SHAPE_LENGTH });
+}
+
 /** Returns a stem with leaves on alternating sides and one leaf at its tip. */
 export function createBranch(branch: Branch): GroupData {
-  const { color, veinColor, leafShape, leafLength } = branch;
-  const [baseX, baseY, ...curve] = branch.stem;
-  const stemPathData = `M${baseX} ${baseY}Q${curve.join(' ')}`;
-  const placements = Array.from({ length: branch.leafCount }, (_, index) =>
-    getLeafPlacement(branch, index),
-  );
+  const { color, veinColor, leafLength } = branch;
   return createGroup({ name: 'Branch' }, [
-    createStrokedPath('Stem', color, leafLength * STEM_WIDTH_RATIO, stemPathData),
-    createFilledPath('Leaves', color, copyPathData(LEAF_SHAPES[leafShape], placements)),
+    createStrokedPath(
+      'Stem',
+      color,
+      leafLength * STEM_WIDTH_RATIO,
+      drawQuadraticCurve(branch.stem),
+    ),
+    createFilledPath('Leaves', color, drawBranchLeaves(branch)),
     ...(veinColor
-      ? [createFilledPath('Veins', veinColor, copyPathData(VEIN_SHAPE, placements))]
+      ? [createFilledPath('Veins', veinColor, copyPathData(VEIN_SHAPE, getLeafPlacements(branch)))]
       : []),
   ]);
 }
 
-function getLeafPlacement({ stem, leafCount, leafLength }: Branch, index: number): Placement {
-  const [baseX, baseY, controlX, controlY, tipX, tipY] = stem;
-  const control = { x: controlX, y: controlY };
-  const ratio = BARE_STEM_RATIO + ((1 - BARE_STEM_RATIO) * index) / (leafCount - 1);
-  const tangentStart = interpolatePoints({ x: baseX, y: baseY }, control, ratio);
-  const tangentEnd = interpolatePoints(control, { x: tipX, y: tipY }, ratio);
-  const stemAngle = convertToDegrees(
-    Math.atan2(tangentEnd.x - tangentStart.x, tangentStart.y - tangentEnd.y),
-  );
-  const sideAngle = index % 2 === 0 ? LEAF_ANGLE_DEGREES : -LEAF_ANGLE_DEGREES;
-  return {
-    ...interpolatePoints(tangentStart, tangentEnd, ratio),
-    rotation: index === leafCount - 1 ? stemAngle : stemAngle + sideAngle,
-    scale: (leafLength / LEAF_SHAPE_LENGTH) * (1 - TAPER_RATIO * ratio),
-  };
+/** Returns the leaves of a branch without its stem. */
+export function drawBranchLeaves(branch: Omit<Branch, 'color'>): string {
+  return copyPathData(LEAF_SHAPES[branch.leafShape], getLeafPlacements(branch));
+}
+
+function getLeafPlacements({ stem, leafCount, leafLength }: Omit<Branch, 'color'>): Placement[] {
+  return Array.from({ length: leafCount }, (_, index) => {
+    const ratio = BARE_STEM_RATIO + ((1 - BARE_STEM_RATIO) * index) / (leafCount - 1);
+    const { x, y, rotation } = getCurvePlacement(stem, ratio);
+    const sideAngle = index % 2 === 0 ? LEAF_ANGLE_DEGREES : -LEAF_ANGLE_DEGREES;
+    return {
+      x,
+      y,
+      rotation: index === leafCount - 1 ? rotation : rotation + sideAngle,
+      scale: (leafLength / LEAF_SHAPE_LENGTH) * (1 - TAPER_RATIO * ratio),
+    };
+  });
 }

@@ -1,4 +1,6 @@
 import { type NodeData } from '../../../document/nodeData';
+import { drawLeaf } from '../artwork/foliage';
+import { TULIP } from '../artwork/motifs';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
@@ -25,9 +27,8 @@ const RUSSET = '#B9441F';
 const SAGE = '#5E9C86';
 
 const MOON = { x: 500, y: 842 };
-const LEAF = 'M0 0C-14 -14 -12 -36 0 -52C12 -36 14 -14 0 0Z';
+const LEAF = drawLeaf('oval', 52);
 const ROSETTE = drawRadialCopies(drawEllipse(0, -19, 6.5, 11), 8);
-const TULIP = 'M0 0C-24 0 -28 -26 -24 -44L-10 -30L0 -50L10 -30L24 -44C28 -26 24 0 0 0Z';
 
 const CENTERED = {
   x: 160,
@@ -214,13 +215,13 @@ export const foxAndMoon: Template = {
     createMoon(),
     createFlowers(),
     applyPlacement(createFox(), { x: 500, y: 714 }),
-    createText({ ...CENTERED, content: 'The Fox', y: 186, size: 156, weight: 700 }),
-    createText({ ...CENTERED, content: 'who stole', y: 322, size: 72, italic: true, fill: GOLD }),
-    createText({ ...CENTERED, content: 'the Moon', y: 394, size: 156, weight: 700 }),
+    createText({ ...CENTERED, content: 'The Fox', y: 176, size: 156, weight: 700 }),
+    createText({ ...CENTERED, content: 'who stole', y: 314, size: 72, italic: true, fill: GOLD }),
+    createText({ ...CENTERED, content: 'the Moon', y: 388, size: 156, weight: 700 }),
     createText({
       ...CENTERED,
       content: 'and other tales of the northern woods',
-      y: 538,
+      y: 530,
       size: 38,
       italic: true,
       fill: GOLD,

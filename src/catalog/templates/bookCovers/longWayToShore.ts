@@ -1,15 +1,18 @@
 import { type NodeData } from '../../../document/nodeData';
 import { type Color } from '../../../document/paint';
+import { BIRD, CLOUD } from '../artwork/motifs';
+import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
+import { copyPathData, repeatPathData } from '../artwork/pathPlacement';
 import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createCircle, createGroup, createText } from '../nodeBuilder';
+import { createLinearGradient } from '../paintBuilder';
 import { type Template } from '../template';
 import { BOOK_COVER_SIZE } from './bookCoverSize';
 
 const SAND = '#F1E6D0';
 const FOAM = '#FFF9EC';
-const VERMILION = '#E2532D';
+const VERMILION = '#DB4B26';
 const RUST = '#A9421F';
 const NAVY = '#0B2C44';
 const DEEP_TEAL = '#17506B';
@@ -18,11 +21,6 @@ const LAGOON = '#5E9FA8';
 const MIST = '#9FC5C1';
 
 const WAVELENGTH = 220;
-const CLOUD =
-  'M0 0C8 -18 28 -24 46 -18C54 -58 112 -64 128 -28C148 -38 170 -28 176 -12Q198 -14 210 0Z';
-const BOAT = { x: 330, y: 914, rotation: -5, scale: 0.92 };
-const LIGHTHOUSE = { x: 850, y: 842, scale: 0.8 };
-const WHALE = { x: 500, y: 1240, rotation: 4, scale: 0.86 };
 
 const TITLE = {
   x: 84,
@@ -38,8 +36,9 @@ function createWave(color: Color, index: number): NodeData[] {
   const left = -40 - ((index % 2) * WAVELENGTH) / 2;
   const crests = `c50 44 ${WAVELENGTH - 70} 56 ${WAVELENGTH} 0`.repeat(6);
   const foam = repeatPathData(
-    6,
-    (crest) => `M${left + crest * WAVELENGTH + 96} ${top + 47}q60 2 104 -24q-40 34 -104 24Z`,
+    7,
+    (crestIndex) =>
+      `M${left + crestIndex * WAVELENGTH - 74} ${top + 45}q38 -6 66 -27q-22 30 -66 27Z`,
   );
   return [
     createFilledPath('Wave', color, `M${left} ${top}${crests}V1524H${left}Z`),
@@ -50,68 +49,42 @@ function createWave(color: Color, index: number): NodeData[] {
 function createLighthouse(): NodeData {
   return createGroup({ name: 'Lighthouse' }, [
     createFilledPath(
-      'Tower',
-      FOAM,
-      transformPathData('M-30 10L-18 -140H18L30 10ZM-13 -172H13V-140H-13Z', LIGHTHOUSE),
+      'Beam',
+      createLinearGradient(0, [{ color: FOAM, alpha: 0 }, { color: FOAM, alpha: 0.7 }, FOAM]),
+      'M0 -164L-760 -200V-10L0 -156Z',
     ),
+    createFilledPath('Tower', FOAM, 'M-30 10L-18 -140H18L30 10ZM-13 -172H13V-140H-13Z'),
     createFilledPath(
       'Stripes',
       NAVY,
-      transformPathData(
-        'M-27 -26L25 -46L23 -72L-25 -52ZM-22 -86L21 -104L19 -126L-20 -110Z',
-        LIGHTHOUSE,
-      ),
+      'M-27 -26L25 -46L23 -72L-25 -52ZM-22 -86L21 -104L19 -126L-20 -110Z',
     ),
     createFilledPath(
       'Lantern',
       NAVY,
-      transformPathData(
-        'M-27 -148H27L20 -136H-20ZM-21 -170L0 -196L21 -170Z' +
-          repeatPathData(3, (index) => drawRect(-15 + index * 13.5, -171, 3, 24)),
-        LIGHTHOUSE,
-      ),
-    ),
-    createFilledPath(
-      'Headland',
-      NAVY,
-      'M680 970C700 930 706 904 734 900C762 896 756 858 790 848C840 834 900 846 940 834Q980 816 1024 820V970Z',
+      'M-27 -148H27L20 -136H-20ZM-21 -170L0 -196L21 -170Z' +
+        repeatPathData(3, (index) => drawRect(-15 + index * 13.5, -171, 3, 24)),
     ),
   ]);
 }
 
 function createBoat(): NodeData {
   return createGroup({ name: 'Sailboat' }, [
-    createFilledPath(
-      'Mainsail',
-      NAVY,
-      transformPathData('M-8 -250C-30 -170 -70 -96 -120 -50H-8Z', BOAT),
-    ),
-    createStrokedPath(
-      'Seams',
-      SAND,
-      2,
-      transformPathData('M-78 -96H-8M-52 -142H-8M-32 -188H-8', BOAT),
-    ),
+    createFilledPath('Mainsail', NAVY, 'M-8 -250C-30 -170 -70 -96 -120 -50H-8Z'),
+    createStrokedPath('Seams', SAND, 2, 'M-78 -96H-8M-52 -142H-8M-32 -188H-8'),
     createFilledPath(
       'Jib',
       TEAL,
-      transformPathData(
-        'M8 -226C70 -176 104 -110 112 -44Q60 -62 14 -48C30 -104 28 -170 8 -226Z',
-        BOAT,
-      ),
+      'M8 -226C70 -176 104 -110 112 -44Q60 -62 14 -48C30 -104 28 -170 8 -226Z',
     ),
-    createStrokedPath('Mast', NAVY, 5, transformPathData('M0 -24V-278', BOAT)),
-    createFilledPath(
-      'Pennant',
-      VERMILION,
-      transformPathData('M2 -280Q24 -280 46 -268Q24 -266 2 -256Z', BOAT),
-    ),
+    createStrokedPath('Mast', NAVY, 5, 'M0 -24V-278'),
+    createFilledPath('Pennant', VERMILION, 'M2 -280Q24 -280 46 -268Q24 -266 2 -256Z'),
     createFilledPath(
       'Hull',
       VERMILION,
-      transformPathData('M-126 -30Q10 -18 140 -38C124 0 96 26 60 32H-84Q-116 10 -126 -30Z', BOAT),
+      'M-126 -30Q10 -18 140 -38C124 0 96 26 60 32H-84Q-116 10 -126 -30Z',
     ),
-    createStrokedPath('Hull stripe', FOAM, 4, transformPathData('M-112 -15Q10 -4 122 -21', BOAT)),
+    createStrokedPath('Hull stripe', FOAM, 4, 'M-112 -15Q10 -4 122 -21'),
   ]);
 }
 
@@ -119,50 +92,53 @@ function createWhale(): NodeData {
   const body =
     'M-310 10C-300 -46 -190 -66 -90 -56C30 -46 130 18 206 -6C228 -14 240 -28 244 -44C220 -54 208 -76 210 -98C234 -84 256 -84 268 -62C288 -78 314 -70 338 -76C328 -50 304 -36 278 -36C268 50 120 100 -40 100C-170 100 -290 76 -310 10Z';
   return createGroup({ name: 'Whale' }, [
-    createFilledPath('Body', TEAL, transformPathData(body, WHALE)),
+    createFilledPath('Body', TEAL, body),
     createFilledPath(
       'Throat',
       MIST,
-      transformPathData(
-        'M-309 14C-240 34 -190 36 -150 26C-110 60 -40 88 30 97C-120 108 -286 86 -309 14Z',
-        WHALE,
-      ),
+      'M-309 14C-240 34 -190 36 -150 26C-110 60 -40 88 30 97C-120 108 -286 86 -309 14Z',
     ),
-    createStrokedPath(
-      'Pleats',
-      TEAL,
-      3,
-      transformPathData('M-282 40Q-210 62 -140 52M-250 64Q-180 80 -108 72', WHALE),
-    ),
+    createStrokedPath('Pleats', TEAL, 3, 'M-282 40Q-210 62 -140 52M-250 64Q-180 80 -108 72'),
     createFilledPath(
       'Flipper',
       DEEP_TEAL,
-      transformPathData('M-96 44C-80 96 -30 134 24 138C14 100 -10 62 -44 40Z', WHALE),
+      'M-92 52C-76 96 -30 122 24 124C14 92 -10 62 -44 42C-66 30 -98 32 -92 52Z',
     ),
-    createFilledPath('Eye', NAVY, transformPathData(drawCircle(-148, 6, 6), WHALE)),
+    createFilledPath('Eye', NAVY, drawCircle(-148, 6, 6)),
     createFilledPath(
       'Spots',
       MIST,
-      transformPathData(
-        drawCircle(-60, -30, 4) +
-          drawCircle(-36, -18, 3) +
-          drawCircle(-20, -28, 3) +
-          drawCircle(6, -12, 4),
-        WHALE,
-      ),
+      drawCircle(-60, -30, 4) +
+        drawCircle(-36, -18, 3) +
+        drawCircle(-20, -28, 3) +
+        drawCircle(6, -12, 4),
     ),
   ]);
 }
 
+function createFish(): NodeData {
+  const fish = 'M-20 0C-10 -11 6 -9 14 -2L24 -9Q20 0 24 9L14 2C6 9 -10 11 -20 0Z';
+  return createFilledPath(
+    'Fish',
+    VERMILION,
+    copyPathData(fish, [
+      { x: 110, y: 1236 },
+      { x: 160, y: 1204, scale: 0.8 },
+      { x: 176, y: 1256, scale: 0.9 },
+      { x: 134, y: 1286, scale: 0.7 },
+      { x: 216, y: 1226, scale: 0.6 },
+    ]),
+  );
+}
+
 function createGulls(): NodeData {
-  const gull = 'M-36 -8Q-14 -22 0 0Q16 -24 38 -14Q16 -14 0 9Q-14 -12 -36 -8Z';
   return createFilledPath(
     'Gulls',
     NAVY,
-    copyPathData(gull, [
-      { x: 760, y: 520, rotation: -8 },
-      { x: 850, y: 470, rotation: 8, scale: 0.7 },
-      { x: 866, y: 560, scale: 0.5 },
+    copyPathData(BIRD, [
+      { x: 760, y: 520, rotation: -8, scale: 1.5 },
+      { x: 850, y: 470, rotation: 8 },
+      { x: 866, y: 550, scale: 0.75 },
     ]),
   );
 }
@@ -180,24 +156,30 @@ export const longWayToShore: Template = {
       'Clouds',
       FOAM,
       copyPathData(CLOUD, [
-        { x: 60, y: 780, scale: 0.75 },
-        { x: 480, y: 760 },
+        { x: 130, y: 740, scale: 0.8 },
+        { x: 500, y: 850, scale: 0.7, isMirrored: true },
       ]),
     ),
     createGulls(),
-    createLighthouse(),
-    createBoat(),
+    applyPlacement(createLighthouse(), { x: 836, y: 842 }),
+    createFilledPath(
+      'Headland',
+      NAVY,
+      'M680 970C700 930 706 904 734 900C762 896 756 858 790 848C840 834 900 846 940 834Q980 816 1024 820V970Z',
+    ),
+    applyPlacement(createBoat(), { x: 290, y: 922, rotation: -5, scale: 0.88 }),
     createGroup(
       { name: 'Sea', locked: true },
       [MIST, LAGOON, TEAL, DEEP_TEAL, NAVY].flatMap(createWave),
     ),
-    createWhale(),
+    createFish(),
+    applyPlacement(createWhale(), { x: 560, y: 1232, rotation: 4, scale: 0.92 }),
     createText({ ...CAPITALS, content: 'A novel', y: 84, size: 27, fill: RUST }),
     createText({ ...TITLE, content: 'The Long\nWay to', y: 126, weight: 700, fill: NAVY }),
     createText({
       ...TITLE,
       content: 'Shore',
-      y: 448,
+      y: 462,
       width: 610,
       size: 184,
       italic: true,
@@ -206,8 +188,8 @@ export const longWayToShore: Template = {
     createText({
       ...CAPITALS,
       content: 'Maren Halloway',
-      y: 1392,
-      size: 48,
+      y: 1378,
+      size: 44,
       align: 'center',
       fill: SAND,
     }),

@@ -1,9 +1,10 @@
 import { type GroupData } from '../../../document/nodeData';
+import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { repeatPathData } from '../artwork/pathPlacement';
-import { drawCircle, drawRect } from '../artwork/pathShapes';
+import { copyPathData } from '../artwork/pathPlacement';
+import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
 import { createCircle, createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
@@ -11,13 +12,14 @@ const NAVY = '#10304A';
 const TEAL = '#2BA8B8';
 const DEEP_TEAL = '#176F86';
 const ORANGE = '#F28A3C';
+const MIST = '#D5ECE8';
 const PAPER = '#FCF8F1';
 
-const PANEL_WIDTH = 400;
-const TEXT_X = 466;
-const TEXT_WIDTH = 474;
-const CONTACT_Y = 336;
-const CONTACT_SPACING = 72;
+const PANEL_X = 600;
+const TEXT_X = 64;
+const TEXT_WIDTH = 490;
+const CONTACT_Y = 354;
+const CONTACT_SPACING = 66;
 const ICON_RADIUS = 25;
 const CONTACT_INDENT = 70;
 /** Each icon is centered on the origin. */
@@ -34,41 +36,32 @@ const CONTACTS = [
     pathData: `M0 14C-6 8 -10 3 -10 -3A10 10 0 0 1 10 -3C10 3 6 8 0 14Z${drawCircle(0, -3, 3.2)}`,
   },
 ];
-const BRAND_TEXT = { x: 50, width: PANEL_WIDTH - 100, align: 'center' } as const;
 
 export const reedbank: Template = {
   id: 'reedbank',
   name: 'Reedbank',
   category: 'card',
-  tags: ['business card', 'contact', 'logo', 'studio', 'professional', 'geometric'],
+  tags: ['business card', 'contact', 'bird', 'studio', 'professional', 'nature'],
   sizePreset: SIZE_PRESETS.businessCard,
   background: PAPER,
   createNodes: () => [
-    createPanel(),
-    applyPlacement(createLogo(), { x: PANEL_WIDTH / 2, y: 186 }),
+    createRiverbank(),
+    applyPlacement(createKingfisher(), { x: 828, y: 352, scale: 0.95, isMirrored: true }),
     createText({
-      ...BRAND_TEXT,
-      content: 'Reedbank',
-      y: 338,
-      size: 56,
-      fontId: 'bitter',
-      weight: 700,
-      fill: PAPER,
-    }),
-    createText({
-      ...BRAND_TEXT,
-      content: 'Interiors',
-      y: 410,
+      content: 'Reedbank Interiors',
+      x: TEXT_X,
+      y: 56,
+      width: TEXT_WIDTH,
       size: 28,
-      weight: 600,
+      weight: 700,
       uppercase: true,
-      letterSpacing: 0.3,
-      fill: ORANGE,
+      letterSpacing: 0.2,
+      fill: DEEP_TEAL,
     }),
     createText({
       content: 'Imogen Hart',
       x: TEXT_X,
-      y: 66,
+      y: 146,
       width: TEXT_WIDTH,
       size: 72,
       fontId: 'bitter',
@@ -78,13 +71,13 @@ export const reedbank: Template = {
     createText({
       content: 'Founder and lead designer',
       x: TEXT_X,
-      y: 160,
+      y: 240,
       width: TEXT_WIDTH,
       size: 30,
       weight: 500,
       fill: DEEP_TEAL,
     }),
-    createRect({ name: 'Accent rule', x: TEXT_X, y: 246, width: 72, height: 7, fill: ORANGE }),
+    createRect({ name: 'Accent rule', x: TEXT_X, y: 106, width: 72, height: 6, fill: ORANGE }),
     ...CONTACTS.flatMap(({ name, content, pathData }, index) => {
       const y = CONTACT_Y + index * CONTACT_SPACING;
       return [
@@ -103,16 +96,32 @@ export const reedbank: Template = {
   ],
 };
 
-function drawWaves(x: number, y: number): string {
-  const crests = repeatPathData(10, () => 'q25 26 50 0');
-  return `M${x} ${y}${crests}V612H${x}Z`;
+function drawWaves(y: number, amplitude: number): string {
+  return `M${PANEL_X} ${y}q40 ${amplitude} 80 0${'t80 0'.repeat(5)}V612H${PANEL_X}Z`;
 }
 
-function createPanel(): GroupData {
-  return createGroup({ name: 'Panel', locked: true }, [
-    createFilledPath('Ground', NAVY, drawRect(-40, -40, PANEL_WIDTH + 40, 652)),
-    createFilledPath('Back waves', DEEP_TEAL, drawWaves(-100, 502)),
-    createFilledPath('Front waves', TEAL, drawWaves(-100, 532)),
+function createRiverbank(): GroupData {
+  const reeds = [
+    { x: 664, y: 540, rotation: -8, scale: 0.68 },
+    { x: 716, y: 540, rotation: 10, scale: 0.5, isMirrored: true },
+    { x: 948, y: 540, rotation: 6, scale: 0.56, isMirrored: true },
+  ];
+  const blades =
+    'M0 0C-4 -70 -16 -130 -50 -180C-34 -120 -22 -60 -12 0ZM4 0C10 -80 30 -150 62 -200C44 -130 28 -70 18 0Z';
+  return createGroup({ name: 'Riverbank', locked: true }, [
+    createFilledPath('Sky', NAVY, drawRect(PANEL_X, -40, 440, 652)),
+    createFilledPath('Halo', createSolidPaint(TEAL, 0.2), drawCircle(800, 228, 180)),
+    createFilledPath('Moon', MIST, drawCircle(800, 228, 156)),
+    createStrokedPath('Perch', DEEP_TEAL, 9, 'M1045 372Q900 350 756 362'),
+    createFilledPath('Reed blades', TEAL, copyPathData(blades, reeds)),
+    createStrokedPath('Reed stems', MIST, 3.5, copyPathData('M0 0Q0 -140 12 -270', reeds)),
+    createFilledPath(
+      'Reed heads',
+      ORANGE,
+      copyPathData('M0 -242a10 10 0 0 1 20 2l-4 52a10 10 0 0 1 -20 -2Z', reeds),
+    ),
+    createFilledPath('Back waves', DEEP_TEAL, drawWaves(496, -18)),
+    createFilledPath('Front waves', TEAL, drawWaves(532, 18)),
   ]);
 }
 
@@ -123,24 +132,54 @@ function createContactIcon(name: string, pathData: string): GroupData {
   ]);
 }
 
-function createLogo(): GroupData {
-  return createGroup({ name: 'Logo' }, [
-    createStrokedPath('Reed stems', PAPER, 3.5, 'M66 116Q62 80 72 40M90 99Q90 50 100 4'),
-    createStrokedPath('Reed heads', ORANGE, 11, 'M67 64L72 38M95 30L101 0'),
-    createStrokedPath('Ring', PAPER, 4, drawCircle(0, 0, 134)),
-    applyPlacement(createKingfisher(), { x: -10, y: -10, scale: 0.8 }),
-  ]);
-}
-
 function createKingfisher(): GroupData {
+  const speckles = copyPathData(drawEllipse(0, 0, 2.5, 4), [
+    { x: -32, y: -116, rotation: 20 },
+    { x: -12, y: -108, rotation: 20 },
+    { x: -44, y: -94, rotation: 20 },
+    { x: -24, y: -90, rotation: 20 },
+    { x: -14, y: -190, rotation: 50 },
+    { x: 4, y: -200, rotation: 70 },
+    { x: 24, y: -202, rotation: 90 },
+  ]);
   return createGroup({ name: 'Kingfisher' }, [
-    createFilledPath('Tail', DEEP_TEAL, 'M-56 70L-86 128H-52L-14 84Z'),
-    createFilledPath('Breast', ORANGE, 'M-30 -52H70V-8A104 104 0 0 1 -34 96H-70Z'),
-    createFilledPath('Beak', PAPER, 'M62 -76L146 -50H62Z'),
-    createFilledPath('Head', TEAL, 'M-38 -48V-50A54 54 0 0 1 70 -50H20Z'),
-    createFilledPath('Collar', PAPER, 'M-38 -50H22A34 30 0 0 1 -12 -20H-38Z'),
-    createFilledPath('Wing', TEAL, 'M-38 -28C30 -28 50 96 -86 96C-70 50 -50 10 -38 -28Z'),
-    createStrokedPath('Feathers', NAVY, 4, 'M-52 70Q-22 54 -14 24M-48 42Q-34 30 -30 12'),
-    createFilledPath('Eye', NAVY, drawCircle(34, -72, 7.5)),
+    createFilledPath('Tail', TEAL, 'M-44 -30L-84 48Q-70 56 -54 52L-14 -14Z'),
+    createStrokedPath('Feet', ORANGE, 6, 'M-4 -8L0 12M16 -14L20 10'),
+    createFilledPath(
+      'Breast',
+      ORANGE,
+      'M-20 -150C20 -170 62 -160 63 -112C68 -60 40 -6 -10 -4C-40 -2 -62 -10 -70 -20Z',
+    ),
+    createFilledPath('Beak', NAVY, 'M60 -186C100 -182 136 -172 166 -162C132 -158 96 -156 58 -158Z'),
+    createFilledPath(
+      'Head',
+      TEAL,
+      'M-42 -130C-52 -176 -28 -214 14 -214C44 -214 62 -196 68 -176L64 -152C40 -140 0 -122 -42 -130Z',
+    ),
+    createFilledPath('Cheek', ORANGE, 'M62 -176C30 -186 4 -182 -16 -164C4 -154 36 -160 62 -176Z'),
+    createFilledPath(
+      'Collar and throat',
+      PAPER,
+      'M-14 -166C-28 -164 -38 -156 -40 -144C-26 -142 -10 -150 -4 -160ZM64 -158Q65 -140 61 -126C50 -128 40 -136 36 -146Z',
+    ),
+    createFilledPath(
+      'Wing',
+      TEAL,
+      'M-42 -138C0 -140 22 -108 10 -76C-2 -34 -50 -6 -88 2C-80 -50 -62 -104 -42 -138Z',
+    ),
+    createFilledPath(
+      'Flight feathers',
+      DEEP_TEAL,
+      'M10 -76C-2 -34 -50 -6 -88 2Q-82 -34 -72 -66Q-58 -52 -46 -70Q-32 -54 -20 -74Q-4 -60 10 -76Z',
+    ),
+    createStrokedPath(
+      'Feather lines',
+      TEAL,
+      2.5,
+      'M-48 -54Q-56 -32 -72 -14M-22 -54Q-34 -32 -54 -18',
+    ),
+    createFilledPath('Speckles', MIST, speckles),
+    createFilledPath('Eye', NAVY, drawCircle(36, -180, 8)),
+    createFilledPath('Eye highlight', PAPER, drawCircle(38, -183, 2.5)),
   ]);
 }

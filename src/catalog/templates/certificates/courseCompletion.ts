@@ -108,7 +108,7 @@ export const courseCompletion: Template = {
       y: 134,
       size: 76,
       weight: 800,
-      letterSpacing: -0.03,
+      letterSpacing: -0.005,
       lineHeight: 1.1,
     }),
     createText({

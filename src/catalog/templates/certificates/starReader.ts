@@ -49,7 +49,7 @@ function createSky(): NodeData {
   const card = `M385 49${'a39.7 39.7 0 0 1 56 0'.repeat(10)}${'a39.7 39.7 0 0 1 0 56.25'.repeat(12)}${'a39.7 39.7 0 0 1 -56 0'.repeat(10)}${'a39.7 39.7 0 0 1 0 -56.25'.repeat(12)}Z`;
   const clouds = `M-40 790V690${'a56 56 0 0 1 104 -8a42 42 0 0 1 78 8'.repeat(7)}V790Z`;
   return createGroup({ name: 'Night sky', locked: true }, [
-    ...[216, 178].map((radius) =>
+    ...[256, 212].map((radius) =>
       createFilledPath('Glow', createSolidPaint(LILAC, 0.14), drawCircle(192, 416, radius)),
     ),
     createFilledPath('Stardust', LILAC, dust),

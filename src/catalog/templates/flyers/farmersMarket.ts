@@ -1,13 +1,18 @@
 import { type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
+import { createSolidPaint, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, transformPathData, type Placement } from '../artwork/pathPlacement';
-import { drawCircle } from '../artwork/pathShapes';
+import {
+  mirrorPathData,
+  repeatPathData,
+  transformPathData,
+  type Placement,
+} from '../artwork/pathPlacement';
+import { drawCircle, drawNotchedRect, drawRect } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
-const PAPER = '#EFF6D8';
+const PAPER = '#FFF8E3';
 const INK = '#27402A';
 const GREEN = '#8DBF4E';
 const TOMATO = '#EE5238';
@@ -18,7 +23,7 @@ const BEET = '#A52F62';
 /** The color is printed this far off its outline, as in a hand-pulled print. */
 const FILL_OFFSET = { x: 7, y: 6 };
 
-const HANDWRITING = { fontId: 'caveat', weight: 700, align: 'center', fill: INK } as const;
+const HANDWRITING = { fontId: 'caveat', weight: 700, align: 'center', fill: PAPER } as const;
 
 /** A drawing centered on the origin. */
 interface Produce {
@@ -97,27 +102,18 @@ const EGGPLANT_DRAWING: Produce = {
 };
 
 const BORDER: readonly [Produce, Placement][] = [
-  [BEET_DRAWING, { x: 130, y: 190, rotation: -24, scale: 1.15 }],
-  [TOMATO_DRAWING, { x: 362, y: 130, rotation: 10, scale: 1.05 }],
-  [CARROT_DRAWING, { x: 664, y: 122, rotation: 76, scale: 1.1 }],
-  [PEAR_DRAWING, { x: 880, y: 298, rotation: -8, scale: 0.84 }],
-  [STRAWBERRY_DRAWING, { x: 84, y: 486, rotation: -18, scale: 0.9 }],
-  [PEA_POD_DRAWING, { x: 912, y: 650, rotation: 6 }],
-  [CARROT_DRAWING, { x: 104, y: 816, rotation: -3 }],
-  [STRAWBERRY_DRAWING, { x: 904, y: 900, rotation: 20 }],
-  [TOMATO_DRAWING, { x: 122, y: 1130, rotation: -16, scale: 0.95 }],
-  [PEA_POD_DRAWING, { x: 196, y: 1316, rotation: 100 }],
-  [PEAR_DRAWING, { x: 464, y: 1290, rotation: 18, scale: 0.85 }],
-  [STRAWBERRY_DRAWING, { x: 622, y: 1310, rotation: 14 }],
-  [EGGPLANT_DRAWING, { x: 838, y: 1210, rotation: 18, scale: 1.25 }],
-];
-
-const SPRIGS: readonly Placement[] = [
-  { x: 300, y: 296, rotation: -50 },
-  { x: 730, y: 262, rotation: 50 },
-  { x: 930, y: 96, rotation: 20 },
-  { x: 320, y: 1206, rotation: 24 },
-  { x: 660, y: 1186, rotation: -40 },
+  [BEET_DRAWING, { x: 130, y: 128, rotation: 10, scale: 1.2 }],
+  [TOMATO_DRAWING, { x: 384, y: 142, rotation: 10, scale: 1.1 }],
+  [CARROT_DRAWING, { x: 756, y: 150, rotation: 68, scale: 1.45 }],
+  [PEAR_DRAWING, { x: 880, y: 420, rotation: -8, scale: 1.05 }],
+  [STRAWBERRY_DRAWING, { x: 84, y: 480, rotation: -10, scale: 1.05 }],
+  [PEA_POD_DRAWING, { x: 914, y: 750, rotation: 6, scale: 1.1 }],
+  [CARROT_DRAWING, { x: 88, y: 810, scale: 0.95 }],
+  [TOMATO_DRAWING, { x: 140, y: 1150, rotation: -16, scale: 1.1 }],
+  [PEA_POD_DRAWING, { x: 196, y: 1318, rotation: 98, scale: 1.1 }],
+  [PEAR_DRAWING, { x: 480, y: 1276, rotation: 18, scale: 0.92 }],
+  [STRAWBERRY_DRAWING, { x: 632, y: 1290, rotation: 14, scale: 1.1 }],
+  [EGGPLANT_DRAWING, { x: 852, y: 1164, rotation: 10, scale: 1.5 }],
 ];
 
 function createProduce(produce: Produce, placement: Placement): NodeData {
@@ -135,21 +131,40 @@ function createProduce(produce: Produce, placement: Placement): NodeData {
   ]);
 }
 
-function createDoodles(): NodeData {
+function createTablecloth(): NodeData {
+  const paint = createSolidPaint(YELLOW, 0.34);
+  return createGroup({ name: 'Tablecloth', locked: true }, [
+    createFilledPath(
+      'Columns',
+      paint,
+      repeatPathData(10, (index) => drawRect(25 + index * 100, -20, 50, 1454)),
+    ),
+    createFilledPath(
+      'Rows',
+      paint,
+      repeatPathData(14, (index) => drawRect(-20, 32 + index * 100, 1040, 50)),
+    ),
+  ]);
+}
+
+function createChalkboard(): NodeData {
   const sprig =
     'M0 34V-6C-14 -18 -10 -36 0 -46C10 -36 14 -18 0 -6M0 18C-18 20 -30 8 -32 -8C-14 -8 -4 2 0 18C18 20 30 8 32 -8C14 -8 4 2 0 18';
-  return createGroup({ name: 'Doodles', locked: true }, [
-    createStrokedPath('Sprigs', GREEN, 5, copyPathData(sprig, SPRIGS)),
+  const leftSprig = transformPathData(sprig, { x: 290, y: 362, rotation: -60, scale: 0.8 });
+  return createGroup({ name: 'Chalkboard', locked: true }, [
+    createFilledPath('Board', INK, drawNotchedRect(170, 262, 660, 880, 40)),
+    createStrokedPath('Chalk line', PAPER, 3, drawNotchedRect(190, 282, 620, 840, 40)),
+    createStrokedPath('Sprigs', GREEN, 4, mirrorPathData(leftSprig, 500)),
     createStrokedPath(
       'Underline',
       CARROT,
       8,
-      'M250 752C400 728 600 718 760 722C620 730 480 744 380 762',
+      'M280 758C410 736 590 726 726 730C610 738 490 750 400 768',
     ),
     createFilledPath(
       'Brush stroke',
       YELLOW,
-      'M214 796C400 780 620 782 790 786L778 806L798 822L782 842L792 868C600 872 400 872 208 880L222 858L202 840L220 820Z',
+      'M234 806C400 790 620 792 770 796L758 816L778 832L762 852L772 878C600 882 400 882 228 890L242 868L222 850L240 830Z',
     ),
   ]);
 }
@@ -162,44 +177,45 @@ export const farmersMarket: Template = {
   sizePreset: SIZE_PRESETS.flyerA4,
   background: PAPER,
   createNodes: () => [
-    createDoodles(),
+    createTablecloth(),
     ...BORDER.map(([produce, placement]) => createProduce(produce, placement)),
+    createChalkboard(),
     createText({
       ...HANDWRITING,
       content: 'Willow Creek',
       x: 330,
-      y: 290,
-      width: 360,
-      size: 64,
-      rotation: -4,
-      fill: BEET,
+      y: 322,
+      width: 330,
+      size: 60,
+      fill: YELLOW,
     }),
     createText({
       ...HANDWRITING,
       content: 'Farmers\nMarket',
-      x: 140,
-      y: 362,
-      width: 660,
-      size: 220,
+      x: 200,
+      y: 416,
+      width: 560,
+      size: 188,
       lineHeight: 0.8,
       rotation: -4,
     }),
     createText({
       ...HANDWRITING,
       content: 'Saturdays, 8 am to 1 pm',
-      x: 234,
-      y: 793,
-      width: 526,
-      size: 60,
+      x: 250,
+      y: 805,
+      width: 492,
+      size: 56,
       rotation: -1,
+      fill: INK,
     }),
     createText({
       ...HANDWRITING,
       content: 'Just-picked fruit and veg, warm bread, local honey and live fiddle music',
-      x: 215,
-      y: 904,
-      width: 570,
-      size: 34,
+      x: 235,
+      y: 908,
+      width: 530,
+      size: 31,
       fontId: 'baloo-2',
       weight: 400,
       lineHeight: 1.3,
@@ -209,16 +225,16 @@ export const farmersMarket: Template = {
       ...HANDWRITING,
       content: 'See you on Mill Green!',
       x: 250,
-      y: 1012,
+      y: 998,
       width: 500,
-      size: 58,
-      fill: BEET,
+      size: 52,
+      fill: YELLOW,
     }),
     createText({
       ...HANDWRITING,
       content: 'example.com/market',
       x: 280,
-      y: 1088,
+      y: 1066,
       width: 440,
       size: 28,
       fontId: 'baloo-2',

@@ -1,5 +1,9 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { createBunting } from '../artwork/bunting';
+import { drawLeaf } from '../artwork/foliage';
+import { BALLOON, BALLOON_HIGHLIGHT } from '../artwork/motifs';
+import { mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
@@ -24,32 +28,13 @@ const GLASS = '#FFE9B8';
 const AWNING_STRIPE_COUNT = 11;
 const PAVEMENT_Y = 1150;
 const POT = 'M-26 -44H26V-32H22L17 0H-17L-22 -32H-26Z';
-const LEAF = 'M0 0C-16 -24 -14 -54 0 -76C14 -54 16 -24 0 0Z';
-const BALLOON = 'M0 0C-26 -8 -46 -40 -46 -66A46 48 0 0 1 46 -66C46 -40 26 -8 0 0L8 11H-8Z';
+const LEAF = drawLeaf('narrow', 76);
 
 const CENTERED = { x: 70, width: 860, align: 'center', fill: PINE } as const;
 const SERIF = { ...CENTERED, fontId: 'playfair-display', weight: 900 } as const;
 
-function createBunting(): NodeData {
-  const flags = Array.from({ length: 7 }, (_, index) => {
-    const x = 4 + index * 66;
-    return { x, y: 118 - x ** 2 / 1200, rotation: -x / 11.5 };
-  });
-  return createGroup({ name: 'Bunting', locked: true }, [
-    ...[CORAL, MARIGOLD, JADE].map((color, colorIndex) => {
-      const placements = flags.filter((_, index) => index % 3 === colorIndex);
-      return createFilledPath(
-        'Flags',
-        color,
-        mirrorPathData(copyPathData('M-28 0H28L0 62Z', placements), 500),
-      );
-    }),
-    createStrokedPath('Cord', PINE, 4, mirrorPathData('M-30 117Q200 129 430 -36', 500)),
-  ]);
-}
-
 function createFacade(): NodeData {
-  const panels = mirrorPathData(drawRect(212, 1078, 190, 48), 500) + drawRect(456, 1066, 88, 60);
+  const panels = mirrorPathData(drawRect(212, 1078, 190, 48), 500);
   return createGroup({ name: 'Facade' }, [
     createFilledPath('Wall', PINE, drawRect(180, 590, 640, 560)),
     createFilledPath(
@@ -152,7 +137,7 @@ function createBalloons(): NodeData {
       'Highlights',
       BLUSH,
       5,
-      mirrorPathData(copyPathData('M-32 -68Q-30 -92 -10 -99', balloons), 500),
+      mirrorPathData(copyPathData(BALLOON_HIGHLIGHT, balloons), 500),
     ),
   ]);
 }
@@ -183,7 +168,17 @@ export const grandOpening: Template = {
       createFilledPath('Road', PINE, drawRect(-24, PAVEMENT_Y + 10, 1048, 284)),
       createFilledPath('Pavement', CREAM, drawRect(-24, PAVEMENT_Y, 1048, 24)),
     ]),
-    createBunting(),
+    createGroup(
+      { name: 'Garlands', locked: true },
+      mirrorAcrossPage(
+        createBunting({
+          cord: [-30, 117, 200, 129, 400, -23],
+          cordColor: PINE,
+          flagColors: [CORAL, MARIGOLD, JADE, CORAL, MARIGOLD],
+          flagWidth: 58,
+        }),
+      ),
+    ),
     createBalloons(),
     createFacade(),
     createAwning(),
@@ -237,7 +232,7 @@ export const grandOpening: Template = {
     createText({
       ...SERIF,
       content: 'Saturday 3 May, 10 am',
-      y: 1192,
+      y: 1200,
       size: 62,
       weight: 700,
       fill: MARIGOLD,
@@ -245,7 +240,7 @@ export const grandOpening: Template = {
     createText({
       ...CENTERED,
       content: 'Cake, music and a free posy for the first 50 guests',
-      y: 1284,
+      y: 1292,
       size: 30,
       weight: 600,
       fill: CREAM,
@@ -253,7 +248,7 @@ export const grandOpening: Template = {
     createText({
       ...CENTERED,
       content: '62 Orchard Street · example.com/marigold',
-      y: 1334,
+      y: 1340,
       size: 26,
       weight: 500,
       fill: BLUSH,

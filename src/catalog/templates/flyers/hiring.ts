@@ -1,10 +1,11 @@
 import { type NodeData } from '../../../document/nodeData';
-import { WHITE, type Color } from '../../../document/paint';
+import { createSolidPaint, WHITE } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, transformPathData } from '../artwork/pathPlacement';
+import { applyPlacement } from '../artwork/nodePlacement';
+import { createFilledPath, createOutlinedPath, createStrokedPath } from '../artwork/pathNodes';
+import { copyPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
-import { createGroup, createPath, createStar, createText } from '../nodeBuilder';
+import { createGroup, createText } from '../nodeBuilder';
 import { createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
@@ -14,9 +15,9 @@ const VIOLET = '#6A2CF5';
 const PINK = '#FF7AC6';
 
 const TILT_DEGREES = -7;
-const MEGAPHONE = { x: 812, y: 164, rotation: -7, scale: 0.9, isMirrored: true };
-const ROLES_TOP = 926;
-const ROLE_HEIGHT = 100;
+const OUTLINE = createStroke(BLACK, 10, { lineJoin: 'round' });
+const ROLES_TOP = 914;
+const ROLE_HEIGHT = 104;
 
 const HEADLINE = {
   fontId: 'oswald',
@@ -33,47 +34,37 @@ const ROLES = [
   { title: 'Shift lead', terms: 'Weekends · $27/hr' },
 ];
 
-function createMegaphonePart(name: string, fill: Color, pathData: string): NodeData {
-  const stroke = createStroke(BLACK, 9, { lineJoin: 'round' });
-  return createPath({ name, fill, stroke, pathData: transformPathData(pathData, MEGAPHONE) });
-}
-
 function createMegaphone(): NodeData {
   return createGroup({ name: 'Megaphone' }, [
-    createStar({
-      name: 'Burst',
-      centerX: 900,
-      centerY: 170,
-      radius: 350,
-      pointCount: 20,
-      innerRadiusRatio: 0.82,
-      fill: VIOLET,
-    }),
-    createMegaphonePart(
+    createStrokedPath('Sound lines', LIME, 13, 'M196 -76L240 -108M206 0H262M196 76L240 108'),
+    createOutlinedPath(
       'Handle',
       LIME,
+      OUTLINE,
       'M-96 36L-112 146Q-114 162 -98 162H-76Q-62 162 -60 148L-44 36Z',
     ),
-    createMegaphonePart('Horn', WHITE, 'M-50 -46C20 -52 70 -86 116 -128V128C70 86 20 52 -50 46Z'),
-    createMegaphonePart(
+    createOutlinedPath(
+      'Horn',
+      WHITE,
+      OUTLINE,
+      'M-50 -46C20 -52 70 -86 116 -128V128C70 86 20 52 -50 46Z',
+    ),
+    createOutlinedPath(
       'Stripe',
       PINK,
+      OUTLINE,
       'M26 -67Q48 -77 68 -91C42 -40 42 40 68 91Q48 77 26 67C10 30 10 -30 26 -67Z',
     ),
-    createMegaphonePart(
+    createOutlinedPath(
       'Housing',
       PINK,
+      OUTLINE,
       'M-44 -52H-112C-166 -52 -166 52 -112 52H-44Q-62 0 -44 -52Z',
     ),
-    createMegaphonePart('Rim', PINK, drawEllipse(120, 0, 50, 132)),
-    createMegaphonePart('Mouth', BLACK, drawEllipse(124, 0, 28, 102)),
-    createMegaphonePart('Driver', LIME, 'M100 -32C154 -36 154 36 100 32Q94 0 100 -32Z'),
-    createStrokedPath(
-      'Vents',
-      BLACK,
-      7,
-      transformPathData('M-122 -18H-84M-126 0H-86M-122 18H-84', MEGAPHONE),
-    ),
+    createOutlinedPath('Rim', PINK, OUTLINE, drawEllipse(120, 0, 50, 132)),
+    createOutlinedPath('Mouth', BLACK, OUTLINE, drawEllipse(124, 0, 28, 102)),
+    createOutlinedPath('Driver', LIME, OUTLINE, 'M100 -32C154 -36 154 36 100 32Q94 0 100 -32Z'),
+    createStrokedPath('Vents', BLACK, 7, 'M-122 -18H-84M-126 0H-86M-122 18H-84'),
   ]);
 }
 
@@ -82,24 +73,30 @@ function createRoles(): NodeData[] {
   const rows = ROLES.map((_, index) => ({ y: getTop(index) }));
   return [
     createGroup({ name: 'Role table' }, [
-      createFilledPath('Rules', BLACK, copyPathData(drawRect(60, 0, 880, 6), rows)),
-      createFilledPath('Arrow discs', VIOLET, copyPathData(drawCircle(909, 53, 31), rows)),
-      createStrokedPath('Arrows', WHITE, 6, copyPathData('M895 53H923M911 41L923 53L911 65', rows)),
+      createFilledPath('Card shadows', BLACK, copyPathData(drawRect(68, 8, 874, 86), rows)),
+      createOutlinedPath(
+        'Cards',
+        WHITE,
+        createStroke(BLACK, 4),
+        copyPathData(drawRect(60, 0, 872, 84), rows),
+      ),
+      createFilledPath('Arrow discs', VIOLET, copyPathData(drawCircle(886, 42, 27), rows)),
+      createStrokedPath('Arrows', WHITE, 5, copyPathData('M874 42H898M888 32L898 42L888 52', rows)),
     ]),
     ...ROLES.flatMap(({ title, terms }, index) => [
       createText({
         ...HEADLINE,
         content: title,
-        x: 60,
-        y: getTop(index) + 18,
-        width: 440,
-        size: 64,
+        x: 84,
+        y: getTop(index) + 13,
+        width: 400,
+        size: 54,
       }),
       createText({
         ...BODY,
         content: terms,
-        x: 520,
-        y: getTop(index) + 36,
+        x: 504,
+        y: getTop(index) + 25,
         width: 334,
         size: 27,
         align: 'right',
@@ -116,12 +113,27 @@ export const hiring: Template = {
   sizePreset: SIZE_PRESETS.flyerA4,
   background: LIME,
   createNodes: () => [
-    createMegaphone(),
     createGroup({ name: 'Bands', locked: true }, [
+      createFilledPath('Header', VIOLET, drawRect(-20, -20, 1040, 470)),
+      createFilledPath(
+        'Header rays',
+        createSolidPaint(PINK, 0.2),
+        transformPathData(
+          repeatPathData(5, (index) => `M0 0L-940 ${-480 + index * 210}v105Z`),
+          { x: 920, y: 150 },
+        ),
+      ),
       createFilledPath('Headline band', BLACK, 'M-20 438L1020 310V690L-20 818Z'),
       createFilledPath('Slogan band', PINK, 'M-20 817L1020 689V763L-20 891Z'),
-      createFilledPath('Footer', BLACK, drawRect(-20, 1226, 1040, 208)),
+      createFilledPath('Footer', BLACK, drawRect(-20, 1246, 1040, 188)),
     ]),
+    applyPlacement(createMegaphone(), {
+      x: 816,
+      y: 158,
+      rotation: -7,
+      scale: 0.84,
+      isMirrored: true,
+    }),
     createText({
       ...BODY,
       content: 'Big Mouth Diner',
@@ -131,6 +143,7 @@ export const hiring: Template = {
       size: 30,
       uppercase: true,
       letterSpacing: 0.08,
+      fill: WHITE,
     }),
     createText({
       ...HEADLINE,
@@ -139,6 +152,7 @@ export const hiring: Template = {
       y: 150,
       width: 500,
       size: 204,
+      fill: WHITE,
       rotation: TILT_DEGREES,
     }),
     createText({
@@ -165,11 +179,11 @@ export const hiring: Template = {
     }),
     createText({
       ...BODY,
-      content: 'No experience?\nWe’ll train you.',
-      x: 600,
-      y: 832,
-      width: 340,
-      size: 28,
+      content: 'No experience? We’ll train you.',
+      x: 440,
+      y: 856,
+      width: 500,
+      size: 25,
       align: 'right',
     }),
     ...createRoles(),
@@ -177,9 +191,9 @@ export const hiring: Template = {
       ...HEADLINE,
       content: 'Apply by\n30 June',
       x: 60,
-      y: 1256,
+      y: 1278,
       width: 280,
-      size: 50,
+      size: 44,
       lineHeight: 1.05,
       fill: PINK,
     }),
@@ -187,9 +201,9 @@ export const hiring: Template = {
       ...HEADLINE,
       content: 'example.com/jobs',
       x: 360,
-      y: 1248,
+      y: 1272,
       width: 580,
-      size: 66,
+      size: 56,
       uppercase: false,
       align: 'right',
       fill: LIME,
@@ -198,7 +212,7 @@ export const hiring: Template = {
       ...BODY,
       content: 'or ask for Dee at 90 Union Street',
       x: 360,
-      y: 1332,
+      y: 1344,
       width: 580,
       size: 24,
       weight: 400,

@@ -28,7 +28,7 @@ const FACTS = [
   { label: 'Last seen', value: 'Monday evening, near Alder Road and the school garden' },
   {
     label: 'Please check',
-    value: 'Sheds and garages. She is shy, so call us and don’t chase her.',
+    value: 'Garages and sheds. Mango is shy, so please don’t chase her.',
   },
 ];
 
@@ -171,7 +171,8 @@ export const lostCat: Template = {
       ...BANNER,
       content: 'Lost cat',
       y: 40,
-      size: 180,
+      size: 176,
+      letterSpacing: 0.02,
       lineHeight: 1,
       uppercase: true,
     }),
@@ -216,6 +217,13 @@ export const lostCat: Template = {
       size: 30,
       weight: 500,
     }),
-    createText({ ...BANNER, content: '202-555-0142', y: 1142, size: 116, lineHeight: 1 }),
+    createText({
+      ...BANNER,
+      content: '202-555-0142',
+      y: 1148,
+      size: 108,
+      letterSpacing: 0.03,
+      lineHeight: 1,
+    }),
   ],
 };

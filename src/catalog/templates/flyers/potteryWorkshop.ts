@@ -2,6 +2,7 @@ import { type Artwork } from '../../../document/artwork';
 import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { drawBranchLeaves, drawLeaf } from '../artwork/foliage';
 import { createFilledPath } from '../artwork/pathNodes';
 import { copyPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawArch, drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
@@ -23,7 +24,7 @@ const UMBER = '#38241B';
 const OLIVE = '#555C33';
 
 const FRAME = { x: 390, y: 372, width: 540, height: 720 };
-const LEAF = 'M0 0C-16 -22 -14 -56 0 -80C14 -56 16 -22 0 0Z';
+const LEAF = drawLeaf('narrow', 80);
 
 const BODY = { x: 70, width: 280, size: 25, weight: 500, lineHeight: 1.4, fill: UMBER };
 const LABEL = { ...BODY, size: 20, weight: 700, uppercase: true, letterSpacing: 0.16 };
@@ -40,19 +41,14 @@ const STEPS = [
   { title: 'Glaze', note: 'Dip, fire and take six pieces home.' },
 ];
 
-function drawBranch(): string {
-  const leaves = repeatPathData(7, (index) =>
-    transformPathData(LEAF, {
-      y: -70 - index * 22,
-      rotation: index % 2 === 0 ? 46 : -46,
-      scale: 0.85 - index * 0.03,
-    }),
-  );
-  return drawRect(-2, -220, 4, 220) + leaves + transformPathData(LEAF, { y: -214, scale: 0.7 });
-}
-
 function createStillLife(): Artwork {
-  const branches = copyPathData(drawBranch(), [
+  const leaves = drawBranchLeaves({
+    stem: [0, -40, 0, -130, 0, -214],
+    leafShape: 'narrow',
+    leafCount: 8,
+    leafLength: 76,
+  });
+  const branches = copyPathData(drawRect(-2, -220, 4, 220) + leaves, [
     { x: 228, y: 350, rotation: -32, scale: 0.9 },
     { x: 238, y: 350, rotation: 13, scale: 1.02, isMirrored: true },
   ]);
@@ -112,7 +108,7 @@ function createPriceStamp(): NodeData[] {
       stroke: createStroke(LINEN, 8),
     }),
     createText({ ...SERIF, ...line, content: '$180', y: 384, size: 58 }),
-    createText({ ...BODY, ...line, content: 'clay included', y: 458, size: 19, weight: 600 }),
+    createText({ ...BODY, ...line, content: 'clay included', y: 456, size: 18, weight: 600 }),
   ];
 }
 
@@ -185,7 +181,7 @@ export const potteryWorkshop: Template = {
       createText({ ...BODY, content: value, y: 848 + index * 160, sizing: 'wrap' }),
     ]),
     ...STEPS.flatMap(({ title, note }, index) => {
-      const column = { x: 70 + index * 304, width: 252 };
+      const column = { x: 70 + index * 320, width: 230 };
       return [
         createText({
           ...SERIF,

@@ -1,5 +1,5 @@
 import { type GroupData, type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
+import { createSolidPaint, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
@@ -44,20 +44,20 @@ export const cocktailHour: Template = {
   createNodes: () => [
     createBackdrop(),
     createGroup({ name: 'Starbursts' }, [
-      createStarburst(MUSTARD, { x: 168, y: 176, scale: 1 }),
-      createStarburst(CORAL, { x: 872, y: 128, scale: 0.62, rotation: 12 }),
-      createSparkle(350, 92, 22, CREAM),
-      createSparkle(356, 636, 24, MUSTARD),
-      createSparkle(630, 560, 18, CREAM),
+      createStarburst(MUSTARD, { x: 146, y: 146, scale: 0.86 }),
+      createStarburst(TURQUOISE, { x: 866, y: 136, scale: 0.66, rotation: 12 }),
+      createSparkle(900, 300, 22, CREAM),
+      createSparkle(356, 680, 24, MUSTARD),
+      createSparkle(636, 690, 18, CREAM),
     ]),
     applyPlacement(createCoupe(), { x: 212, y: BAR_Y }),
     applyPlacement(createMartini(), { x: 500, y: BAR_Y }),
-    applyPlacement(createHighball(), { x: 796, y: BAR_Y }),
+    applyPlacement(createHighball(), { x: 806, y: BAR_Y }),
     createText({
       ...CAPTION,
       content: 'Vivian and Miles invite you for',
       x: TEXT_X,
-      y: 912,
+      y: 904,
       width: 820,
       size: 30,
       fill: CHARCOAL,
@@ -94,24 +94,21 @@ export const cocktailHour: Template = {
   ],
 };
 
-function drawDiamonds(offsetX: number): string {
-  return repeatPathData(
-    9,
-    (index) => `M${offsetX + index * 150} ${BAR_Y + 6}l25 36l-25 36l-25 -36Z`,
-  );
-}
-
 function createBackdrop(): GroupData {
-  return createGroup({ name: 'Backdrop', locked: true }, [
-    createFilledPath(
-      'Boomerang',
-      DEEP_TEAL,
-      'M70 560C130 380 460 130 660 170C800 200 1000 420 956 630C930 750 800 660 720 520C660 420 560 440 420 540C260 660 26 720 70 560Z',
+  const diamonds = repeatPathData(5, (rowIndex) =>
+    repeatPathData(
+      9,
+      (columnIndex) =>
+        `M${columnIndex * 125} ${rowIndex * 200 - 100}l62.5 100l-62.5 100l-62.5 -100Z`,
     ),
-    createFilledPath('Panel', CREAM, drawRect(-30, BAR_Y + 42, 1060, 600)),
-    createFilledPath('Mustard diamonds', MUSTARD, drawDiamonds(-25)),
-    createFilledPath('Coral diamonds', CORAL, drawDiamonds(-125)),
-    createFilledPath('Turquoise diamonds', TURQUOISE, drawDiamonds(-75)),
+  );
+  return createGroup({ name: 'Backdrop', locked: true }, [
+    createFilledPath('Wallpaper', createSolidPaint(DEEP_TEAL, 0.45), diamonds),
+    createFilledPath('Spotlight', BRICK, drawCircle(500, 350, 270)),
+    ...[MUSTARD, CORAL, TURQUOISE].map((color, index) =>
+      createFilledPath('Counter stripe', color, drawRect(-30, BAR_Y + 2 + index * 18, 1060, 20)),
+    ),
+    createFilledPath('Panel', CREAM, drawRect(-30, BAR_Y + 56, 1060, 590)),
   ]);
 }
 
@@ -139,10 +136,10 @@ function createMartini(): GroupData {
       LINE_WIDTH,
       `${drawEllipse(0, -560, 200, 20)}M-199 -557L0 -316L199 -557M0 -316V-44M-96 0Q-8 -12 0 -44Q8 -12 96 0Z`,
     ),
-    createStrokedPath('Pick', CREAM, 4, 'M-24 -384L138 -654'),
+    createStrokedPath('Pick', CREAM, 4, 'M-24 -384L120 -624'),
     createFilledPath(
       'Olives',
-      CHARCOAL,
+      DEEP_TEAL,
       copyPathData(drawEllipse(0, 0, 23, 29), [
         { x: -2, y: -420, rotation: 31 },
         { x: 29, y: -472, rotation: 31 },
@@ -151,7 +148,7 @@ function createMartini(): GroupData {
     createFilledPath(
       'Pimentos',
       CORAL,
-      drawCircle(5, -430, 9) + drawCircle(36, -482, 9) + drawCircle(140, -658, 13),
+      drawCircle(5, -430, 9) + drawCircle(36, -482, 9) + drawCircle(122, -627, 13),
     ),
   ]);
 }
@@ -196,8 +193,8 @@ function createHighball(): GroupData {
   ]);
   return createGroup({ name: 'Highball' }, [
     createFilledPath('Drink', CORAL, 'M-64 -290L90 -298L78 -18L-52 -14Z'),
-    createStrokedPath('Stirrer', TURQUOISE, 7, 'M-26 -296L-50 -432'),
-    createSparkle(-53, -448, 32, TURQUOISE),
+    createStrokedPath('Stirrer', TURQUOISE, 7, 'M40 -40L-8 -440'),
+    createFilledPath('Stirrer tip', TURQUOISE, drawCircle(-9, -448, 15)),
     createStrokedPath(
       'Glass',
       CREAM,

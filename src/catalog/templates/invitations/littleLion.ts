@@ -1,7 +1,9 @@
 import { type GroupData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { createBunting } from '../artwork/bunting';
 import { createBranch } from '../artwork/foliage';
+import { BALLOON, BALLOON_HIGHLIGHT } from '../artwork/motifs';
 import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import { copyPathData, mirrorPathData, transformPathData } from '../artwork/pathPlacement';
@@ -31,34 +33,34 @@ const CENTERED_TEXT = {
 /** Where the balloon strings meet, in the lion's raised paw. */
 const PAW = { x: 706, y: 668 };
 const BALLOONS = [
-  { color: GREEN, x: 868, y: 366, scale: 0.84, rotation: 16 },
-  { color: RED, x: 768, y: 250, scale: 1, rotation: 4 },
+  { color: GREEN, x: 850, y: 450, scale: 1.5, rotation: 16 },
+  { color: RED, x: 772, y: 360, scale: 1.85, rotation: 4 },
 ];
 const CONFETTI = [
   {
     color: RED,
-    rows: [
-      [92, 330, 30],
-      [902, 590, -40],
-      [604, 92, 70],
+    placements: [
+      { x: 92, y: 330, rotation: 30 },
+      { x: 902, y: 590, rotation: -40 },
+      { x: 604, y: 92, rotation: 70 },
     ],
   },
   {
     color: CREAM,
-    rows: [
-      [180, 262, -30],
-      [66, 470, 80],
-      [920, 150, 20],
-      [820, 650, 50],
-      [560, 220, -50],
+    placements: [
+      { x: 180, y: 262, rotation: -30 },
+      { x: 66, y: 470, rotation: 80 },
+      { x: 920, y: 150, rotation: 20 },
+      { x: 820, y: 650, rotation: 50 },
+      { x: 560, y: 220, rotation: -50 },
     ],
   },
   {
     color: AMBER,
-    rows: [
-      [150, 420, -60],
-      [840, 76, -20],
-      [130, 570, 20],
+    placements: [
+      { x: 150, y: 420, rotation: -60 },
+      { x: 840, y: 76, rotation: -20 },
+      { x: 130, y: 570, rotation: 20 },
     ],
   },
 ] as const;
@@ -71,7 +73,12 @@ export const littleLion: Template = {
   sizePreset: SIZE_PRESETS.card5x7,
   background: SKY,
   createNodes: () => [
-    createBunting(),
+    createBunting({
+      cord: [-44, 134, 250, 150, 510, -28],
+      cordColor: JUNGLE,
+      flagColors: [RED, CREAM, GREEN, YELLOW, PINK],
+      flagWidth: 76,
+    }),
     createConfetti(),
     createJungle(),
     createBalloons(),
@@ -116,34 +123,12 @@ export const littleLion: Template = {
   ],
 };
 
-function createBunting(): GroupData {
-  const flags = [
-    { color: RED, x: 52, y: 133, rotation: -3 },
-    { color: CREAM, x: 148, y: 123, rotation: -9 },
-    { color: GREEN, x: 242, y: 103, rotation: -16 },
-    { color: YELLOW, x: 332, y: 71, rotation: -23 },
-    { color: PINK, x: 418, y: 28, rotation: -31 },
-  ];
-  return createGroup({ name: 'Bunting' }, [
-    ...flags.map(({ color, ...placement }) =>
-      createFilledPath('Flag', color, transformPathData('M-42 0H42L0 88Z', placement)),
-    ),
-    createStrokedPath('String', JUNGLE, 4, 'M-40 134Q290 150 516 -40'),
-  ]);
-}
-
 function createConfetti(): GroupData {
   return createGroup(
     { name: 'Confetti', locked: true },
-    CONFETTI.map(({ color, rows }) => {
-      const placements = rows.map(([x, y, rotation]) => ({ x, y, rotation }));
-      return createStrokedPath(
-        'Streamers',
-        color,
-        8,
-        copyPathData('M-18 0Q-9 -12 0 0T18 0', placements),
-      );
-    }),
+    CONFETTI.map(({ color, placements }) =>
+      createStrokedPath('Streamers', color, 8, copyPathData('M-18 0Q-9 -12 0 0T18 0', placements)),
+    ),
   );
 }
 
@@ -173,23 +158,12 @@ function createJungle(): GroupData {
 }
 
 function createBalloons(): GroupData {
-  const outline =
-    'M0 -104C52 -104 86 -62 86 -14C86 44 42 92 6 102L14 120H-14L-6 102C-42 92 -86 44 -86 -14C-86 -62 -52 -104 0 -104Z';
+  const strings = BALLOONS.map(({ x, y }) => `M${x} ${y}Q${x - 20} 560 ${PAW.x} ${PAW.y}`);
   return createGroup({ name: 'Balloons' }, [
-    createStrokedPath(
-      'Strings',
-      JUNGLE,
-      3.5,
-      `M760 366Q756 520 ${PAW.x} ${PAW.y}M841 460Q810 570 ${PAW.x} ${PAW.y}`,
-    ),
+    createStrokedPath('Strings', JUNGLE, 3.5, strings.join('')),
     ...BALLOONS.flatMap(({ color, ...placement }) => [
-      createFilledPath('Balloon', color, transformPathData(outline, placement)),
-      createStrokedPath(
-        'Shine',
-        CREAM,
-        9,
-        transformPathData('M-60 -22Q-58 -60 -28 -76', placement),
-      ),
+      createFilledPath('Balloon', color, transformPathData(BALLOON, placement)),
+      createStrokedPath('Highlight', CREAM, 9, transformPathData(BALLOON_HIGHLIGHT, placement)),
     ]),
   ]);
 }

@@ -2,6 +2,7 @@ import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch, type Branch } from '../artwork/foliage';
+import { TULIP } from '../artwork/motifs';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import { mirrorPathData, transformPathData } from '../artwork/pathPlacement';
@@ -144,7 +145,7 @@ function createLogo(): NodeData {
       SAGE,
       mirrorPathData('M0 29C2 14 10 7 23 6C21 20 13 28 0 29ZM0 0H1.5V29H0Z'),
     ),
-    createFilledPath('Tulip', PINK, 'M0 -30L7 -19L16 -26C19 -6 12 3 0 3S-19 -6 -16 -26L-7 -19Z'),
+    createFilledPath('Tulip', PINK, transformPathData(TULIP, { y: 3, scale: 0.66 })),
   ]);
 }
 

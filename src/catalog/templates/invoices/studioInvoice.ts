@@ -1,8 +1,9 @@
 import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint, WHITE } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { drawHalftoneDisc } from '../artwork/halftone';
 import { createFilledPath } from '../artwork/pathNodes';
-import { repeatPathData } from '../artwork/pathPlacement';
+import { repeatPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawCircle, drawRect } from '../artwork/pathShapes';
 import { createGroup, createText } from '../nodeBuilder';
 import { type Template } from '../template';
@@ -26,10 +27,12 @@ const LABEL = {
   letterSpacing: 0.06,
   fill: COBALT,
 } as const;
-const DISPLAY = { fontId: 'rubik', weight: 700, letterSpacing: -0.04, fill: WHITE } as const;
+const DISPLAY = { fontId: 'rubik', weight: 700, letterSpacing: -0.02, fill: WHITE } as const;
 
 /** The grid has three columns of this width, at x = 60, 360 and 660. */
 const COLUMN_WIDTH = 280;
+
+const SPHERE = { x: 802, y: 202, scale: 0.5, rotation: 45 };
 
 const DETAILS = [
   {
@@ -43,19 +46,19 @@ const DETAILS = [
   {
     label: 'Pay by transfer',
     x: 60,
-    y: 1244,
+    y: 1232,
     lines: ['Raster Studio LLC', 'Account 0000 5550 0173', 'Reference 0264'],
   },
   {
     label: 'Questions',
     x: 360,
-    y: 1244,
+    y: 1232,
     lines: ['accounts@example.com', '(312) 555-0173', 'example.com/raster'],
   },
   {
     label: 'Studio',
     x: 660,
-    y: 1244,
+    y: 1232,
     lines: ['77 Printers Yard', 'Fourth floor', 'Chicago, Illinois'],
   },
 ];
@@ -69,25 +72,18 @@ const ITEMS = [
 ];
 const SUMMARY = ['Subtotal $10,800.00', 'Tax at 8% $864.00', 'Deposit paid −$3,000.00'];
 
-/** Returns a square of dots in the third column, which grow toward its top right corner. */
-function drawHalftone(): string {
-  return repeatPathData(7, (rowIndex) =>
-    repeatPathData(7, (columnIndex) =>
-      drawCircle(680 + columnIndex * 40, 80 + rowIndex * 40, 12 + (columnIndex - rowIndex) * 1.35),
-    ),
-  );
-}
-
 function createBackdrop(): NodeData {
   return createGroup({ name: 'Backdrop', locked: true }, [
     createFilledPath('Header', COBALT, drawRect(-16, -16, 1032, 412)),
-    createFilledPath('Halftone', ORANGE, drawHalftone()),
+    createFilledPath('Sphere', ORANGE, drawCircle(SPHERE.x, SPHERE.y, 138)),
+    createFilledPath('Halftone', COBALT, transformPathData(drawHalftoneDisc(), SPHERE)),
     createFilledPath(
-      'Row rules',
-      createSolidPaint(INK, 0.16),
-      repeatPathData(5, (index) => drawRect(60, 704 + index * 50, 880, 1)),
+      'Row stripes',
+      createSolidPaint(COBALT, 0.07),
+      repeatPathData(3, (index) => drawRect(-16, 654 + index * 100, 1032, 50)),
     ),
-    createFilledPath('Total band', INK, drawRect(336, 1096, 680, 104)),
+    createFilledPath('Table header', INK, drawRect(-16, 604, 1032, 50)),
+    createFilledPath('Total band', ORANGE, drawRect(-16, 1076, 1032, 112)),
   ]);
 }
 
@@ -102,14 +98,14 @@ function createDetail({ label, x, y, lines }: (typeof DETAILS)[number]): NodeDat
 function createTable(): NodeData[] {
   const prices = { ...MONO, size: 20, listStyle: 'price' } as const;
   return [
-    createFilledPath('Table rules', INK, drawRect(60, 648, 880, 6) + drawRect(360, 954, 580, 1.5)),
-    createText({ content: 'Work', ...LABEL, x: 60, y: 618, width: 580 }),
+    createText({ content: 'Work', ...LABEL, x: 60, y: 619, width: 580, fill: WHITE }),
     createText({
       content: 'Amount',
       ...LABEL,
       x: 660,
-      y: 618,
+      y: 619,
       width: COLUMN_WIDTH,
+      fill: WHITE,
       align: 'right',
     }),
     createText({
@@ -126,28 +122,28 @@ function createTable(): NodeData[] {
       content: SUMMARY.join('\n'),
       ...prices,
       x: 360,
-      y: 966,
+      y: 942,
       width: 580,
       lineHeight: 1.6,
     }),
     createText({
       content: 'Total due',
       ...LABEL,
-      x: 360,
-      y: 1136,
-      width: 180,
+      x: 60,
+      y: 1120,
+      width: 460,
       size: 20,
-      fill: WHITE,
+      fill: INK,
     }),
     createText({
       name: 'Total',
       content: '$8,664.00',
       ...DISPLAY,
       x: 560,
-      y: 1111,
+      y: 1095,
       width: 380,
+      fill: INK,
       size: 62,
-      letterSpacing: -0.02,
       align: 'right',
     }),
   ];
@@ -169,28 +165,26 @@ export const studioInvoice: Template = {
       y: 56,
       width: COLUMN_WIDTH,
       size: 34,
-      letterSpacing: -0.02,
     }),
     createText({ content: 'No. 0264', ...LABEL, x: 360, y: 67, width: 220, size: 20, fill: WHITE }),
     createText({
       content: 'Invoice',
       ...DISPLAY,
-      x: 49,
-      y: 195,
+      x: 51,
+      y: 204,
       width: 591,
-      size: 172,
+      size: 162,
       lineHeight: 1,
     }),
     ...DETAILS.flatMap(createDetail),
     ...createTable(),
     createText({
-      content: 'Thank\nyou.',
+      content: 'Thank you.',
       ...DISPLAY,
       x: 60,
-      y: 1091,
-      width: 250,
-      size: 56,
-      lineHeight: 0.95,
+      y: 962,
+      width: 260,
+      size: 44,
       fill: COBALT,
     }),
   ],

@@ -1,27 +1,21 @@
 import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { applyPlacement } from '../artwork/nodePlacement';
-import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  mirrorPathData,
-  repeatPathData,
-  transformPathData,
-} from '../artwork/pathPlacement';
-import { drawCircle } from '../artwork/pathShapes';
-import { drawRadialCopies } from '../artwork/radialShapes';
+import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
+import { repeatPathData } from '../artwork/pathPlacement';
 import { createGroup, createPath, createRect, createText } from '../nodeBuilder';
-import { createRadialGradient } from '../paintBuilder';
 import { type Template } from '../template';
-
-const TERRACOTTA = '#C8442A';
-const CREAM = '#FFF6E9';
-const LATTE = '#EAD6B8';
-const COFFEE = '#6B3E22';
-const CREMA = '#B9783F';
-const FIG = '#8A4468';
-const ESPRESSO = '#33201A';
+import {
+  COFFEE,
+  CREAM,
+  createCoffeeBeans,
+  createCoffeeCup,
+  createFigSprig,
+  createPastryPlate,
+  ESPRESSO,
+  LATTE,
+  TERRACOTTA,
+} from './littleFigArtwork';
 
 const ROW_HEIGHT = 100;
 
@@ -32,13 +26,13 @@ const DRINKS = [
 ];
 
 const BAKED_GOODS = [
-  { line: 'Cardamom bun 3.90', description: 'Baked every morning' },
+  { line: 'Butter croissant 3.90', description: 'Baked every morning' },
   { line: 'Fig and ricotta toast 8.50', description: 'Sourdough, thyme, walnuts' },
   { line: 'Lemon loaf 3.60', description: 'Olive oil, poppy seeds' },
 ];
 
-function createSection(title: string, top: number, items: typeof DRINKS): NodeData[] {
-  const column = { x: 80, width: 840 };
+function createSection(title: string, x: number, top: number, items: typeof DRINKS): NodeData[] {
+  const column = { x, width: 480 };
   const getRowTop = (index: number) => top + 84 + index * ROW_HEIGHT;
   return [
     createText({
@@ -85,55 +79,6 @@ function createSection(title: string, top: number, items: typeof DRINKS): NodeDa
   ];
 }
 
-function createCoffeeCup(): NodeData {
-  const shade = createSolidPaint(ESPRESSO, 0.18);
-  const cup = `${drawCircle(0, 0, 90)}M80 -17H126a17 17 0 0 1 0 34H80Z`;
-  const turnedCup = transformPathData(cup, { rotation: 35 });
-  const latteArt =
-    'M0 -12C-34 -32 -16 -58 0 -41Z' +
-    'M-1 20C-24 18 -42 0 -35 -22C-28 -8 -14 -6 -2 -3Z' +
-    'M0 52C-34 50 -58 22 -50 -6C-42 18 -22 25 -2 27Z';
-  return createGroup({ name: 'Coffee cup' }, [
-    createFilledPath('Saucer shadow', shade, drawCircle(6, 9, 122)),
-    createFilledPath('Saucer', LATTE, drawCircle(0, 0, 122)),
-    createStrokedPath('Saucer rim', CREAM, 3, drawCircle(0, 0, 113)),
-    createFilledPath('Cup shadow', shade, transformPathData(turnedCup, { x: 5, y: 8 })),
-    createFilledPath('Cup', CREAM, turnedCup),
-    createFilledPath(
-      'Coffee',
-      createRadialGradient([{ color: CREMA, offset: 0.6 }, COFFEE]),
-      drawCircle(0, 0, 76),
-    ),
-    createFilledPath('Latte art', CREAM, mirrorPathData(latteArt)),
-  ]);
-}
-
-function createFigs(): NodeData {
-  const fig = 'M-5 -48H6C6 -24 36 -16 36 12C36 46 -36 46 -36 12C-36 -16 -6 -24 -5 -48Z';
-  const flesh = 'M0 -18C8 -10 25 -4 25 12C25 33 -25 33 -25 12C-25 -4 -8 -10 0 -18Z';
-  const wholeFigPlacement = { x: -52, y: 4, scale: 0.88, rotation: -24 };
-  return createGroup({ name: 'Figs' }, [
-    createFilledPath('Skins', FIG, copyPathData(fig, [wholeFigPlacement, {}])),
-    createStrokedPath(
-      'Ribs',
-      createSolidPaint(CREAM, 0.4),
-      1.5,
-      transformPathData(
-        'M-6 -20C-26 0 -28 14 -18 28M0 -18Q-6 8 -2 31M6 -18Q18 4 14 28',
-        wholeFigPlacement,
-      ),
-    ),
-    createStrokedPath('Pith', CREAM, 11, flesh),
-    createFilledPath('Flesh', TERRACOTTA, flesh),
-    createStrokedPath(
-      'Seeds',
-      LATTE,
-      2,
-      transformPathData(drawRadialCopies('M0 -9V-13', 9), { y: 9 }),
-    ),
-  ]);
-}
-
 export const littleFig: Template = {
   id: 'little-fig',
   name: 'Little Fig',
@@ -163,36 +108,41 @@ export const littleFig: Template = {
       fill: ESPRESSO,
       locked: true,
     }),
-    applyPlacement(createCoffeeCup(), { x: 796, y: 196 }),
-    applyPlacement(createFigs(), { x: 884, y: 1288, scale: 1.15, rotation: 8 }),
+    ...mirrorAcrossPage(createFigSprig()),
+    applyPlacement(createCoffeeCup(), { x: 766, y: 650, scale: 1.25 }),
+    createCoffeeBeans(),
+    applyPlacement(createPastryPlate(), { x: 232, y: 1070 }),
     createText({
       content: 'Little Fig',
-      x: 76,
+      x: 236,
       y: 74,
-      width: 560,
-      size: 126,
+      width: 528,
+      size: 122,
+      align: 'center',
       fontId: 'pacifico',
       lineHeight: 1.4,
       fill: CREAM,
     }),
     createText({
       content: 'Coffee & bakery',
-      x: 82,
-      y: 280,
-      width: 554,
+      x: 236,
+      y: 284,
+      width: 528,
+      align: 'center',
       size: 24,
       weight: 600,
       uppercase: true,
       letterSpacing: 0.34,
       fill: CREAM,
     }),
-    ...createSection('Coffee', 446, DRINKS),
-    ...createSection('From the oven', 860, BAKED_GOODS),
+    ...createSection('Coffee', 80, 456, DRINKS),
+    ...createSection('From the oven', 440, 880, BAKED_GOODS),
     createText({
       content: 'Open daily 7–4 · 22 Market Lane',
       x: 80,
       y: 1343,
-      width: 680,
+      width: 840,
+      align: 'center',
       size: 23,
       weight: 500,
       uppercase: true,

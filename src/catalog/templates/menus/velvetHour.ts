@@ -158,9 +158,9 @@ function createStillLife(): NodeData {
       'M328 470V266a172 172 0 0 1 344 0V470M140 471H860',
     ),
     ...mirrorAcrossPage(createVine()),
-    applyPlacement(createWineGlass(), { x: 402, y: 469, scale: 0.95 }),
-    applyPlacement(createBottle(), { x: 506, y: 469 }),
-    applyPlacement(createCandle(), { x: 604, y: 469 }),
+    applyPlacement(createWineGlass(), { x: 398, y: 469, scale: 0.9 }),
+    applyPlacement(createBottle(), { x: 500, y: 469 }),
+    applyPlacement(createCandle(), { x: 602, y: 469 }),
   ]);
 }
 

@@ -1,8 +1,10 @@
 import { type NodeData } from '../../../document/nodeData';
 import { WHITE } from '../../../document/paint';
+import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData } from '../artwork/pathPlacement';
+import { copyPathData, repeatPathData } from '../artwork/pathPlacement';
 import { drawCircle } from '../artwork/pathShapes';
+import { drawRadialCopies } from '../artwork/radialShapes';
 import { createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
@@ -16,13 +18,13 @@ const TILE_SIZE = 124;
 const TILE_ROTATIONS = [
   [90, 90, 0, 90],
   [90, 0, 90, 0],
+  [0, 90, 0, 0],
+  [90, 0, 90, 90],
+  [0, 90, 90, 0],
+  [0, 0, 90, 90],
 ];
-const DOT_PLACEMENTS = [
-  { x: 628, y: 82 },
-  { x: 752, y: 82 },
-  { x: 876, y: 82 },
-  { x: 876, y: 206 },
-];
+/** The top left corner of the first tile. */
+const GRID_ORIGIN = { x: 640, y: -66 };
 const COLUMN = { x: 60, width: 880, fontId: 'rubik', fill: INDIGO } as const;
 
 /** Each tile has two quarter circles of `radius`, centered on opposite corners. */
@@ -31,24 +33,33 @@ function drawTileArcs(radius: number): string {
   const arc = `M${radius - half} ${-half}a${radius} ${radius} 0 0 1 ${-radius} ${radius}`;
   const placements = TILE_ROTATIONS.flatMap((rotations, rowIndex) =>
     rotations.map((rotation, columnIndex) => ({
-      x: 690 + columnIndex * TILE_SIZE,
-      y: 20 + rowIndex * TILE_SIZE,
+      x: half + columnIndex * TILE_SIZE,
+      y: half + rowIndex * TILE_SIZE,
       rotation,
     })),
   );
-  const leftLoop = `M628 ${82 - radius}a${radius} ${radius} 0 0 0 0 ${2 * radius}`;
-  return leftLoop + copyPathData(copyPathData(arc, [{}, { rotation: 180 }]), placements);
+  const leftLoops = repeatPathData(
+    TILE_ROTATIONS.length / 2,
+    (index) =>
+      `M0 ${(2 * index + 1) * TILE_SIZE - radius}a${radius} ${radius} 0 0 0 0 ${2 * radius}`,
+  );
+  return leftLoops + copyPathData(drawRadialCopies(arc, 2), placements);
 }
 
 function createBackdrop(): NodeData {
-  const band = { x: -50, width: 1110 };
-  return createGroup({ name: 'Backdrop', locked: true }, [
-    createRect({ name: 'Header', ...band, y: -50, height: 270, fill: INDIGO }),
+  const dots = repeatPathData(5, (rowIndex) =>
+    repeatPathData(4, (columnIndex) =>
+      drawCircle(columnIndex * TILE_SIZE, (rowIndex + 1) * TILE_SIZE, 24),
+    ),
+  );
+  const pattern = createGroup({ name: 'Loops' }, [
     createStrokedPath('Outer stripes', VIOLET, 11, drawTileArcs(47) + drawTileArcs(77)),
     createStrokedPath('Middle stripes', CORAL, 11, drawTileArcs(62)),
-    createFilledPath('Dots', LIME, copyPathData(drawCircle(0, 0, 24), DOT_PLACEMENTS)),
-    createRect({ name: 'Name panel', ...band, y: 204, height: 310, fill: WHITE }),
-    createRect({ name: 'Role strip', ...band, y: 490, height: 162, fill: LIME }),
+    createFilledPath('Dots', LIME, dots),
+  ]);
+  return createGroup({ name: 'Backdrop', locked: true }, [
+    applyPlacement(pattern, GRID_ORIGIN),
+    createFilledPath('Name panel', WHITE, 'M-50 182H816a124 124 0 0 1 0 248H-50Z'),
   ]);
 }
 
@@ -58,15 +69,24 @@ export const conferenceBadge: Template = {
   category: 'nameBadge',
   tags: ['event', 'speaker', 'meetup', 'name tag', 'pattern'],
   sizePreset: { width: 90, height: 55, unit: 'mm' },
-  background: WHITE,
+  background: INDIGO,
   createNodes: () => [
     createBackdrop(),
+    createRect({
+      name: 'Role badge',
+      x: 60,
+      y: 480,
+      width: 290,
+      height: 76,
+      cornerRadius: 38,
+      fill: LIME,
+    }),
     createText({
       content: 'Loopworks',
       ...COLUMN,
-      y: 42,
+      y: 38,
       width: 460,
-      size: 76,
+      size: 66,
       weight: 700,
       letterSpacing: -0.02,
       lineHeight: 1.1,
@@ -76,9 +96,9 @@ export const conferenceBadge: Template = {
       content: 'Design summit · 14–15 May',
       ...COLUMN,
       x: 63,
-      y: 130,
+      y: 118,
       width: 457,
-      size: 31,
+      size: 29,
       weight: 500,
       fill: LIME,
     }),
@@ -87,7 +107,8 @@ export const conferenceBadge: Template = {
       content: 'Priya Raman',
       ...COLUMN,
       x: 56,
-      y: 250,
+      y: 206,
+      width: 820,
       size: 120,
       weight: 700,
       letterSpacing: -0.025,
@@ -98,31 +119,33 @@ export const conferenceBadge: Template = {
       content: 'Head of Product, Northlight Labs',
       ...COLUMN,
       x: 63,
-      y: 392,
-      size: 42,
+      y: 348,
+      width: 790,
+      size: 40,
       fill: VIOLET,
     }),
     createText({
       name: 'Role',
       content: 'Speaker',
       ...COLUMN,
-      x: 63,
-      y: 519,
-      width: 530,
-      size: 48,
+      x: 84,
+      y: 495,
+      width: 242,
+      size: 38,
+      align: 'center',
       weight: 700,
       uppercase: true,
-      letterSpacing: 0.18,
+      letterSpacing: 0.12,
     }),
     createText({
       content: '#loopworks',
       ...COLUMN,
-      x: 620,
-      y: 526,
-      width: 320,
-      size: 34,
+      x: 374,
+      y: 500,
+      width: 170,
+      size: 29,
       weight: 500,
-      align: 'right',
+      fill: WHITE,
     }),
   ],
 };

@@ -1,17 +1,14 @@
 import { type NodeData } from '../../../document/nodeData';
-import { applyPlacement } from '../artwork/nodePlacement';
+import { createBranch, type Branch } from '../artwork/foliage';
+import { applyPlacement, mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import {
-  copyPathData,
-  mirrorPathData,
-  repeatPathData,
-  transformPathData,
-} from '../artwork/pathPlacement';
+import { mirrorPathData } from '../artwork/pathPlacement';
 import { drawCircle, drawEllipse } from '../artwork/pathShapes';
 import { createGroup, createRect, createText } from '../nodeBuilder';
 import { type Template } from '../template';
 
 const JUNGLE = '#0B7564';
+const DEEP_JUNGLE = '#075A4E';
 const LEAF = '#2FA37C';
 const ORANGE = '#FF9B2F';
 const PALE_ORANGE = '#FFB85C';
@@ -20,25 +17,29 @@ const CREAM = '#FFFAEE';
 const BROWN = '#3A2218';
 
 /** The tiger's origin is the middle of its chin line, on the top edge of the name card. */
-const TIGER_PLACEMENT = { x: 752, y: 280 };
+const TIGER_PLACEMENT = { x: 732, y: 280 };
 
-const FROND_PLACEMENTS = [
-  { x: 660, y: 310, rotation: -27, scale: 1.15 },
-  { x: 860, y: 300, rotation: 24, scale: 1.25 },
-
-  { x: -30, y: 520, rotation: 10, scale: 1.2 },
-  { x: 1030, y: 660, rotation: -12, scale: 1.3 },
-  { x: 40, y: 650, rotation: 72, scale: 1.2 },
-  { x: 780, y: 640, rotation: -78, scale: 1.2 },
+const FAR_LEAVES = {
+  leafShape: 'blade',
+  leafCount: 15,
+  leafLength: 120,
+  color: DEEP_JUNGLE,
+} as const;
+const NEAR_LEAVES = {
+  leafShape: 'oval',
+  leafCount: 7,
+  leafLength: 100,
+  color: LEAF,
+  veinColor: JUNGLE,
+} as const;
+const BRANCHES: Branch[] = [
+  { ...FAR_LEAVES, stem: [700, 330, 690, 120, 590, 20] },
+  { ...FAR_LEAVES, stem: [800, 330, 860, 110, 990, 10] },
+  { ...FAR_LEAVES, stem: [500, 700, 400, 580, 280, 570] },
+  { ...FAR_LEAVES, stem: [500, 700, 600, 580, 720, 570] },
+  { ...NEAR_LEAVES, stem: [660, 400, 620, 280, 540, 232] },
+  { ...NEAR_LEAVES, stem: [850, 380, 900, 270, 930, 180] },
 ];
-
-function drawFrond(): string {
-  const leafPair = mirrorPathData('M0 0C14 -34 44 -48 72 -46C62 -16 34 0 0 0Z');
-  const leaves = repeatPathData(5, (index) =>
-    transformPathData(leafPair, { y: -30 - index * 36, scale: 1 - index * 0.1 }),
-  );
-  return `${leaves}M-3 0L-2 -180Q-20 -204 0 -236Q20 -204 2 -180L3 0Z`;
-}
 
 function createTigerHead(): NodeData {
   const head =
@@ -46,7 +47,7 @@ function createTigerHead(): NodeData {
   const foreheadStripes =
     'M-44 -198Q0 -210 44 -198Q0 -182 -44 -198ZM-34 -174Q0 -186 34 -174Q0 -160 -34 -174ZM-20 -152Q0 -161 20 -152Q0 -140 -20 -152Z';
   const cheekStripes =
-    'M133 -144Q110 -140 94 -124Q118 -128 141 -124ZM145 -108Q122 -110 102 -98Q128 -98 155 -90Z';
+    'M134 -144Q110 -140 94 -124Q118 -128 142 -124Q139 -134 134 -144ZM145 -108Q122 -110 102 -98Q128 -98 155 -90L146 -100Z';
   return createGroup({ name: 'Tiger' }, [
     createFilledPath('Ears', ORANGE, mirrorPathData(drawCircle(104, -190, 44))),
     createFilledPath('Inner ears', BROWN, mirrorPathData(drawCircle(104, -190, 24))),
@@ -89,10 +90,7 @@ export const helloTiger: Template = {
   sizePreset: { width: 90, height: 55, unit: 'mm' },
   background: JUNGLE,
   createNodes: () => [
-    {
-      ...createFilledPath('Jungle leaves', LEAF, copyPathData(drawFrond(), FROND_PLACEMENTS)),
-      locked: true,
-    },
+    createGroup({ name: 'Jungle leaves', locked: true }, BRANCHES.map(createBranch)),
     createGroup({ name: 'Tiger with card' }, [
       applyPlacement(createTigerHead(), TIGER_PLACEMENT),
       createRect({
@@ -106,6 +104,12 @@ export const helloTiger: Template = {
       }),
       applyPlacement(createTigerPaws(), TIGER_PLACEMENT),
     ]),
+    createGroup(
+      { name: 'Corner leaves', locked: true },
+      mirrorAcrossPage(
+        createBranch({ ...NEAR_LEAVES, stem: [-150, 780, 20, 660, 56, 530], leafCount: 10 }),
+      ),
+    ),
     createText({
       content: 'Hello!',
       x: 66,
@@ -132,7 +136,7 @@ export const helloTiger: Template = {
       name: 'Name',
       content: 'Oliver Chen',
       x: 84,
-      y: 334,
+      y: 350,
       width: 832,
       size: 112,
       fontId: 'pacifico',
@@ -143,9 +147,9 @@ export const helloTiger: Template = {
     createText({
       name: 'Class',
       content: 'Tiger Class · Room 4',
-      x: 84,
-      y: 492,
-      width: 832,
+      x: 150,
+      y: 498,
+      width: 700,
       size: 38,
       fontId: 'baloo-2',
       weight: 700,

@@ -1,12 +1,12 @@
 import { type NodeData } from '../../../document/nodeData';
-import { type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
+import { applyPlacement } from '../artwork/nodePlacement';
+import { createFilledPath, createOutlinedPath, createStrokedPath } from '../artwork/pathNodes';
 import { mirrorPathData, repeatPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawRect } from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
 import { createSparkle } from '../artwork/sparkle';
-import { createGroup, createPath, createStar, createText } from '../nodeBuilder';
+import { createGroup, createStar, createText } from '../nodeBuilder';
 import { createHardShadow, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
@@ -18,7 +18,6 @@ const BROWN = '#43210F';
 const TEAL = '#2B8C86';
 
 const OUTLINE = createStroke(BROWN, 7, { lineJoin: 'round' });
-const SHOE = { x: 290, y: 368, rotation: 14, scale: 0.92 };
 
 const CENTERED = { fontId: 'bitter', weight: 700, align: 'center', fill: CREAM } as const;
 
@@ -59,58 +58,63 @@ function createTrack(): NodeData {
   ]);
 }
 
-function createShoePart(name: string, fill: Color, pathData: string): NodeData {
-  return createPath({ name, fill, stroke: OUTLINE, pathData: transformPathData(pathData, SHOE) });
-}
-
 function createWingedShoe(): NodeData {
   const laces = 'M272 34l-28 30M304 62l-26 32M338 85l-24 32M374 104l-20 32M412 120l-16 30';
   return createGroup({ name: 'Winged shoe' }, [
-    createShoePart(
+    createOutlinedPath(
       'Tread',
       BROWN,
+      OUTLINE,
       repeatPathData(12, (index) => `M${34 + index * 41} 256h30l-5 28h-20Z`),
     ),
-    createShoePart(
+    createOutlinedPath(
       'Upper',
       CREAM,
+      OUTLINE,
       'M30 225C14 160 22 90 48 40C56 26 76 26 86 40C112 80 170 84 204 44L222 12C230 0 250 0 258 14C300 70 390 122 480 142C550 156 588 176 590 215L400 245Z',
     ),
-    createShoePart('Heel', RUST, 'M30 225C18 180 20 140 28 104C90 112 134 160 144 230Z'),
-    createShoePart(
+    createOutlinedPath(
+      'Heel',
+      RUST,
+      OUTLINE,
+      'M30 225C18 180 20 140 28 104C90 112 134 160 144 230Z',
+    ),
+    createOutlinedPath(
       'Toe cap',
       RUST,
+      OUTLINE,
       'M480 142C550 156 588 176 590 215L436 235C436 192 452 160 480 142Z',
     ),
-    createShoePart(
+    createOutlinedPath(
       'Lightning bolt',
       ORANGE,
+      OUTLINE,
       'M176 112L296 128L286 152L410 192L246 184L256 160L176 150Z',
     ),
-    createShoePart(
+    createOutlinedPath(
       'Sole',
       CREAM,
+      OUTLINE,
       'M18 205C200 222 440 232 594 196C612 220 590 250 540 262C400 274 150 270 24 268C4 262 6 220 18 205Z',
     ),
-    createShoePart(
+    createOutlinedPath(
       'Heel wedge',
       MUSTARD,
+      OUTLINE,
       'M9 236C130 238 260 248 370 270L24 268C14 264 9 252 9 236Z',
     ),
-    createStrokedPath('Laces', BROWN, 11, transformPathData(laces, SHOE)),
-    createShoePart(
+    createStrokedPath('Laces', BROWN, 11, laces),
+    createOutlinedPath(
       'Wing',
       CREAM,
+      OUTLINE,
       'M176 150C214 110 186 56 130 30C70 2 0 -20 -62 -72C-80 -30 -56 6 -20 26C-40 26 -60 22 -76 16C-72 58 -36 80 6 86C-8 92 -22 94 -38 94C-20 128 20 136 58 132C80 166 144 180 176 150Z',
     ),
     createStrokedPath(
       'Feathers',
       BROWN,
       7,
-      transformPathData(
-        'M-20 26Q30 52 90 62M6 86Q46 94 84 92M58 132Q78 130 94 122M150 138C176 112 150 80 128 94C112 106 124 124 138 116',
-        SHOE,
-      ),
+      'M-20 26Q30 52 90 62M6 86Q46 94 84 92M58 132Q78 130 94 122M150 138C176 112 150 80 128 94C112 106 124 124 138 116',
     ),
   ]);
 }
@@ -126,7 +130,7 @@ function createDistanceBadge(distance: string, centerX: number): NodeData[] {
       innerRadiusRatio: 0.86,
       fill: RUST,
     }),
-    createText({ ...CENTERED, content: distance, x: centerX - 46, y: 85, width: 92, size: 46 }),
+    createText({ ...CENTERED, content: distance, x: centerX - 46, y: 88, width: 92, size: 40 }),
   ];
 }
 
@@ -139,11 +143,11 @@ export const funRun: Template = {
   background: CREAM,
   createNodes: () => [
     createTrack(),
-    createWingedShoe(),
+    applyPlacement(createWingedShoe(), { x: 296, y: 386, rotation: 12, scale: 0.9 }),
     createGroup({ name: 'Sparkles' }, [
       createSparkle(610, 420, 30, CREAM),
       createSparkle(668, 484, 16, CREAM),
-      createSparkle(330, 716, 18, CREAM),
+      createSparkle(336, 722, 18, CREAM),
     ]),
     createText({
       ...CENTERED,

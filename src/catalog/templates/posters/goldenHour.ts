@@ -1,5 +1,6 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { BIRD } from '../artwork/motifs';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   copyPathData,
@@ -25,9 +26,8 @@ const TENT_PLACEMENTS = [
   { x: 140, y: 922 },
   { x: 860, y: 922 },
 ];
-const TENT = 'M-62 30L-54 -22Q-16 -36 -1 -72V-98L24 -90L2 -82V-72Q16 -36 54 -22L62 30Z';
+const TENT = 'M-65 50L-54 -22Q-16 -36 -1 -72V-98L24 -90L2 -82V-72Q16 -36 54 -22L65 50Z';
 const RAISED_ARM = 'M17 -22L29 -52L26 -88';
-const BIRD = 'M-24 -6Q-10 -14 0 0Q10 -16 26 -10Q10 -9 0 7Q-10 -7 -24 -6Z';
 
 function createFairground(): NodeData[] {
   const spokes = transformPathData(drawRadialCopies('M0 0V-122', 12), WHEEL);
@@ -46,8 +46,8 @@ function createFairground(): NodeData[] {
       'Birds',
       PLUM,
       copyPathData(BIRD, [
-        { x: 712, y: 752 },
-        { x: 766, y: 724, scale: 0.7, rotation: 12 },
+        { x: 730, y: 722 },
+        { x: 778, y: 686, scale: 0.7, rotation: 12 },
       ]),
     ),
   ];

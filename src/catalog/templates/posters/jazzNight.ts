@@ -1,9 +1,16 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
-import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
-import { copyPathData, mirrorPathData, repeatPathData } from '../artwork/pathPlacement';
+import { applyPlacement } from '../artwork/nodePlacement';
+import { createFilledPath, createOutlinedPath, createStrokedPath } from '../artwork/pathNodes';
+import {
+  copyPathData,
+  mirrorPathData,
+  repeatPathData,
+  transformPathData,
+} from '../artwork/pathPlacement';
 import { drawCircle, drawEllipse, drawRect } from '../artwork/pathShapes';
-import { createCircle, createGroup, createPath, createRect, createText } from '../nodeBuilder';
+import { createCircle, createGroup, createRect, createText } from '../nodeBuilder';
+import { createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
 const NAVY = '#14213D';
@@ -16,9 +23,61 @@ const KEY_WIDTH = 70;
 
 const DETAILS = [
   { x: 80, label: 'When', value: 'Fri 12 March', note: '8 pm till late' },
-  { x: 376, label: 'Where', value: 'The Blue Room', note: '14 Canal Street' },
+  { x: 360, label: 'Where', value: 'The Blue Room', note: '14 Canal Street' },
   { x: 662, label: 'Tickets', value: '$18 at the door', note: 'Students $10' },
 ];
+
+function createRecord(): NodeData {
+  return createGroup({ name: 'Record' }, [
+    createRect({ name: 'Sleeve', x: 80, y: 80, width: 280, height: 280, fill: NAVY }),
+    createCircle({ name: 'Disc', centerX: 220, centerY: 220, radius: 110, fill: CREAM }),
+    createCircle({ name: 'Label', centerX: 220, centerY: 220, radius: 37, fill: RED }),
+    createStrokedPath(
+      'Grooves',
+      NAVY,
+      2,
+      repeatPathData(5, (index) => drawCircle(220, 220, 52 + index * 11)),
+    ),
+    createFilledPath('Spindle hole', CREAM, drawCircle(220, 220, 6)),
+  ]);
+}
+
+function createNotes(): NodeData {
+  return createGroup({ name: 'Notes' }, [
+    createFilledPath('Tile', TEAL, drawRect(360, 80, 280, 280)),
+    createFilledPath('Red quarter', RED, 'M360 80A280 280 0 0 1 640 360H360Z'),
+    createFilledPath('Stems', CREAM, 'M440 190L540 168V286H531V198L449 216V306H440Z'),
+    createFilledPath(
+      'Heads',
+      CREAM,
+      copyPathData(drawEllipse(0, 0, 27, 20), [
+        { x: 423, y: 308, rotation: -22 },
+        { x: 514, y: 288, rotation: -22 },
+      ]),
+    ),
+  ]);
+}
+
+function createSaxophone(): NodeData {
+  const bell = transformPathData(drawEllipse(0, 0, 48, 15), { x: 203, y: 136, rotation: 24 });
+  const saxophone = createGroup({ name: 'Saxophone' }, [
+    createFilledPath('Tile', YELLOW, drawRect(0, 0, 280, 280)),
+    createFilledPath('Mouthpiece', RED, 'M28 38L56 28V42H28Z'),
+    createFilledPath(
+      'Body',
+      NAVY,
+      'M56 28H78C104 28 116 44 119 68L134 192C137 216 170 214 171 190C172 164 168 140 159 117L247 156C226 164 218 178 216 198C210 276 92 276 90 196L94 70C94 52 90 42 76 42H56Z',
+    ),
+    createOutlinedPath('Bell', RED, createStroke(NAVY, 6), bell),
+    createFilledPath(
+      'Keys',
+      CREAM,
+      repeatPathData(5, (index) => drawCircle(107.5 + index, 88 + index * 23, 5.5 + index * 0.8)),
+    ),
+    createStrokedPath('Bow bands', YELLOW, 3, 'M96 226L138 204M170 200L212 216M92 66H120'),
+  ]);
+  return applyPlacement(saxophone, { x: 640, y: 80 });
+}
 
 function createPianoKeys(): NodeData {
   const createKeyRect = (name: string, index: number, width: number, height: number) =>
@@ -62,48 +121,9 @@ export const jazzNight: Template = {
   sizePreset: SIZE_PRESETS.posterA3,
   background: CREAM,
   createNodes: () => [
-    createGroup({ name: 'Record' }, [
-      createRect({ name: 'Sleeve', x: 80, y: 80, width: 280, height: 280, fill: NAVY }),
-      createCircle({ name: 'Disc', centerX: 220, centerY: 220, radius: 110, fill: CREAM }),
-      createCircle({ name: 'Label', centerX: 220, centerY: 220, radius: 37, fill: RED }),
-      createStrokedPath(
-        'Grooves',
-        NAVY,
-        2,
-        repeatPathData(5, (index) => drawCircle(220, 220, 52 + index * 11)),
-      ),
-      createFilledPath('Spindle hole', CREAM, drawCircle(220, 220, 6)),
-    ]),
-    createGroup({ name: 'Notes' }, [
-      createFilledPath('Red quarter', RED, 'M360 80A280 280 0 0 1 640 360H360Z'),
-      createFilledPath('Stems', CREAM, 'M440 190L540 168V286H531V198L449 216V306H440Z'),
-      createFilledPath(
-        'Heads',
-        CREAM,
-        copyPathData(drawEllipse(0, 0, 27, 20), [
-          { x: 423, y: 308, rotation: -22 },
-          { x: 514, y: 288, rotation: -22 },
-        ]),
-      ),
-    ]),
-    createGroup({ name: 'Drums' }, [
-      createRect({ name: 'Tile', x: 640, y: 80, width: 280, height: 280, fill: YELLOW }),
-      createPath({ name: 'Upper drum', pathData: 'M640 80H920A140 140 0 0 1 640 80Z', fill: NAVY }),
-      createPath({
-        name: 'Lower drum',
-        pathData: 'M640 220H920A140 140 0 0 1 640 220Z',
-        fill: NAVY,
-      }),
-      createStrokedPath(
-        'Tension cords',
-        CREAM,
-        3,
-        copyPathData(`M660 0H900${'l-20 44l-20 -44'.repeat(6)}M680 44H880`, [
-          { y: 104 },
-          { y: 244 },
-        ]),
-      ),
-    ]),
+    createRecord(),
+    createNotes(),
+    createSaxophone(),
     createDoubleBass(),
     createPianoKeys(),
     createText({
@@ -111,16 +131,16 @@ export const jazzNight: Template = {
       x: 104,
       y: 668,
       width: 536,
-      size: 270,
+      size: 264,
       weight: 800,
-      letterSpacing: -0.04,
+      letterSpacing: -0.015,
       lineHeight: 1,
       fill: NAVY,
     }),
     createText({
       content: 'after dark',
       x: 80,
-      y: 940,
+      y: 946,
       width: 840,
       size: 196,
       fontId: 'playfair-display',
@@ -131,7 +151,7 @@ export const jazzNight: Template = {
     createText({
       content: 'Live, with the\nNina Okoro\nQuartet',
       x: 662,
-      y: 764,
+      y: 769,
       width: 258,
       size: 36,
       weight: 700,

@@ -1,5 +1,6 @@
 import { type NodeData } from '../../../document/nodeData';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { drawHalftoneDisc } from '../artwork/halftone';
 import { createFilledPath } from '../artwork/pathNodes';
 import { repeatPathData, transformPathData } from '../artwork/pathPlacement';
 import { drawCircle, drawRect } from '../artwork/pathShapes';
@@ -15,8 +16,6 @@ const YELLOW = '#FFE01A';
 const MARGIN = 56;
 const COLUMN_WIDTH = 204;
 const COLUMN_STEP = 228;
-const HALFTONE_STEP = 34;
-const HALFTONE_RADIUS_STEPS = 8;
 
 const BODY = { fontId: 'noto-sans', size: 21, lineHeight: 1.3, fill: BLACK } as const;
 const HEADLINE = {
@@ -38,17 +37,6 @@ const COLUMNS = [
 
 function getColumnX(index: number): number {
   return MARGIN + index * COLUMN_STEP;
-}
-
-/** Returns a disc of dots around the origin. The dots grow from its top row to its bottom row. */
-function drawHalftoneDisc(): string {
-  const sideCount = 2 * HALFTONE_RADIUS_STEPS + 1;
-  return repeatPathData(sideCount ** 2, (index) => {
-    const column = (index % sideCount) - HALFTONE_RADIUS_STEPS;
-    const row = Math.floor(index / sideCount) - HALFTONE_RADIUS_STEPS;
-    if (Math.hypot(column, row) > HALFTONE_RADIUS_STEPS + 0.4) return '';
-    return drawCircle(column * HALFTONE_STEP, row * HALFTONE_STEP, 9.5 + row * 0.85);
-  });
 }
 
 /** Returns concentric circles whose even-odd fill is rings that thicken toward the center. */

@@ -116,7 +116,7 @@ function createSkyline(): NodeData {
       stroke: createStroke(GOLD, 6, { dashPattern: [2.2, 1.6] }),
       pathData: mirrorPathData(windows, 500),
     }),
-    createFilledPath('Spire', BLACK, 'M490 364L500 252L510 364Z'),
+    createFilledPath('Spire', BLACK, 'M490 364L500 284L510 364Z'),
     ...crown,
     createFilledPath('Fanlight', GOLD_LEAF, fanlight),
     createFilledPath(
@@ -197,7 +197,7 @@ export const picturePalace: Template = {
     }),
     createText({
       ...CAPITALS,
-      content: 'Saturday 9 November · 9 pm',
+      content: 'Saturday 9 November · Doors 11 pm',
       y: 1198,
       size: 30,
       weight: 700,

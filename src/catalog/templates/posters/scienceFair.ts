@@ -1,6 +1,7 @@
 import { type NodeData } from '../../../document/nodeData';
 import { WHITE, type Color } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
   mirrorPathData,
@@ -24,7 +25,6 @@ const CORAL = '#FF5C7A';
 
 const PLANET = { x: 610, y: 330, rotation: 16 };
 const PLANET_RADIUS = 215;
-const ROCKET = { x: 222, y: 578, rotation: 36, scale: 0.86 };
 
 const BODY = { fontId: 'rubik', size: 28, fill: WHITE } as const;
 const LABEL = { ...BODY, size: 36, weight: 700 };
@@ -125,39 +125,23 @@ function createFlaskRocket(): NodeData {
     drawCircle(6, -92, 6) +
     drawCircle(-4, -126, 4);
   return createGroup({ name: 'Flask rocket' }, [
-    createFilledPath(
-      'Flame',
-      CORAL,
-      transformPathData('M-44 108C-66 160 -24 200 0 252C24 200 66 160 44 108Z', ROCKET),
-    ),
-    createFilledPath(
-      'Flame core',
-      YELLOW,
-      transformPathData('M-25 108C-36 140 -14 166 0 196C14 166 36 140 25 108Z', ROCKET),
-    ),
+    createFilledPath('Flame', CORAL, 'M-44 108C-66 160 -24 200 0 252C24 200 66 160 44 108Z'),
+    createFilledPath('Flame core', YELLOW, 'M-25 108C-36 140 -14 166 0 196C14 166 36 140 25 108Z'),
     createFilledPath(
       'Fins',
       CORAL,
-      transformPathData(
-        mirrorPathData('M58 -22C120 0 146 70 132 136C120 104 102 88 76 82Z'),
-        ROCKET,
-      ),
+      mirrorPathData('M58 -22C120 0 146 70 132 136C120 104 102 88 76 82Z'),
     ),
-    createFilledPath('Nozzle', VIOLET, transformPathData('M-44 88H44L54 114H-54Z', ROCKET)),
+    createFilledPath('Nozzle', VIOLET, 'M-44 88H44L54 114H-54Z'),
     createFilledPath(
       'Nose cone',
       CORAL,
-      transformPathData('M-32 -172C-32 -204 -16 -228 0 -242C16 -228 32 -204 32 -172Z', ROCKET),
+      'M-32 -172C-32 -204 -16 -228 0 -242C16 -228 32 -204 32 -172Z',
     ),
-    createFilledPath('Glass', INDIGO, transformPathData(flask, ROCKET)),
-    createFilledPath('Liquid', MINT, transformPathData(liquid, ROCKET)),
-    createFilledPath('Bubbles', WHITE, transformPathData(bubbles, ROCKET)),
-    createStrokedPath(
-      'Glass outline',
-      WHITE,
-      8,
-      transformPathData(`${flask}M-36 -170H36M20 -62H38M30 -40H48`, ROCKET),
-    ),
+    createFilledPath('Glass', INDIGO, flask),
+    createFilledPath('Liquid', MINT, liquid),
+    createFilledPath('Bubbles', WHITE, bubbles),
+    createStrokedPath('Glass outline', WHITE, 9, `${flask}M-36 -170H36M20 -62H38M30 -40H48`),
   ]);
 }
 
@@ -189,12 +173,12 @@ export const scienceFair: Template = {
     createPlanet(),
     createMoon(VIOLET, { x: 118, y: 130, scale: 1 }),
     createMoon(YELLOW, { x: 560, y: 626, scale: 0.5, rotation: 100 }),
-    createFlaskRocket(),
+    applyPlacement(createFlaskRocket(), { x: 222, y: 566, rotation: 36, scale: 0.86 }),
     createAtom(),
     createRect({
       name: 'Audience badge',
       x: 72,
-      y: 796,
+      y: 784,
       width: 300,
       height: 54,
       cornerRadius: 27,
@@ -213,7 +197,7 @@ export const scienceFair: Template = {
       ...LABEL,
       content: 'Open to all years',
       x: 92,
-      y: 806,
+      y: 794,
       width: 260,
       size: 28,
       align: 'center',

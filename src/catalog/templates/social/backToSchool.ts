@@ -75,7 +75,7 @@ export const backToSchool: Template = {
     }),
     createText({
       ...CENTERED_TEXT,
-      content: 'Monday 2 September · 8:30 am · Room 12',
+      content: 'Tuesday 3 September · 8:30 am · Room 12',
       x: 70,
       y: 1160,
       width: 860,
@@ -91,7 +91,7 @@ function createBackdrop(): GroupData {
   const rows = repeatPathData(20, (index) => `M0 ${(index + 0.5) * GRID_SPACING}H1000`);
   return createGroup({ name: 'Backdrop', locked: true }, [
     createStrokedPath('Grid', SKY, 2.5, columns + rows),
-    createFilledPath('Circle', SKY, drawCircle(500, 850, 390)),
+    createFilledPath('Circle', SKY, drawCircle(486, 800, 345)),
     createFilledPath('Desk', INK, drawRect(-10, DESK_Y, 1020, 250)),
     createOutlinedPath('Ruler', YELLOW, OUTLINE, drawRect(-10, DESK_Y, 1020, 40)),
     createStrokedPath(

@@ -5,9 +5,10 @@ import { createBranch } from '../artwork/foliage';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import { copyPathData, mirrorPathData, transformPathData } from '../artwork/pathPlacement';
+import { drawCircle } from '../artwork/pathShapes';
 import { drawRadialCopies } from '../artwork/radialShapes';
 import { createSparkle } from '../artwork/sparkle';
-import { createGroup, createPath, createRect, createStar, createText } from '../nodeBuilder';
+import { createGroup, createPath, createRect, createText } from '../nodeBuilder';
 import { createHardShadow, createStroke } from '../paintBuilder';
 import { type Template } from '../template';
 
@@ -15,6 +16,7 @@ const BLUE = '#1F3BE0';
 const LIGHT_BLUE = '#3050F5';
 const NAVY = '#0B1560';
 const LIME = '#DFFF4F';
+const AQUA = '#4FE3E0';
 const PINK = '#FF70B5';
 
 export const bigSale: Template = {
@@ -27,13 +29,12 @@ export const bigSale: Template = {
   createNodes: () => [
     createBackdrop(),
     createGroup({ name: 'Sparkles' }, [
-      createSparkle(936, 930, 28, LIME),
-      createSparkle(300, 214, 22, PINK),
-      createSparkle(330, 762, 20, WHITE),
-      createSparkle(566, 752, 22, LIME),
+      createSparkle(930, 200, 22, LIME),
+      createSparkle(262, 208, 22, WHITE),
+      createSparkle(44, 400, 16, LIME),
     ]),
-    applyPlacement(createIcePop(), { x: 128, y: 826, rotation: -16 }),
-    applyPlacement(createSunglasses(), { x: 756, y: 262, rotation: 9, scale: 0.92 }),
+    applyPlacement(createIcePop(), { x: 126, y: 832, rotation: -14 }),
+    applyPlacement(createSunglasses(), { x: 724, y: 256, rotation: 12, scale: 0.92 }),
     createText({
       content: 'This weekend only',
       x: 180,
@@ -47,21 +48,21 @@ export const bigSale: Template = {
       fill: WHITE,
     }),
     ...createHeadline().map((node) => applyPlacement(node, { x: 494, y: 520, rotation: -7 })),
-    ...createDiscountBadge().map((node) => applyPlacement(node, { x: 780, y: 790, rotation: 10 })),
+    ...createDiscountBadge().map((node) => applyPlacement(node, { x: 790, y: 802, rotation: 10 })),
     createRect({
       name: 'Button',
-      x: 236,
-      y: 816,
+      x: 240,
+      y: 836,
       width: 350,
       height: 98,
       cornerRadius: 49,
       fill: WHITE,
-      shadow: createHardShadow(NAVY, 9),
+      shadow: createHardShadow(BLUE, 9),
     }),
     createText({
       content: 'Shop in store',
-      x: 266,
-      y: 843,
+      x: 270,
+      y: 863,
       width: 290,
       size: 36,
       weight: 800,
@@ -71,11 +72,18 @@ export const bigSale: Template = {
   ],
 };
 
+function drawWaves(x: number, y: number): string {
+  return `M${x} ${y}q50 -30 100 0${'t100 0'.repeat(10)}V1010H${x}Z`;
+}
+
 function createBackdrop(): GroupData {
   const rays = transformPathData(drawRadialCopies('M0 0L-74 -750H74Z', 16), { x: 500, y: 500 });
-  const frond = { leafShape: 'blade', leafCount: 17, leafLength: 150, color: NAVY } as const;
+  const frond = { leafShape: 'blade', leafCount: 17, leafLength: 150, color: AQUA } as const;
   return createGroup({ name: 'Backdrop', locked: true }, [
     createFilledPath('Rays', LIGHT_BLUE, rays),
+    createFilledPath('Sun', PINK, drawCircle(500, 540, 360)),
+    createFilledPath('Surf', AQUA, drawWaves(-75, 734)),
+    createFilledPath('Sea', NAVY, drawWaves(-25, 768)),
     createBranch({ ...frond, stem: [-90, -70, 60, -10, 110, 150] }),
     createBranch({
       ...frond,
@@ -111,45 +119,58 @@ function createHeadline(): NodeData[] {
       size: 128,
       fontId: 'pacifico',
       fill: WHITE,
+      stroke: createStroke(NAVY, 6),
       shadow: createHardShadow(NAVY, 6),
     }),
   ];
 }
 
 function createDiscountBadge(): NodeData[] {
-  const label = { x: -112, width: 224, align: 'center', fill: NAVY } as const;
+  const label = { x: -84, width: 168, align: 'center' } as const;
+  const stripe = 'M-58 -139A151 151 0 0 1 58 -139Q54 -112 38 -92H-38Q-54 -112 -58 -139Z';
   return [
-    createStar({
-      name: 'Discount badge',
-      centerX: 0,
-      centerY: 0,
-      radius: 156,
-      pointCount: 20,
-      innerRadiusRatio: 0.87,
-      fill: PINK,
-      shadow: createHardShadow(NAVY, 9),
+    createGroup({ name: 'Swim ring' }, [
+      createFilledPath('Ring', WHITE, drawCircle(0, 0, 151)),
+      createFilledPath(
+        'Stripes',
+        PINK,
+        transformPathData(drawRadialCopies(stripe, 4), { rotation: 45 }),
+      ),
+      createStrokedPath('Outline', NAVY, 7, drawCircle(0, 0, 152)),
+      createFilledPath('Center', NAVY, drawCircle(0, 0, 102)),
+    ]),
+    createText({
+      ...label,
+      content: '50%',
+      y: -52,
+      size: 72,
+      lineHeight: 1,
+      weight: 900,
+      fill: LIME,
     }),
-    createText({ ...label, content: '50%', y: -66, size: 94, lineHeight: 1, weight: 900 }),
-    createText({ ...label, content: 'OFF', y: 30, size: 40, weight: 800, letterSpacing: 0.16 }),
+    createText({
+      ...label,
+      content: 'OFF',
+      y: 22,
+      size: 32,
+      weight: 800,
+      letterSpacing: 0.16,
+      fill: WHITE,
+    }),
   ];
 }
 
 function createIcePop(): GroupData {
   const body = 'M-50 44V-44A50 50 0 0 1 50 -44V44Q50 58 36 58H-36Q-50 58 -50 44Z';
-  const shadow = createHardShadow(NAVY, 8);
   return createGroup({ name: 'Ice pop' }, [
-    createPath({
-      name: 'Stick',
-      pathData: 'M-12 50H12V104A12 12 0 0 1 -12 104Z',
-      fill: WHITE,
-      shadow,
-    }),
-    createPath({ name: 'Ice', pathData: body, fill: LIME, shadow }),
+    createFilledPath('Stick', WHITE, 'M-12 50H12V104A12 12 0 0 1 -12 104Z'),
+    createFilledPath('Ice', LIME, body),
     createFilledPath(
       'Topping',
       PINK,
       'M-50 -4V-44A50 50 0 0 1 50 -44V-10C34 -22 30 -8 30 2C30 22 4 22 4 2C4 -16 -18 -16 -22 -4S-42 8 -50 -4Z',
     ),
+    createStrokedPath('Outline', NAVY, 6, body),
     createStrokedPath('Glint', WHITE, 8, 'M-30 -36Q-32 -62 -14 -72'),
   ]);
 }
@@ -161,7 +182,7 @@ function createSunglasses(): GroupData {
   const lens = 'M36 -12C46 -34 122 -40 136 -24C144 14 122 42 86 42C54 42 34 18 36 -12Z';
   const glint = 'M62 10L90 -16M86 18L106 0';
   return createGroup({ name: 'Sunglasses' }, [
-    createPath({ name: 'Frame', pathData: frame, fill: PINK, shadow: createHardShadow(NAVY, 9) }),
+    createPath({ name: 'Frame', pathData: frame, fill: WHITE, shadow: createHardShadow(NAVY, 9) }),
     createFilledPath('Lenses', NAVY, mirrorPathData(lens)),
     createStrokedPath('Glints', WHITE, 8, copyPathData(glint, [{ x: 0 }, { x: -172 }])),
   ]);

@@ -2,6 +2,7 @@ import { type Artwork } from '../../../document/artwork';
 import { type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { drawLeaf } from '../artwork/foliage';
 import { applyPlacement } from '../artwork/nodePlacement';
 import {
   copyPathData,
@@ -89,7 +90,7 @@ export const citrusFizz: Template = {
       rotation: -6,
       fill: YELLOW,
     }),
-    ...createBadge().map((node) => applyPlacement(node, { x: 200, y: 618, rotation: -12 })),
+    ...createBadge().map((node) => applyPlacement(node, { x: 208, y: 618, rotation: -12 })),
     createText({
       content: 'From Friday at\nJuniper Soda Bar',
       x: 64,
@@ -206,11 +207,11 @@ function createDrinkArtwork(): Artwork {
     x: 380,
     y: 380,
   });
-  const leaves = copyPathData('M0 0C-34 -22 -30 -70 0 -104C30 -70 34 -22 0 0Z', [
+  const leaves = copyPathData(drawLeaf('oval', 104), [
     { x: 212, y: 470, rotation: -76 },
     { x: 212, y: 470, rotation: -6, scale: 0.85 },
-    { x: 596, y: 540, rotation: 30, scale: 1.2 },
-    { x: 606, y: 560, rotation: 68 },
+    { x: 556, y: 520, rotation: 8 },
+    { x: 570, y: 536, rotation: 56 },
   ]);
   return createArtwork(FRAME, [
     { pathData: rays, fill: createSolidPaint(ROSE, 0.55) },
@@ -228,6 +229,6 @@ function createDrinkArtwork(): Artwork {
     { pathData: leaves, fill: GREEN },
     ...createOrangeSliceLayers({ x: 504, y: 204, scale: 0.94 }),
     ...createGlassLayers(),
-    ...createOrangeSliceLayers({ x: 536, y: 586, scale: 0.88, rotation: 14 }),
+    ...createOrangeSliceLayers({ x: 512, y: 586, scale: 0.84, rotation: 14 }),
   ]);
 }

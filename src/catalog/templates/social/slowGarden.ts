@@ -1,6 +1,7 @@
 import { type GroupData, type NodeData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
+import { drawLeaf } from '../artwork/foliage';
 import { applyPlacement } from '../artwork/nodePlacement';
 import { createFilledPath, createStrokedPath } from '../artwork/pathNodes';
 import {
@@ -25,24 +26,23 @@ const GREEN = '#35695A';
 const SAGE = '#86AA94';
 
 const TEXT_X = 80;
-const QUOTE_TEXT = {
-  x: TEXT_X,
-  width: 490,
-  fontId: 'playfair-display',
-  letterSpacing: -0.015,
-} as const;
+const SEEDLINGS: Placement[] = [
+  { x: 120, y: 800, scale: 0.36 },
+  { x: 250, y: 803, scale: 0.5, isMirrored: true },
+  { x: 400, y: 800, scale: 0.72 },
+];
 /** Where each stem meets the soil. */
 const ROOT_CROWNS: Placement[] = [
-  { x: 660, y: 752, scale: 0.72, rotation: 32, isMirrored: true },
-  { x: 770, y: 738, scale: 1 },
+  { x: 661, y: 754, scale: 0.72, rotation: 32, isMirrored: true },
+  { x: 771, y: 738, scale: 1 },
   { x: 866, y: 734, scale: 0.56, rotation: -22, isMirrored: true },
 ];
 const PEBBLES: Placement[] = [
-  { x: 420, y: 850, rotation: -14 },
-  { x: 456, y: 872, scale: 0.55, rotation: 20 },
-  { x: 540, y: 940, scale: 0.8, rotation: 10 },
+  { x: 500, y: 850, scale: 0.7, rotation: -14 },
+  { x: 560, y: 944, rotation: 10 },
+  { x: 598, y: 962, scale: 0.55, rotation: -20 },
   { x: 916, y: 936, scale: 0.9, rotation: -24 },
-  { x: 250, y: 820, scale: 0.6, rotation: 12 },
+  { x: 50, y: 860, scale: 0.6, rotation: 12 },
 ];
 
 export const slowGarden: Template = {
@@ -55,41 +55,41 @@ export const slowGarden: Template = {
   createNodes: () => [
     createCircle({ name: 'Sun', centerX: 860, centerY: 396, radius: 246, fill: BUTTER }),
     createPoppies(),
+    createSeedlings(),
     createSoil(),
     createQuotationMark(),
     createText({
-      ...QUOTE_TEXT,
-      content: 'Roots grow\nlong before\nanything',
-      y: 168,
-      size: 92,
-      lineHeight: 1.1,
+      name: 'Quote',
+      content: 'Roots grow quietly, long before a single flower opens.',
+      x: TEXT_X,
+      y: 176,
+      width: 460,
+      size: 76,
+      fontId: 'playfair-display',
+      weight: 700,
+      italic: true,
+      letterSpacing: -0.015,
+      lineHeight: 1.14,
+      sizing: 'wrap',
       fill: AUBERGINE,
     }),
     createText({
-      ...QUOTE_TEXT,
-      content: 'blooms.',
-      y: 478,
-      size: 152,
-      italic: true,
-      lineHeight: 1,
-      fill: RED,
-    }),
-    createText({
-      content: 'Notes from a slow garden',
-      x: TEXT_X,
-      y: 660,
-      width: 470,
+      content: 'Notes from\na slow garden',
+      x: 190,
+      y: 82,
+      width: 380,
+      lineHeight: 1.3,
       size: 23,
       weight: 600,
       uppercase: true,
       letterSpacing: 0.14,
-      fill: AUBERGINE,
+      fill: RED,
     }),
     createText({
       content: '@fernandfable',
       x: TEXT_X,
-      y: 900,
-      width: 360,
+      y: 924,
+      width: 270,
       size: 26,
       weight: 500,
       fill: LILAC,
@@ -110,20 +110,32 @@ function createSoil(): GroupData {
     'M0 20C-14 44 -48 44 -60 92M0 36C20 60 56 60 68 116M0 80C-10 110 -40 120 -46 172M3 112C14 140 36 150 40 196';
   const rootHairs =
     'M-36 53Q-30 76 -36 98M-48 66Q-66 68 -78 80M36 64Q34 90 44 110M60 92Q80 100 88 124M-30 122Q-54 126 -66 146M-22 114Q-16 146 -24 164M26 150Q50 152 62 170M-1 168Q-16 184 -18 208M68 116Q70 134 66 144';
+  const roots = [...ROOT_CROWNS, ...SEEDLINGS];
   return createGroup({ name: 'Soil and roots', locked: true }, [
     createFilledPath(
       'Soil',
       AUBERGINE,
-      'M-10 770C180 740 380 786 580 764S860 724 1010 742V1010H-10Z',
+      'M-10 800C180 786 380 822 560 774S860 724 1010 742V1010H-10Z',
     ),
     createFilledPath(
       'Pebbles',
       createSolidPaint(LAVENDER, 0.22),
       copyPathData(drawEllipse(0, 0, 20, 12), PEBBLES),
     ),
-    createFilledPath('Taproots', BUTTER, copyPathData(taproot, ROOT_CROWNS)),
-    createStrokedPath('Side roots', BUTTER, 3, copyPathData(sideRoots, ROOT_CROWNS)),
-    createStrokedPath('Root hairs', BUTTER, 1.6, copyPathData(rootHairs, ROOT_CROWNS)),
+    createFilledPath('Taproots', BUTTER, copyPathData(taproot, roots)),
+    createStrokedPath('Side roots', BUTTER, 3, copyPathData(sideRoots, roots)),
+    createStrokedPath('Root hairs', BUTTER, 1.6, copyPathData(rootHairs, roots)),
+  ]);
+}
+
+function createSeedlings(): GroupData {
+  const leaf = drawLeaf('oval', 92);
+  const leftLeaf = transformPathData(leaf, { x: -2, y: -84, rotation: -58, scale: 0.84 });
+  const rightLeaf = transformPathData(leaf, { x: 4, y: -118, rotation: 40 });
+  return createGroup({ name: 'Seedlings' }, [
+    createFilledPath('Lower leaves', SAGE, copyPathData(leftLeaf, SEEDLINGS)),
+    createFilledPath('Upper leaves', GREEN, copyPathData(rightLeaf, SEEDLINGS)),
+    createStrokedPath('Stems', GREEN, 4, copyPathData('M0 6C6 -40 -12 -84 6 -122', SEEDLINGS)),
   ]);
 }
 
@@ -137,9 +149,9 @@ function createPoppies(): GroupData {
       'Back leaves',
       SAGE,
       copyPathData(leaf, [
-        { x: 768, y: 750, rotation: -20, scale: 1.1 },
+        { x: 768, y: 744, rotation: -27, scale: 0.84 },
         { x: 866, y: 744, rotation: 36, scale: 0.8 },
-        { x: 768, y: 540, rotation: 14, scale: 0.86 },
+        { x: 762, y: 500, rotation: 26, scale: 0.74 },
       ]),
     ),
     createFilledPath(

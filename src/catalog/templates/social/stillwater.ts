@@ -3,6 +3,7 @@ import { type GroupData } from '../../../document/nodeData';
 import { createSolidPaint } from '../../../document/paint';
 import { SIZE_PRESETS } from '../../sizePresets';
 import { createBranch } from '../artwork/foliage';
+import { BIRD, CLOUD } from '../artwork/motifs';
 import { mirrorAcrossPage } from '../artwork/nodePlacement';
 import { createStrokedPath } from '../artwork/pathNodes';
 import { copyPathData, mirrorPathData } from '../artwork/pathPlacement';
@@ -48,7 +49,7 @@ const NEAR_TREES = [
   { x: 44, y: 850, scale: 3.3 },
   { x: 146, y: 866, scale: 1.9 },
   { x: 700, y: 866, scale: 3.9 },
-  { x: 594, y: 874, scale: 1.8 },
+  { x: 574, y: 884, scale: 1.6 },
 ];
 const RIPPLES = [
   { x: 400, y: 618, scale: 1.7 },
@@ -185,7 +186,6 @@ function createLandscape(): Artwork {
 }
 
 function createSkyLayers() {
-  const cloud = 'M-80 0C-70 -16 -50 -18 -38 -14C-28 -40 14 -42 28 -18C48 -24 72 -16 84 0Z';
   return [
     {
       pathData: drawRect(0, 0, 740, 600),
@@ -195,14 +195,14 @@ function createSkyLayers() {
     { pathData: drawCircle(400, 360, 140), fill: createSolidPaint(CREAM, 0.28) },
     { pathData: drawCircle(400, 360, 92), fill: CREAM },
     {
-      pathData: copyPathData(cloud, [
+      pathData: copyPathData(CLOUD, [
         { x: 210, y: 190, scale: 1 },
-        { x: 630, y: 270, scale: 0.8 },
+        { x: 610, y: 270, scale: 0.8 },
       ]),
       fill: createSolidPaint(CREAM, 0.65),
     },
     {
-      pathData: copyPathData('M-22 -6Q-8 -12 0 0Q8 -14 24 -10Q8 -7 0 7Q-8 -5 -22 -6Z', BIRDS),
+      pathData: copyPathData(BIRD, BIRDS),
       fill: PINE,
     },
   ];
