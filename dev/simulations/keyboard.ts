@@ -21,7 +21,8 @@ const STYLE_SHEET = `
     height: var(--keyboard-height, 0);
     overflow: hidden;
     /* Behind an opaque element, Chromium skips the wrong part of a WebGL canvas. */
-    background: #8e909afe;
+    background: #8e909ae6;
+    backdrop-filter: blur(12px);
     color: white;
     font: 15px sans-serif;
   }`;

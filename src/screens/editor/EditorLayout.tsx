@@ -31,7 +31,7 @@ export const EditorLayout = observer(function EditorLayout({
 }) {
   const { panels, selection, tools } = session.editor;
   const styles = useStyles();
-  const { isTablet, insets } = useLayout();
+  const { isTablet, isShort, insets } = useLayout();
   const showContextMenu = useContextMenu();
   const dock = useDockState();
   const keyboardHeight = useKeyboardHeight();
@@ -40,6 +40,9 @@ export const EditorLayout = observer(function EditorLayout({
   const coveredHeight = Math.max(0, (isTablet ? keyboardHeight : sheetHeight) - bottomBarsHeight);
   // A tool's action bar can hold a number field, which must stay above the keyboard.
   const hasActionBar = !isTablet && sheetHeight === 0 && tools.activeToolId !== 'select';
+
+  // A phone in landscape has width to spare, and the page needs the height.
+  const hasToolsAtTop = isTablet && isShort;
 
   const isInMode = tools.activeToolId !== 'select' || selection.isMultiSelecting;
   useBackHandler(isInMode && panels.openPanelId === null, () => {
@@ -58,6 +61,7 @@ export const EditorLayout = observer(function EditorLayout({
         <TopBar
           session={session}
           onLayersPress={isTablet ? dock.toggleLayers : () => panels.togglePanel('layers')}
+          toolBar={hasToolsAtTop && <ToolBar />}
         />
         <View style={styles.workspace}>
           <View style={styles.column}>
@@ -81,7 +85,11 @@ export const EditorLayout = observer(function EditorLayout({
         >
           {panels.isPageStripOpen && <PageStrip />}
           {!isTablet && <ContextBar />}
-          <ToolBar />
+          {!hasToolsAtTop && (
+            <View style={styles.toolRow}>
+              <ToolBar />
+            </View>
+          )}
         </View>
       </View>
       {!isTablet && <PanelSheet onCoveredHeightChange={setSheetHeight} />}
@@ -93,5 +101,6 @@ export const EditorLayout = observer(function EditorLayout({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
   column: { flex: 1 },
+  toolRow: { borderTopWidth: 1, borderTopColor: colors.border },
   workspace: { flex: 1, flexDirection: 'row' },
 }));

@@ -11,6 +11,7 @@ import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mo
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Ungroup from 'lucide-react-native/icons/ungroup';
 
+import { getPage } from '../../document/design';
 import { isNodeHidden } from '../../document/tree';
 import {
   deleteSelection,
@@ -38,6 +39,7 @@ export function getSelectionActions(editor: Editor) {
   const { nodeIds, unlockedNodeIds } = selection;
   const hasLockedNode = unlockedNodeIds.length < nodeIds.length;
   const hasHiddenNode = nodeIds.some((nodeId) => isNodeHidden(design, nodeId));
+  const isPageEmpty = getPage(design, selection.pageId).rootLayerIds.length === 0;
   const hasGroup = unlockedNodeIds.some((nodeId) => design.nodes[nodeId]?.type === 'group');
   const createAction = (
     label: string,
@@ -54,7 +56,7 @@ export function getSelectionActions(editor: Editor) {
       ...createAction('Delete', Trash2, deleteSelection, unlockedNodeIds.length > 0),
       isDestructive: true,
     },
-    selectAll: createAction('Select all', SquareDashed, selectAllNodes),
+    selectAll: createAction('Select all', SquareDashed, selectAllNodes, !isPageEmpty),
     selectMore: createAction(
       'Select more',
       SquareDashedMousePointer,

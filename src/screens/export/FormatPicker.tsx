@@ -4,6 +4,7 @@ import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../ui/theme/tokens';
+import { useLayout } from '../../ui/theme/useLayout';
 import { type ExportFormat } from './exportSettings';
 
 const FORMATS: readonly { format: ExportFormat; label: string; description: string }[] = [
@@ -23,6 +24,7 @@ interface FormatPickerProps {
 
 export function FormatPicker({ value, hasDesignFile, onChange }: FormatPickerProps) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   const formats = FORMATS.filter(({ format }) => hasDesignFile || format !== 'design');
   return (
     <View role="radiogroup" aria-label="Format" style={styles.grid}>
@@ -34,7 +36,7 @@ export function FormatPicker({ value, hasDesignFile, onChange }: FormatPickerPro
           accessibilityHint={description}
           checked={format === value}
           onPress={() => onChange(format)}
-          style={[styles.tile, format === value && styles.selected]}
+          style={[styles.tile, hasLargeText && styles.wide, format === value && styles.selected]}
         >
           <Text weight="semibold" color={format === value ? 'accent' : 'text'}>
             {label}
@@ -62,6 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  wide: { flexBasis: '45%' },
   // The padding makes up for the wider border, so that the labels stay still.
   selected: {
     paddingHorizontal: SPACING.md - 1,

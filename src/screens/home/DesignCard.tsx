@@ -59,7 +59,7 @@ export const DesignCard = memo(function DesignCard({
           )}
         </View>
         <View style={styles.labels}>
-          <Text variant="label" weight="semibold" numberOfLines={1} style={styles.name}>
+          <Text variant="label" weight="semibold" numberOfLines={2} style={styles.name}>
             {summary.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>

@@ -42,7 +42,7 @@ export function GalleryCard({ template, size, width, busy, onPress }: GalleryCar
         </View>
       </View>
       <View style={styles.labels}>
-        <Text variant="label" weight="semibold" numberOfLines={1}>
+        <Text variant="label" weight="semibold" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" color="textMuted">

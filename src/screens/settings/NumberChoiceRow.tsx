@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../ui/components/inputs/SegmentedControl';
 import { Text } from '../../ui/components/Text';
 import { SPACING } from '../../ui/theme/tokens';
+import { useLayout } from '../../ui/theme/useLayout';
 
 const CONTROL_WIDTH = 208;
 
@@ -21,7 +22,7 @@ export function NumberChoiceRow<Value extends number>({
   suffix = '',
   ...controlProps
 }: NumberChoiceRowProps<Value>) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useLayout();
   const options = values.map((value) => ({ value, label: `${value}${suffix}` }));
   return (
     <View style={styles.row}>

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -17,6 +18,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ title, message, icon, illustration, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { isShort } = useLayout();
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -24,7 +26,7 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
       contentContainerStyle={styles.content}
     >
       {illustration}
-      {icon && (
+      {icon && !isShort && (
         <View style={styles.badge}>
           <Icon icon={icon} size={26} color="accent" />
         </View>

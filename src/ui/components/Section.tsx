@@ -32,6 +32,6 @@ export function SectionTitle({ title, style }: { title: string; style: StyleProp
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

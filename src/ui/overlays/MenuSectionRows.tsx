@@ -58,7 +58,7 @@ function IconItemContent({ item }: { item: MenuItem }) {
   return (
     <>
       {item.icon && <Icon icon={item.icon} size={20} color={getItemColor(item)} />}
-      <Text variant="toolLabel" color="textMuted" align="center">
+      <Text variant="toolLabel" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
         {item.label}
       </Text>
     </>
@@ -85,7 +85,13 @@ function getItemColor({ isDestructive, selected }: MenuItem): ColorName {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border },
-  iconItem: { flex: 1, alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.md },
+  iconItem: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.md,
+  },
   listItem: {
     flex: 1,
     flexDirection: 'row',

@@ -62,7 +62,7 @@ export const FIXED_COLORS = {
   thumb: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.48)',
   /** Outlines artwork or a swatch whose color may equal its background. */
-  hairline: 'rgba(128, 128, 128, 0.24)',
+  hairline: 'rgba(128, 128, 128, 0.36)',
   /**
    * An invisible background. On Android a gesture beneath a view with no background takes the view's
    * touches, and `transparent` counts as no background.

@@ -6,7 +6,7 @@ export const ASSET_FLOWS: Flow[] = [
     url: BLANK_PAGE_URL,
     states: {
       'assets-shapes': [...BLANK_PAGE_STEPS, pressControls('Shape')],
-      'assets-icons': [pressControls('Icons')],
+      'assets-icons': [pressControls('Done', 'Icon')],
       'assets-emoji': [pressControls('Done', 'Emoji')],
       'assets-no-match': [typeText(/^Search \d+/, 'zeppelin')],
       'assets-search': [typeText(/^Search \d+/, 'party')],

@@ -32,7 +32,7 @@ export const HOME_FLOWS: Flow[] = [
       ],
       'home-loading': [
         startSimulation('filesStalled'),
-        pressControls('New', 'Golden Hour'),
+        pressControls('OK', 'New', 'Golden Hour'),
         waitForCanvas,
         pressControls('Back'),
       ],

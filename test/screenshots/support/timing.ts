@@ -45,6 +45,7 @@ export async function waitUntilSettled(page: Page): Promise<void> {
         [...document.querySelectorAll('[aria-busy=true], [role=progressbar]')].some(
           (element) => element.checkVisibility() && element.getBoundingClientRect().y < innerHeight,
         );
+      const hasPendingImage = () => [...document.images].some((image) => !image.complete);
       let quietFrameCount = 0;
       const observer = new MutationObserver(() => (quietFrameCount = 0));
       observer.observe(document.body, { attributes: true, childList: true, subtree: true });
@@ -53,7 +54,8 @@ export async function waitUntilSettled(page: Page): Promise<void> {
         if (performance.now() > deadlineMs) throw new Error(`still changing after ${timeoutMs} ms`);
         await new Promise(requestAnimationFrame);
         await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
-        quietFrameCount = isLoading() && !isStalled ? 0 : quietFrameCount + 1;
+        const isBusy = hasPendingImage() || (isLoading() && !isStalled);
+        quietFrameCount = isBusy ? 0 : quietFrameCount + 1;
       }
       observer.disconnect();
     },

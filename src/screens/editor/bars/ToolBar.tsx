@@ -7,6 +7,7 @@ import { Touchable } from '../../../ui/components/Touchable';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { useToolBarItems, type ToolBarItem } from './useToolBarItems';
 
 /** Nine tools fit on a phone that is 390 pt wide. `hitSlop` makes up the touch target. */
@@ -16,6 +17,8 @@ const MAX_TOOL_WIDTH = 68;
 export const ToolBar = observer(function ToolBar() {
   const { panels, tools } = useEditor();
   const styles = useStyles();
+  const { fontScale } = useLayout();
+  const widthRange = { minWidth: MIN_TOOL_WIDTH * fontScale, maxWidth: MAX_TOOL_WIDTH * fontScale };
   const items = useToolBarItems();
   const activeItem =
     items.find((item) => 'panelId' in item && item.panelId === panels.openPanelId) ??
@@ -51,17 +54,12 @@ export const ToolBar = observer(function ToolBar() {
             selected={isActive}
             hitSlop={1}
             onPress={() => activateItem(item)}
-            style={styles.tool}
+            style={[styles.tool, widthRange]}
           >
             <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
               <Icon icon={item.icon} color={isActive ? 'accent' : 'text'} />
             </View>
-            <Text
-              variant="toolLabel"
-              color={isActive ? 'accent' : 'textMuted'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.5}
-            >
+            <Text variant="toolLabel" color={isActive ? 'accent' : 'textMuted'} numberOfLines={1}>
               {item.label}
             </Text>
           </Touchable>
@@ -72,14 +70,12 @@ export const ToolBar = observer(function ToolBar() {
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  bar: { flexGrow: 0, borderTopWidth: 1, borderTopColor: colors.border },
+  bar: { flexGrow: 0 },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
   tool: {
     flexGrow: 1,
     alignItems: 'center',
     gap: 3,
-    minWidth: MIN_TOOL_WIDTH,
-    maxWidth: MAX_TOOL_WIDTH,
     paddingTop: SPACING.sm,
     paddingBottom: 6,
   },

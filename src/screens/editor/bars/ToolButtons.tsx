@@ -28,5 +28,5 @@ export function ToolButtons({ action }: { action: ToolAction }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { observer } from 'mobx-react-lite';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { canUndoEdit, redoEdit, undoEdit } from '../../../editor/actions/history';
@@ -18,9 +19,11 @@ import { DesignTitle } from '../saving/DesignTitle';
 interface TopBarProps {
   session: EditorSession;
   onLayersPress: () => void;
+  /** Shown after the title. */
+  toolBar: ReactNode;
 }
 
-export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBarProps) {
+export const TopBar = observer(function TopBar({ session, onLayersPress, toolBar }: TopBarProps) {
   const { document, panels, selection } = session.editor;
   const styles = useStyles();
   const { designId } = session;
@@ -34,6 +37,7 @@ export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBa
     <View role="toolbar" style={styles.bar}>
       <IconButton label="Back" icon={ChevronLeft} onPress={() => router.dismissTo('/')} />
       <DesignTitle session={session} />
+      {toolBar && <View style={styles.toolBar}>{toolBar}</View>}
       <IconButton
         label="Undo"
         icon={Undo2}
@@ -64,6 +68,7 @@ export const TopBar = observer(function TopBar({ session, onLayersPress }: TopBa
 });
 
 const useStyles = createThemedStyles((colors) => ({
+  toolBar: { width: '54%' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

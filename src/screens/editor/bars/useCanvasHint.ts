@@ -18,7 +18,7 @@ interface Hint {
 const FIRST_USE_TIPS = [
   {
     id: 'blankPage',
-    message: 'Add text, shapes or photos below',
+    message: 'Start with text, a shape or an image',
     isRelevant: ({ document, selection }: Editor) =>
       getPage(document.design, selection.pageId).rootLayerIds.length === 0,
   },
@@ -42,6 +42,9 @@ export function useCanvasHint(): Hint | null {
   const { panels, selection, tools } = editor;
   const { preferences } = useApp();
   const showError = useErrorDialog();
+
+  // The hint would cover the loupe.
+  if (tools.activeToolId === 'eyedropper' && editor.pointer.isDragging) return null;
 
   const { getHint, ActionBar } = TOOL_CONTROLS[tools.activeToolId] ?? {};
   if (getHint) {

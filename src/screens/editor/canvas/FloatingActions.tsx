@@ -21,8 +21,10 @@ interface FloatingActionsProps {
 
 /** Shows `children` beside the selection while neither the selection nor the camera is moving. */
 export const FloatingActions = observer(function FloatingActions(props: FloatingActionsProps) {
-  const { selection, tools } = useEditor();
+  const { panels, selection, tools } = useEditor();
   if (selection.nodeIds.length === 0 || tools.activeToolId !== 'select') return null;
+  // The bar would hide part of what the open panel is styling.
+  if (panels.openPanelId !== null) return null;
   return <PositionedActions {...props} />;
 });
 

@@ -41,10 +41,10 @@ export function getImageEntries(editor: Editor, node: ImageNode): PropertyEntry[
     ...frameEntries,
     {
       label: 'Flip horizontally',
-      icon: FlipHorizontal2,
+      icon: FlipVertical2,
       onPress: () => flipSelection(editor, 'x'),
     },
-    { label: 'Flip vertically', icon: FlipVertical2, onPress: () => flipSelection(editor, 'y') },
+    { label: 'Flip vertically', icon: FlipHorizontal2, onPress: () => flipSelection(editor, 'y') },
     { label: 'Trace', icon: WandSparkles, onPress: () => openTraceScreen(editor, node.id) },
     ...(isPhotoFrame(node)
       ? [{ label: 'Remove photo', icon: ImageMinus, onPress: removePhoto }]

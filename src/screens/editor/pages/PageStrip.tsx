@@ -109,7 +109,7 @@ function useCenteredIndex(index: number | null) {
   const [contentWidth, setContentWidth] = useState(0);
   useEffect(() => {
     if (index !== null && contentWidth > 0)
-      ref.current?.scrollToIndex({ index, viewPosition: 0.5 });
+      ref.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   }, [index, contentWidth]);
   return { ref, onContentSizeChange: (width: number) => setContentWidth(width) };
 }

@@ -7,6 +7,7 @@ import { applyPalette } from '../../../editor/color/applyPalette';
 import { Notice } from '../../../ui/components/Notice';
 import { Section } from '../../../ui/components/Section';
 import { Text } from '../../../ui/components/Text';
+import { TileGrid } from '../../../ui/components/TileGrid';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
@@ -25,7 +26,7 @@ export const DesignColorsPanel = observer(function DesignColorsPanel() {
     <>
       <ColorReplacer colors={colors} owners={[...design.pages, ...getColorSchemeNodes(design)]} />
       <Section title="Palettes">
-        <View style={styles.grid}>
+        <TileGrid columnCount={3}>
           {PALETTES.map((palette) => (
             <Touchable
               key={palette.name}
@@ -43,15 +44,14 @@ export const DesignColorsPanel = observer(function DesignColorsPanel() {
               </Text>
             </Touchable>
           ))}
-        </View>
+        </TileGrid>
       </Section>
     </>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  palette: { flexBasis: '30%', flexGrow: 1, gap: SPACING.xs },
+  palette: { gap: SPACING.xs },
   stripes: {
     flexDirection: 'row',
     height: 36,

@@ -55,7 +55,7 @@ export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: Pa
           </DockScrollView>
         </DockSection>
       )}
-      {(dock.hasRoomForBoth || !panel) && (
+      {(dock.hasRoomForBoth || dock.isLayersExpanded) && (
         <>
           <View style={styles.divider} />
           <DockSection

@@ -8,25 +8,18 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { SPACING } from '../../../ui/theme/tokens';
 import { TOOL_CONTROLS } from '../bars/toolControls';
 import { OpacityPanel } from '../paint/OpacityPanel';
+import { type PropertyEntry } from './propertyEntry';
 import { usePropertyEntries } from './usePropertyEntries';
 
-/** What the dock shows while no panel is open. */
+/** What the dock shows while no panel is open. A leading action, such as Group, stays on top. */
 export const PropertyList = observer(function PropertyList() {
   const { selection, tools } = useEditor();
   const entries = usePropertyEntries();
   const properties = entries.filter(({ panelId }) => panelId);
-  const actions = entries.filter(({ panelId }) => !panelId);
   const ActionBar = TOOL_CONTROLS[tools.activeToolId]?.ActionBar;
   return (
     <>
-      {ActionBar && <ActionBar />}
-      {!ActionBar && actions.length > 0 && (
-        <View style={styles.actions}>
-          {actions.map(({ label, icon, onPress }) => (
-            <Chip key={label} label={label} icon={icon} onPress={onPress} />
-          ))}
-        </View>
-      )}
+      {ActionBar ? <ActionBar /> : <ActionChips entries={entries.slice(0, 1)} />}
       <View>
         {properties.map(({ label, panelId, icon, preview, value, onPress }) =>
           panelId === 'opacity' ? (
@@ -43,9 +36,22 @@ export const PropertyList = observer(function PropertyList() {
           ),
         )}
       </View>
+      {!ActionBar && <ActionChips entries={entries.slice(1)} />}
     </>
   );
 });
+
+function ActionChips({ entries }: { entries: readonly PropertyEntry[] }) {
+  const actions = entries.filter(({ panelId }) => !panelId);
+  if (actions.length === 0) return null;
+  return (
+    <View style={styles.actions}>
+      {actions.map(({ label, icon, onPress }) => (
+        <Chip key={label} label={label} icon={icon} onPress={onPress} />
+      ))}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { type EditorSession } from '../../../editor/session/EditorSession';
@@ -11,8 +12,6 @@ import { MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/
 import { useLayout } from '../../../ui/theme/useLayout';
 import { promptDesignName } from '../../promptDesignName';
 
-/** The top bar's six buttons and its margin. */
-const RESERVED_WIDTH = 6 * TOUCH_TARGET_SIZE + SPACING.sm;
 const AVERAGE_CHARACTER_WIDTH = 9;
 /** Two lines of the name at this scale fill the bar. */
 const MAX_NAME_FONT_SCALE = 1.3;
@@ -24,8 +23,9 @@ export const DesignTitle = observer(function DesignTitle({ session }: { session:
   const { settings } = useApp();
   const { saver, editor } = session;
   const { name } = editor.document.design;
-  const { width, fontScale } = useLayout();
-  const fitsOneLine = name.length * AVERAGE_CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
+  const { fontScale } = useLayout();
+  const [width, setWidth] = useState(Infinity);
+  const fitsOneLine = name.length * AVERAGE_CHARACTER_WIDTH * fontScale <= width;
   const isAutoSaveWorking = settings.value.autoSave && !saver.error;
   const hasDot = !isAutoSaveWorking && saver.hasUnsavedChanges;
 
@@ -38,6 +38,7 @@ export const DesignTitle = observer(function DesignTitle({ session }: { session:
     <Touchable
       label={hasDot ? `Rename ${name}, unsaved changes` : `Rename ${name}`}
       onPress={renameDesign}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.title}
     >
       <Text

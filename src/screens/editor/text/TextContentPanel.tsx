@@ -10,6 +10,7 @@ import { TextField } from '../../../ui/components/inputs/TextField';
 import { Notice } from '../../../ui/components/Notice';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { TYPE_SCALE } from '../../../ui/theme/tokens';
+import { useLayout } from '../../../ui/theme/useLayout';
 import { describeMissingCharacters } from './describeMissingCharacters';
 import { useSelectedText, type SelectedText } from './useSelectedText';
 
@@ -31,6 +32,7 @@ export function TextContentActions() {
 
 function ContentField({ text: { node, layout } }: { text: SelectedText }) {
   const editor = useEditor();
+  const { fontScale } = useLayout();
   const inputRef = useRef<TextInput>(null);
   const [isOverLimit, setIsOverLimit] = useState(false);
   const isShort = node.content.length <= SHORT_TEXT_LENGTH && node.listStyle === 'none';
@@ -66,7 +68,7 @@ function ContentField({ text: { node, layout } }: { text: SelectedText }) {
         error={isOverLimit ? LENGTH_ERROR : null}
         onFocus={() => setHasFocused(true)}
         onChangeText={changeContent}
-        style={{ height: rowCount * TYPE_SCALE.body.lineHeight }}
+        style={{ height: rowCount * TYPE_SCALE.body.lineHeight * fontScale }}
       />
       {hasNotice && (
         <Notice tone="warning" message={describeMissingCharacters(layout.missingCharacters)} />

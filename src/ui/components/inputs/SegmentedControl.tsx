@@ -2,6 +2,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ELEVATION, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
 import { Icon } from '../Icon';
 import { type ChoiceProps } from '../option';
 import { Text } from '../Text';
@@ -27,6 +28,7 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -41,7 +43,11 @@ export function SegmentedControl<Value>({
             disabled={disabled || option.disabled}
             hitSlop={{ top: HIT_SLOP, bottom: HIT_SLOP }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasLargeText && styles.sizedToLabel,
+              isSelected && styles.selected,
+            ]}
           >
             {option.icon ? (
               <Icon icon={option.icon} size={18} color={color} />
@@ -71,12 +77,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: SEGMENT_HEIGHT,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control - TRACK_PADDING,
   },
+  sizedToLabel: { flexBasis: 'auto' },
   selected: { ...ELEVATION.low, backgroundColor: colors.surfaceRaised },
 }));
