@@ -1,7 +1,8 @@
 import { createSequentialIds } from '../../../test/fakes/createFakeServices';
 import { createTestEditor } from '../../../test/support/createTestEditor';
-import { getGlyphCenters, measureTextContrasts } from '../../../test/support/textContrast';
+import { measureTextContrasts } from '../../../test/support/textContrast';
 import { getLeafData } from '../../document/nodeData';
+import { getGlyphCenters } from '../../editor/color/textBackdrops';
 import { getPageRect, getPixelsPerUnit } from '../../document/pageSize';
 import { getPageMatrix } from '../../document/tree';
 import { parseDesign } from '../../document/validation';

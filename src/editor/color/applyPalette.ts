@@ -1,20 +1,20 @@
 import { type Draft } from 'immer';
 
 import { type Palette } from '../../catalog/palettes';
-import { getContrastRatio, interpolateColors } from '../../document/color';
+import { interpolateColors } from '../../document/color';
 import { type Design } from '../../document/design';
 import { listDesignColors, mapPaintColors } from '../../document/nodeColors';
-import { BLACK, WHITE, type Color } from '../../document/paint';
+import { BLACK, WHITE, type Color, type Paint } from '../../document/paint';
 import { makeColorsScannable } from '../../document/qrColors';
 import { getNode } from '../../document/tree';
 import { type RenderResources } from '../../render/resources';
 import { getBaseDesign } from '../commands/command';
 import { updateNodesOfType } from '../commands/nodes';
-import { replaceDesignColors, setFill, type ColorReplacements } from '../commands/style';
+import { replaceDesignColors, type ColorReplacements } from '../commands/style';
 import { type Editor } from '../editor';
 import { mapColorsToPalette } from './paletteMapping';
 import { sampleTextBackdrops } from './textBackdrops';
-import { isDarkBackdrop } from './visibleColor';
+import { getMinContrast, isDarkBackdrop } from './visibleColor';
 
 const READABLE_CONTRAST_RATIO = 4.5;
 const MIX_STEP_COUNT = 20;
@@ -54,20 +54,25 @@ function restoreTextContrast(
     const originalNode = getNode(originalDesign, nodeId);
     const originalBackdrop = originalBackdrops.get(nodeId);
     if (originalNode.type !== 'text' || !originalBackdrop) continue;
-    const fill = mapPaintColors(originalNode.fill, (color) => {
-      const minRatio = Math.min(getContrastRatio(color, originalBackdrop), READABLE_CONTRAST_RATIO);
-      return ensureContrast(replacements.get(color) ?? color, backdrop, minRatio);
+    const recolorPaint = (paint: Paint) =>
+      mapPaintColors(paint, (color) => {
+        const minRatio = Math.min(getMinContrast(color, originalBackdrop), READABLE_CONTRAST_RATIO);
+        return ensureContrast(replacements.get(color) ?? color, backdrop, minRatio);
+      });
+    const { fill, stroke } = originalNode;
+    updateNodesOfType(draft, [nodeId], 'text', {
+      fill: recolorPaint(fill),
+      stroke: { ...stroke, paint: recolorPaint(stroke.paint) },
     });
-    setFill(draft, [nodeId], fill);
   }
 }
 
-/** Mixes in the least black or white that reaches `minRatio` against `backdrop`. */
-function ensureContrast(color: Color, backdrop: Color, minRatio: number): Color {
-  const extreme = isDarkBackdrop([backdrop]) ? WHITE : BLACK;
+/** Mixes in the least black or white that reaches `minRatio` against every color of `backdrop`. */
+function ensureContrast(color: Color, backdrop: readonly Color[], minRatio: number): Color {
+  const extreme = isDarkBackdrop(backdrop) ? WHITE : BLACK;
   for (let step = 0; step < MIX_STEP_COUNT; step += 1) {
     const candidate = interpolateColors(color, extreme, step / MIX_STEP_COUNT);
-    if (getContrastRatio(candidate, backdrop) >= minRatio) return candidate;
+    if (getMinContrast(candidate, backdrop) >= minRatio) return candidate;
   }
   return extreme;
 }

@@ -32,7 +32,9 @@ export function readBackdropColor(editor: Editor, pagePoint: Point): Color {
 
 /** True when white has more contrast than black against the least favorable color of `backdrop`. */
 export function isDarkBackdrop(backdrop: readonly Color[]): boolean {
-  const getMinContrast = (foreground: Color) =>
-    Math.min(...backdrop.map((color) => getContrastRatio(foreground, color)));
-  return getMinContrast(WHITE) > getMinContrast(BLACK);
+  return getMinContrast(WHITE, backdrop) > getMinContrast(BLACK, backdrop);
+}
+
+export function getMinContrast(foreground: Color, backdrop: readonly Color[]): number {
+  return Math.min(...backdrop.map((color) => getContrastRatio(foreground, color)));
 }
