@@ -12,6 +12,9 @@ import {
 } from '../services/skia';
 import { AllocationError } from './errors';
 
+/** On the CPU, which draws every export, one mipmap level is several times faster than two. */
+const MIPMAP_MODE = MipmapMode.Nearest;
+
 export interface ImagePixels extends Size {
   /** Rows from the top, with unpremultiplied alpha. */
   rgbaBytes: Uint8Array;
@@ -85,7 +88,7 @@ export function resampleImage(
   return renderImage(skia, size, (canvas) => drawScaledImage(canvas, image, size, sourceRect));
 }
 
-/** Maps `sourceRect` onto `size`. On the CPU, one mipmap level is several times faster than two. */
+/** Maps `sourceRect` onto `size`. */
 export function drawScaledImage(
   canvas: SkCanvas,
   image: SkImage,
@@ -100,7 +103,7 @@ export function drawScaledImage(
     -sourceRect.x,
     -sourceRect.y,
     FilterMode.Linear,
-    MipmapMode.Nearest,
+    MIPMAP_MODE,
     paint,
   );
 }
@@ -126,7 +129,7 @@ export function drawImageRegion(
     TileMode.Clamp,
     TileMode.Clamp,
     FilterMode.Linear,
-    MipmapMode.Linear,
+    MIPMAP_MODE,
   );
   paint.setShader(shader);
   shader.dispose();
