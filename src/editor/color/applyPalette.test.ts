@@ -1,5 +1,6 @@
 import { createTestEditor } from '../../../test/support/createTestEditor';
 import { PALETTES } from '../../catalog/palettes';
+import { createStroke } from '../../catalog/templates/paintBuilder';
 import { getContrastRatio } from '../../document/color';
 import { createSolidPaint } from '../../document/paint';
 import { applyPalette } from './applyPalette';
@@ -50,4 +51,19 @@ test('a palette gives the same colors whichever palettes were tried before it', 
   for (const palette of [...PALETTES].reverse()) applyPalette(editor, palette);
 
   expect(editor.document.design).toEqual(expectedDesign);
+});
+
+test('light text in a dark outline stays light when its backdrop gets lighter', async () => {
+  const editor = createTestEditor();
+  editor.addRect({ width: 400, height: 200, fill: createSolidPaint('#E05090') });
+  const textId = await editor.addText({
+    x: 50,
+    y: 50,
+    fill: createSolidPaint('#FFFFFF'),
+    stroke: createStroke('#000000', 4),
+  });
+
+  applyPalette(editor, { name: 'Test', colors: ['#101010', '#FF9040', '#FFF4E4'] });
+
+  expect(editor.getNode(textId).fill.color).toBe('#FFF4E4');
 });

@@ -3,8 +3,9 @@ import { type Draft } from 'immer';
 import { type Palette } from '../../catalog/palettes';
 import { interpolateColors } from '../../document/color';
 import { type Design } from '../../document/design';
-import { listDesignColors, mapPaintColors } from '../../document/nodeColors';
-import { BLACK, WHITE, type Color, type Paint } from '../../document/paint';
+import { type TextNode } from '../../document/node';
+import { listDesignColors, listPaintColors, mapPaintColors } from '../../document/nodeColors';
+import { BLACK, isStrokeVisible, WHITE, type Color, type Paint } from '../../document/paint';
 import { makeColorsScannable } from '../../document/qrColors';
 import { getNode } from '../../document/tree';
 import { type RenderResources } from '../../render/resources';
@@ -17,7 +18,14 @@ import { sampleTextBackdrops } from './textBackdrops';
 import { getMinContrast, isDarkBackdrop } from './visibleColor';
 
 const READABLE_CONTRAST_RATIO = 4.5;
+const CONTRASTING_OUTLINE_MIN_RATIO = 3;
 const MIX_STEP_COUNT = 20;
+
+/** The colors around a text, before and after the palette is applied. */
+interface Backdrops {
+  originalBackdrop: readonly Color[];
+  backdrop: readonly Color[];
+}
 
 /** Trying one palette after another maps the original colors each time, so they do not drift. */
 const originalsByRecoloredDesign = new WeakMap<Design, Design>();
@@ -54,17 +62,35 @@ function restoreTextContrast(
     const originalNode = getNode(originalDesign, nodeId);
     const originalBackdrop = originalBackdrops.get(nodeId);
     if (originalNode.type !== 'text' || !originalBackdrop) continue;
-    const recolorPaint = (paint: Paint) =>
-      mapPaintColors(paint, (color) => {
-        const minRatio = Math.min(getMinContrast(color, originalBackdrop), READABLE_CONTRAST_RATIO);
-        return ensureContrast(replacements.get(color) ?? color, backdrop, minRatio);
-      });
-    const { fill, stroke } = originalNode;
-    updateNodesOfType(draft, [nodeId], 'text', {
-      fill: recolorPaint(fill),
-      stroke: { ...stroke, paint: recolorPaint(stroke.paint) },
-    });
+    const paints = getReadablePaints(originalNode, replacements, { originalBackdrop, backdrop });
+    updateNodesOfType(draft, [nodeId], 'text', paints);
   }
+}
+
+/** Hollow text is read by its outline, and a fill inside a contrasting outline against that outline. */
+function getReadablePaints(
+  { fill, stroke }: TextNode,
+  replacements: ColorReplacements,
+  pageBackdrops: Backdrops,
+): Partial<Pick<TextNode, 'fill' | 'stroke'>> {
+  const replaceColor = (color: Color) => replacements.get(color) ?? color;
+  const recolorPaint = (paint: Paint, { originalBackdrop, backdrop }: Backdrops) =>
+    mapPaintColors(paint, (color) => {
+      const minRatio = Math.min(getMinContrast(color, originalBackdrop), READABLE_CONTRAST_RATIO);
+      return ensureContrast(replaceColor(color), backdrop, minRatio);
+    });
+  if (fill.kind === 'none')
+    return { stroke: { ...stroke, paint: recolorPaint(stroke.paint, pageBackdrops) } };
+
+  const outlineColors = isStrokeVisible(stroke) ? listPaintColors(stroke.paint) : [];
+  const hasContrastingOutline = outlineColors.some(
+    (color) => getMinContrast(color, listPaintColors(fill)) >= CONTRASTING_OUTLINE_MIN_RATIO,
+  );
+  const outlineBackdrops = {
+    originalBackdrop: outlineColors,
+    backdrop: outlineColors.map(replaceColor),
+  };
+  return { fill: recolorPaint(fill, hasContrastingOutline ? outlineBackdrops : pageBackdrops) };
 }
 
 /** Mixes in the least black or white that reaches `minRatio` against every color of `backdrop`. */
