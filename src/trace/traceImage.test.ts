@@ -32,6 +32,11 @@ function generateImage(width, height, getColor) {
   return { width, height, pixels };
 }
 
+function getBlurredRingGray(x, y) {
+  const distance = Math.hypot(x - 60, y - 60) - 40;
+  return 255 * (1 - Math.exp(-(distance ** 2) / 12));
+}
+
 function startTrace(image, settings) {
   const defaults = { colorCount: 8, detail: 'medium', ignoreWhite: false };
   return traceImage({ ...image, rgbaBytes: image.pixels }, { ...defaults, ...settings });
@@ -120,13 +125,16 @@ describe('outlines', () => {
     ).toEqual(['20,100', '30,20', '42,80', '50,20', '90,100', '90,80']);
   });
 
-  test('a rounded rectangle has four straight sides', () => {
-    const pathData = 'M30 10H90Q110 10 110 30V90Q110 110 90 110H30Q10 110 10 90V30Q10 10 30 10Z';
+  test.each(['#000000', '#F0E8E8'])(
+    'a rounded rectangle of %s has four straight sides',
+    (color) => {
+      const pathData = 'M30 10H90Q110 10 110 30V90Q110 110 90 110H30Q10 110 10 90V30Q10 10 30 10Z';
 
-    const [outline] = tracePaths(drawShapes('white', [['black', pathData]]))[1].subpaths;
+      const [outline] = tracePaths(drawShapes('white', [[color, pathData]]))[1].subpaths;
 
-    expect(getSegments(outline).filter(({ isStraight }) => isStraight)).toHaveLength(4);
-  });
+      expect(getSegments(outline).filter(({ isStraight }) => isStraight)).toHaveLength(4);
+    },
+  );
 
   test('a side that lies on the edge of the image stays straight', () => {
     const image = drawShapes('transparent', [['black', 'M60 0L120 30V90L60 120L0 90V30Z']]);
@@ -205,13 +213,24 @@ describe('colors', () => {
 
   test('a blurred ink line is a few unbroken shades at 16 colors', () => {
     const image = generateImage(SIZE, SIZE, (x, y) => {
-      const gray = 255 * (1 - Math.exp(-((Math.hypot(x - 60, y - 60) - 40) ** 2) / 12));
+      const gray = getBlurredRingGray(x, y);
       return [gray, gray, gray, 255];
     });
 
     const [, ...rings] = tracePaths(image, { colorCount: 16 });
 
-    expect(rings.map(({ subpaths }) => subpaths.length)).toEqual([2, 2, 2, 2]);
+    expect(rings.map(({ subpaths }) => subpaths.length)).toEqual([2, 2, 2]);
+  });
+
+  test('a little red ink beside much black ink keeps its hue', () => {
+    const image = generateImage(SIZE, SIZE, (x, y) => {
+      const gray = getBlurredRingGray(x, y);
+      return [x > 60 && Math.abs(y - 60) < 6 ? Math.max(200, gray) : gray, gray, gray, 255];
+    });
+
+    const colors = getColors(tracePaths(image, { colorCount: 16 }));
+
+    expect(colors).toContainEqual(expect.stringMatching(/^#C.[0-4].[0-4].$/));
   });
 
   test.each([2, 5, 16])('a gradient is traced with a color count of %d', (colorCount) => {

@@ -8,12 +8,12 @@ const BINS_PER_CHUNK = 1000;
 const MIN_COLOR_DISTANCE = 12;
 /** The least that one more color must take off the mean squared error of the image. */
 const MIN_ERROR_REDUCTION = 4;
-/** Colors whose distance apart from brightness is less are shades of one hue. */
-const MAX_SHADE_CHROMA_DISTANCE = 15;
+/** Two colors are shades of one hue when they are this close, not counting brightness. */
+const MAX_SHADE_CHROMA_DISTANCE = 40;
 /** Two shades must differ by this many times the brightness step between neighboring pixels. */
-const MIN_SHADE_WIDTH_PX = 3.5;
+const MIN_SHADE_WIDTH_PX = 1.7;
 /** A palette grows to this many colors even if their shades are thin. */
-const MIN_SHADE_COUNT = 4;
+const MIN_SHADE_COUNT = 3;
 
 /** Similar histogram bins and their mean color. */
 export interface Cluster extends Rgb {
@@ -41,7 +41,7 @@ export function* splitClusters(
     const cluster = openClusters.sort((a, b) => a.squaredError - b.squaredError).pop();
     if (!cluster) break;
     const halves = splitCluster(cluster, minErrorReduction);
-    if (halves && (allowsThinShades || !areThinShades(halves, cluster.meanGradient)))
+    if (halves && (allowsThinShades || !areThinShades(cluster, halves)))
       openClusters.push(...halves);
     else finalClusters.push(cluster);
   }
@@ -79,13 +79,22 @@ function splitCluster(cluster: Cluster, minErrorReduction: number): [Cluster, Cl
 }
 
 /** Shades that are close along a steep edge, such as that of an ink line, trace as ragged bands. */
-function areThinShades([lower, upper]: [Cluster, Cluster], meanGradient: number): boolean {
-  const brightnessStep = Math.abs(upper.r + upper.g + upper.b - lower.r - lower.g - lower.b);
-  const squaredChromaDistance = getSquaredDistance(lower, upper) - brightnessStep ** 2 / 3;
-  return (
-    squaredChromaDistance < MAX_SHADE_CHROMA_DISTANCE ** 2 &&
-    brightnessStep < MIN_SHADE_WIDTH_PX * meanGradient
-  );
+function areThinShades(cluster: Cluster, [lower, upper]: [Cluster, Cluster]): boolean {
+  const gradient = Math.max(lower.meanGradient, upper.meanGradient);
+  return getBrightnessStep(lower, upper) < MIN_SHADE_WIDTH_PX * gradient && hasOneHue(cluster);
+}
+
+function hasOneHue(cluster: Cluster): boolean {
+  const otherHueBins = cluster.bins.filter((bin) => {
+    const squaredChromaDistance =
+      getSquaredDistance(bin, cluster) - getBrightnessStep(bin, cluster) ** 2 / 3;
+    return squaredChromaDistance > MAX_SHADE_CHROMA_DISTANCE ** 2;
+  });
+  return otherHueBins.reduce((sum, bin) => sum + bin.sampleCount, 0) < MIN_COLOR_SAMPLE_COUNT;
+}
+
+function getBrightnessStep(first: Rgb, second: Rgb): number {
+  return Math.abs(first.r + first.g + first.b - second.r - second.g - second.b);
 }
 
 function createCluster(bins: ColorBin[]): Cluster {

@@ -2,10 +2,10 @@ import { PADDING_PX, type Bitmap } from '../bitmap';
 import { type PaletteColor } from '../colors/palette';
 import { getNeighborOffsets, type Contour } from './contours';
 import { type EdgePoint } from './edgePoint';
+import { type FitSettings } from './fitSettings';
 
 /** An edge is sharp when the color step across it is this many times the noise of its colors. */
 const SHARP_STEP_RATIO = 2;
-const MIN_COLOR_NOISE = 16;
 const MAX_COLOR_NOISE = 45;
 /** The tolerance of a point grows with the blur of its edge, between these factors. */
 const MIN_TOLERANCE_FACTOR = 0.77;
@@ -28,7 +28,7 @@ export class EdgeLocator {
   constructor(
     private readonly bitmap: Bitmap,
     private readonly pixelLayers: Uint8Array,
-    private readonly tolerancePx: number,
+    private readonly settings: FitSettings,
   ) {
     this.neighborOffsets = getNeighborOffsets(bitmap.width);
   }
@@ -43,7 +43,7 @@ export class EdgeLocator {
     return {
       x: column + CENTER_OFFSET + ((NORMALS_X[side] ?? 0) + (NORMALS_X[otherSide] ?? 0)) / 2,
       y: row + CENTER_OFFSET + ((NORMALS_Y[side] ?? 0) + (NORMALS_Y[otherSide] ?? 0)) / 2,
-      tolerancePx: this.tolerancePx,
+      tolerancePx: this.settings.tolerancePx,
       kind: 'corner',
       isAliased: false,
     };
@@ -52,6 +52,7 @@ export class EdgeLocator {
   /** Finds where the color is halfway between the two layers, from one pixel center to the next. */
   locateVisiblePoint(entry: number, inner: PaletteColor, outer: PaletteColor): EdgePoint {
     const { pixels, width } = this.bitmap;
+    const { tolerancePx, minColorNoise } = this.settings;
     const side = entry & 3;
     const index = entry >> 2;
     const innerPixel = pixels[index] ?? 0;
@@ -75,7 +76,7 @@ export class EdgeLocator {
       const middleValue = r * outer.r + g * outer.g + b * outer.b + squaredLength / 2;
       const step = innerValue > outerValue ? innerValue - outerValue : 1;
       offset = (innerValue - middleValue) / step;
-      const noise = Math.min(MAX_COLOR_NOISE, inner.spread + outer.spread + MIN_COLOR_NOISE);
+      const noise = Math.min(MAX_COLOR_NOISE, inner.spread + outer.spread + minColorNoise);
       toleranceFactor = (SHARP_STEP_RATIO * noise * Math.sqrt(squaredLength)) / step;
     }
     // The colors do not cross here when an earlier stage has relabeled one of the pixels.
@@ -89,7 +90,7 @@ export class EdgeLocator {
       x: column + CENTER_OFFSET + offset * (NORMALS_X[side] ?? 0),
       y: (index - column) / width + CENTER_OFFSET + offset * (NORMALS_Y[side] ?? 0),
       tolerancePx:
-        this.tolerancePx *
+        tolerancePx *
         (toleranceFactor < minFactor ? minFactor : Math.min(toleranceFactor, MAX_TOLERANCE_FACTOR)),
       kind: toleranceFactor <= 1 ? 'sharp' : 'blurred',
       isAliased,
@@ -133,7 +134,7 @@ export class EdgeLocator {
     return {
       x: column + CENTER_OFFSET + (normalX + stepX * depth) / 2,
       y: (innerIndex - column) / width + CENTER_OFFSET + (normalY + stepY * depth) / 2,
-      tolerancePx: Math.max(this.tolerancePx, depth / 2 - MIN_OVERLAP_PX),
+      tolerancePx: Math.max(this.settings.tolerancePx, depth / 2 - MIN_OVERLAP_PX),
       kind: 'hidden',
       isAliased: false,
     };

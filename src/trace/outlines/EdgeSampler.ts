@@ -21,7 +21,7 @@ export class EdgeSampler {
     private readonly stack: LayerStack,
     private readonly settings: FitSettings,
   ) {
-    this.locator = new EdgeLocator(bitmap, stack.pixelLayers, settings.tolerancePx);
+    this.locator = new EdgeLocator(bitmap, stack.pixelLayers, settings);
   }
 
   /** A side is hidden when a later layer is painted on either of its two pixels. */

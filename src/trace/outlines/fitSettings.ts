@@ -2,6 +2,8 @@ import { type ImageTraits } from '../colors/histogram';
 
 export interface FitSettings {
   tolerancePx: number;
+  /** The color distance between neighboring pixels that counts as noise even in a solid fill. */
+  minColorNoise: number;
   /** The number of pixel sides from one sample of a blurred edge to the next. */
   blurredStep: number;
   /** The search for a longer curve ends when it could add fewer points than this. */
@@ -20,6 +22,7 @@ export function createFitSettings(
 ): FitSettings {
   return {
     tolerancePx,
+    minColorNoise: isArtwork ? 4 : 16,
     blurredStep: isFlat ? 4 : 3,
     minSpanGain: isArtwork ? 1 : 8,
     maxRefitCount: isArtwork ? 3 : 1,
