@@ -27,6 +27,7 @@ export function createPenDragOverlay(
   const adjacentPoints = closed ? [...points.slice(-1), ...points.slice(0, 2)] : points.slice(-2);
   return [
     createOutline([{ closed: false, points: adjacentPoints }]),
+    ...createPenMarkers(adjacentPoints),
     ...createActivePointMarkers(activePoint),
   ];
 }
