@@ -40,7 +40,14 @@ export const BrandColors = observer(function BrandColors() {
             style={styles.tile}
           >
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <Text variant="footnote" color="textMuted" align="center" tabular>
+            <Text
+              variant="footnote"
+              color="textMuted"
+              align="center"
+              tabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {color}
             </Text>
           </Touchable>

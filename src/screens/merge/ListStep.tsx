@@ -44,7 +44,7 @@ interface ListStepProps {
 /** Takes a list as typed or pasted text, or as a file. */
 export function ListStep({ list, target, onImport, onCancelEdit }: ListStepProps) {
   const { filePicker } = useApp().services;
-  const { height, insets } = useLayout();
+  const { height, fontScale, insets } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   const columnStyle = useReadableColumn();
   const { runningId, runTask } = useExclusiveTask();
@@ -90,7 +90,9 @@ export function ListStep({ list, target, onImport, onCancelEdit }: ListStepProps
         trailing={!hasActionRow && <Button {...continueAction} variant="ghost" size="compact" />}
       />
       <View style={[columnStyle, styles.column, { paddingBottom }]}>
-        {!list && !error && uncoveredHeight >= MIN_INTRODUCTION_HEIGHT && <ListIntroduction />}
+        {!list && !error && uncoveredHeight >= MIN_INTRODUCTION_HEIGHT * fontScale && (
+          <ListIntroduction />
+        )}
         {error && <Notice tone="error" {...error} />}
         <TextField
           label="Names, one on each line"

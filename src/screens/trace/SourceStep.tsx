@@ -20,7 +20,7 @@ interface SourceStepProps {
 }
 
 export function SourceStep({ isLoading, onPick }: SourceStepProps) {
-  const { height } = useLayout();
+  const { height, fontScale } = useLayout();
   const columnStyle = useReadableColumn();
   return (
     <>
@@ -33,7 +33,7 @@ export function SourceStep({ isLoading, onPick }: SourceStepProps) {
           contentContainerStyle={[columnStyle, styles.content]}
         >
           <View style={styles.introduction}>
-            {height >= MIN_ILLUSTRATED_HEIGHT && <TraceIllustration />}
+            {height >= MIN_ILLUSTRATED_HEIGHT * fontScale && <TraceIllustration />}
             <Text role="heading" variant="subtitle" align="center">
               Turn a picture into shapes
             </Text>

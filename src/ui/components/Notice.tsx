@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/tokens';
+import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -27,8 +28,11 @@ interface NoticeProps {
 
 export function Notice({ tone = 'info', title, message, action, onDismiss }: NoticeProps) {
   const styles = useStyles();
+  const { hasLargeText } = useLayout();
   return (
-    <View style={[styles.notice, tone === 'error' && styles.error]}>
+    <View
+      style={[styles.notice, hasLargeText && styles.wrapping, tone === 'error' && styles.error]}
+    >
       <Icon {...TONE_ICONS[tone]} size={18} />
       <View
         accessible
@@ -45,7 +49,14 @@ export function Notice({ tone = 'info', title, message, action, onDismiss }: Not
           {message}
         </Text>
       </View>
-      {action && <Button {...action} variant="ghost" size="compact" style={styles.action} />}
+      {action && (
+        <Button
+          {...action}
+          variant="ghost"
+          size="compact"
+          style={hasLargeText ? styles.actionBelow : styles.action}
+        />
+      )}
       {onDismiss && (
         <IconButton label="Dismiss" icon={X} iconSize={18} color="textMuted" onPress={onDismiss} />
       )}
@@ -66,4 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
   error: { borderColor: colors.danger, backgroundColor: colors.surface },
   text: { flex: 1, gap: 2, padding: SPACING.md },
   action: { maxWidth: '40%' },
+  wrapping: { flexWrap: 'wrap' },
+  actionBelow: { width: '100%' },
 }));

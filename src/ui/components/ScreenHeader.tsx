@@ -31,7 +31,13 @@ export function ScreenHeader({
       <View style={styles.side}>
         <IconButton {...NAVIGATION_BUTTONS[navigation]} onPress={() => onNavigate()} />
       </View>
-      <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>

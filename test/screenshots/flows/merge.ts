@@ -7,10 +7,7 @@ export const MERGE_FLOWS: Flow[] = [
     url: getGalleryUrl('Achievement'),
     states: {
       'merge-empty': [pressControls('Achievement', 'One for each name')],
-      'merge-review': [
-        chooseFile('Choose CSV file', createNameTable),
-        waitForText('Export 3 copies'),
-      ],
+      'merge-review': [chooseFile('Choose CSV', createNameTable), waitForText('Export 3 copies')],
       'merge-export': [pressControls('Export 3 copies')],
     },
   },

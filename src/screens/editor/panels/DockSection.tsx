@@ -13,6 +13,8 @@ interface DockSectionProps {
   title: string;
   isExpanded: boolean;
   onToggle: () => void;
+  /** The share of the dock's height while expanded, relative to the other section. */
+  flex?: number;
   headerActions?: ReactNode;
   children: ReactNode;
 }
@@ -21,11 +23,12 @@ export function DockSection({
   title,
   isExpanded,
   onToggle,
+  flex = 1,
   headerActions,
   children,
 }: DockSectionProps) {
   return (
-    <View style={isExpanded && styles.fill}>
+    <View style={isExpanded && { flex }}>
       <DockHeader title={title}>
         {isExpanded && headerActions}
         <IconButton

@@ -47,6 +47,7 @@ export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: Pa
       ) : (
         <DockSection
           title="Properties"
+          flex={1.5}
           isExpanded={dock.isPropertiesExpanded}
           onToggle={dock.toggleProperties}
         >

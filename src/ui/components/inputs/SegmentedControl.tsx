@@ -30,7 +30,11 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const { hasLargeText } = useLayout();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrapping, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? 'text' : 'textMuted';
@@ -86,6 +90,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control - TRACK_PADDING,
   },
+  wrapping: { flexWrap: 'wrap' },
   sizedToLabel: { flexBasis: 'auto' },
   selected: { ...ELEVATION.low, backgroundColor: colors.surfaceRaised },
 }));

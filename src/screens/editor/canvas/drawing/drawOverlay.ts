@@ -24,8 +24,8 @@ const OUTLINE_STROKES: Record<OutlineStyle, { color: string; width: number }[]> 
   ],
   member: [{ color: OVERLAY_COLORS.selection, width: 1 }],
   contrast: [
-    { color: OVERLAY_COLORS.selection, width: 3 },
-    { color: OVERLAY_COLORS.handle, width: 1 },
+    { color: OVERLAY_COLORS.handle, width: 3 },
+    { color: OVERLAY_COLORS.selection, width: 1.25 },
   ],
 };
 
