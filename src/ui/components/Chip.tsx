@@ -70,7 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     minHeight: CHIP_HEIGHT,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.surfaceMuted,
   },

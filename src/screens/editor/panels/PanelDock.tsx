@@ -4,6 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../ui/components/IconButton';
+import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { SPACING } from '../../../ui/theme/tokens';
 import { PropertyList } from '../properties/PropertyList';
@@ -23,6 +24,7 @@ interface PanelDockProps {
 
 /** The properties and layers beside the canvas. With both folded it narrows to two buttons. */
 export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: PanelDockProps) {
+  const { selection } = useEditor();
   const styles = useStyles();
   const openPanel = useOpenPanel();
   const panel = openPanel?.id === 'layers' ? null : openPanel;
@@ -51,7 +53,8 @@ export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: Pa
           isExpanded={dock.isPropertiesExpanded}
           onToggle={dock.toggleProperties}
         >
-          <DockScrollView>
+          {/* The key scrolls the list back to its top for each selection. */}
+          <DockScrollView key={selection.nodeIds[0]}>
             <PropertyList />
           </DockScrollView>
         </DockSection>

@@ -18,7 +18,7 @@ export function getPointButtons(pointSelection: PointSelection): IconAction[] {
   const isClosed = isSelectedSubpathClosed(pointSelection);
   return [
     {
-      label: indexes.length > 1 ? 'Delete points' : 'Delete point',
+      label: 'Delete',
       icon: Trash2,
       disabled: indexes.length === 0,
       onPress: () => deleteSelectedPoints(pointSelection),
