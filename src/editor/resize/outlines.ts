@@ -22,7 +22,7 @@ import {
   type Interval,
 } from './growth';
 
-const PARALLEL_TOLERANCE_PX = 0.5;
+const TOLERANCE_PX = 0.5;
 /** A slanted line shorter than this fraction of the page is a detail, such as the side of a flag. */
 const MIN_LONG_LINE_RATIO = 0.2;
 /** A subpath of a border that is shorter than this fraction of the page is an ornament. */
@@ -61,7 +61,7 @@ export function getDetailIntervals(subpaths: readonly Subpath[], growth: Growth)
     .flatMap(getSegments)
     .filter((segment) => !isParallel(segment, growth.axis) && !crossesEdge(segment, growth))
     .map((segment) => getSegmentInterval(segment, growth.axis))
-    .filter((interval) => getLength(interval) > PARALLEL_TOLERANCE_PX);
+    .filter((interval) => getLength(interval) > TOLERANCE_PX);
 }
 
 /** Moves each point by its offset. A line that leaves the page keeps its slope as it lengthens. */
@@ -115,13 +115,25 @@ export function repeatOutline(
   const mirror = createScale(scaleX, scaleY, createAxisPoint(axis, getMidpoint(tile)));
   const firstIndex = Math.floor(-(tile.start + offset) / tileLength);
   const endIndex = Math.ceil((length + extraLength - tile.start - offset) / tileLength);
+  // Mirroring reverses the winding, which would cancel the fill where two copies overlap.
+  const mirroredSubpaths = transformSubpaths(subpaths, mirror).map(({ closed, points }) => ({
+    closed,
+    points: reversePoints(points),
+  }));
   return Array.from({ length: endIndex - firstIndex }, (_, copyIndex) => {
     const index = firstIndex + copyIndex;
-    const translation = createTranslation(createAxisPoint(axis, offset + index * tileLength));
-    if (index % 2 === 0) return transformSubpaths(subpaths, translation);
-    // Mirroring reverses the winding, which would cancel the fill where two copies overlap.
-    return transformSubpaths(subpaths, multiplyMatrices(translation, mirror)).map(
-      ({ closed, points }) => ({ closed, points: reversePoints(points) }),
+    // A subpath that lies wholly in the bleed would land on the neighboring copy.
+    const isInOwnTile = (subpath: Subpath) => {
+      const { start, end } = getInterval(getSubpathsBounds([subpath]), axis);
+      return (
+        (index === firstIndex || end > tile.start + TOLERANCE_PX) &&
+        (index === endIndex - 1 || start < tile.end - TOLERANCE_PX)
+      );
+    };
+    const copy = (index % 2 === 0 ? subpaths : mirroredSubpaths).filter(isInOwnTile);
+    return transformSubpaths(
+      copy,
+      createTranslation(createAxisPoint(axis, offset + index * tileLength)),
     );
   }).flat();
 }
@@ -132,7 +144,7 @@ function crossesEdge(segment: Segment, { axis, length }: Growth): boolean {
 
 function isParallel({ start, end, isStraight }: Segment, axis: Axis): boolean {
   const crossAxis = getCrossAxis(axis);
-  return isStraight && Math.abs(end[crossAxis] - start[crossAxis]) <= PARALLEL_TOLERANCE_PX;
+  return isStraight && Math.abs(end[crossAxis] - start[crossAxis]) <= TOLERANCE_PX;
 }
 
 function isLongLine(segment: Segment, { axis, length }: Growth): boolean {

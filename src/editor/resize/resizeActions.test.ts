@@ -184,6 +184,18 @@ test('a path in two halves repeats along with the strip in its group', async () 
   expect(editor.getNode(nodeId).subpaths).toHaveLength(6);
 });
 
+test('a shape in the bleed of a repeated row does not land on the next copy', async () => {
+  const editor = createTestEditor();
+  const nodeId = addPath(editor, 'M-40 0h40v9ZM100 0h40v9ZM860 0h40v9Z');
+  editor.addGroup([nodeId, addPath(editor, 'M0 0Q500 100 1000 0Z')]);
+
+  await resizeTo(editor, 2000, 1000);
+
+  const subpaths = getPageSubpaths(editor.document.design, editor.getNode(nodeId));
+  const positions = subpaths.map(({ points }) => Math.round(points[0].x));
+  expect(positions.filter((x) => x > 420 && x < 580)).toEqual([]);
+});
+
 test('a slanted band keeps its slope', async () => {
   const editor = createTestEditor();
   const nodeId = addPath(editor, 'M0 400L1000 300V500L0 600Z');
