@@ -1,6 +1,24 @@
 const TRANSFORMER = '<rootDir>/test/jest/transformer.js';
 const SCRIPT_PATTERN = '\\.(m?js|tsx?)$';
 
+// A global lookup in Jest's sandbox calls into C++. Jest passes these to each module as arguments.
+const FREQUENT_GLOBALS = [
+  'Array',
+  'Error',
+  'Float32Array',
+  'Infinity',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Uint8Array',
+  'WeakMap',
+];
+
 const nodeProject = {
   // The id names the transform cache. By default it is a hash of the checkout's path.
   id: 'poster-flyer-design-node',
@@ -9,9 +27,10 @@ const nodeProject = {
   // Resolves each package to the build that Metro bundles for phones.
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   transform: { [SCRIPT_PATTERN]: [TRANSFORMER, {}] },
-  // A global lookup in Jest's sandbox is slow enough to dominate a numeric loop.
-  sandboxInjectedGlobals: ['Math'],
+  sandboxInjectedGlobals: FREQUENT_GLOBALS,
   transformIgnorePatterns: ['/canvaskit-wasm/', '/sql\\.js/'],
+  clearMocks: true,
+  restoreMocks: true,
   setupFiles: ['<rootDir>/test/jest/setupSkia.js'],
   setupFilesAfterEnv: ['<rootDir>/test/jest/failOnConsole.js'],
 };
@@ -27,6 +46,7 @@ function createPlatformProject(platform) {
     moduleNameMapper: {
       '^(@shopify/react-native-skia|@gorhom/bottom-sheet)$': '$1/src',
       '^reanimated-color-picker$': 'reanimated-color-picker/lib/src',
+      '^lucide-react-native/icons/': '<rootDir>/test/jest/iconStub.js',
     },
     transform: { [SCRIPT_PATTERN]: [TRANSFORMER, { platform }] },
     setupFiles: ['react-native-gesture-handler/jestSetup', ...nodeProject.setupFiles],
@@ -39,6 +59,9 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  filter: '<rootDir>/test/jest/filterTestFiles.js',
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   // With a cold cache, the first screen test also compiles React Native.
   testTimeout: 180_000,
 };

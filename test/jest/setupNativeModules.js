@@ -16,6 +16,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 // FlashList renders no item until it has measured itself, and Jest has no layout engine.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -26,3 +27,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Under fake timers this is a number of polls, and a trace or an export needs one for each yield.
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+// React captures a stack trace for each element that it creates, and Jest's limit is 100 frames.
+// The hook runs after the imports, during which jest-expo reads the stack to find its mocks.
+beforeAll(() => {
+  Error.stackTraceLimit = 4;
+});

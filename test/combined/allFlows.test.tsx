@@ -1,0 +1,3 @@
+import { loadMemberFiles } from './combinedFiles';
+
+loadMemberFiles(__filename);
