@@ -5,8 +5,6 @@ import { createFeatureDesign } from './featureDesign';
 
 const SMALL_SIZE = { width: 40, height: 30 };
 
-afterEach(() => jest.restoreAllMocks());
-
 test.each(['png', 'svg', 'pdf'])('a %s export leaks no Skia object', async (output) => {
   const design = await createFeatureDesign();
   // The first export fills the glyph caches.

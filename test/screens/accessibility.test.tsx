@@ -11,6 +11,7 @@ import { listAccessibilityFaults } from '../support/accessibilityFaults';
 import { createDesignWithNodes } from '../support/outputs';
 import { pressControl } from '../support/pressControl';
 import { flushUpdates, navigateTo, renderEditor } from '../support/renderApp';
+import { performAccessibilityAction, typeText } from '../support/viewEvents';
 
 const BOX = { x: 10, y: 10, width: 50, height: 50 };
 const DESIGN = createDesignWithNodes([
@@ -53,11 +54,6 @@ async function selectLayer(name) {
   await pressControl('Layers');
   await pressControl(`${name} layer`);
   await pressControl('Done');
-}
-
-async function performAction(label, actionName) {
-  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  await flushUpdates();
 }
 
 describe('every control has a role, a name and its state', () => {
@@ -139,7 +135,7 @@ describe('without touching the canvas, a screen reader can', () => {
     await selectLayer('Badge');
 
     await pressControl('Position');
-    fireEvent.changeText(screen.getByLabelText('X'), '30');
+    await typeText('X', '30');
     fireEvent(screen.getByLabelText('X'), 'submitEditing');
     await pressControl('Nudge down');
 
@@ -151,7 +147,7 @@ describe('without touching the canvas, a screen reader can', () => {
     await selectLayer('Sale');
 
     await pressControl('Edit');
-    fireEvent.changeText(screen.getByLabelText('Text content'), 'Open day');
+    await typeText('Text content', 'Open day');
     await flushUpdates();
 
     expect(findNode(editor.document.design, ['text']).content).toBe('Open day');
@@ -162,7 +158,7 @@ describe('without touching the canvas, a screen reader can', () => {
     await selectLayer('Badge');
 
     await pressControl('Opacity');
-    await performAction('Opacity', 'decrement');
+    await performAccessibilityAction('Opacity', 'decrement');
 
     expect(findNode(editor.document.design, ['rect']).opacity).toBe(0.95);
   });

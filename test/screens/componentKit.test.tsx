@@ -9,7 +9,6 @@ import {
 import { BackHandler, Dimensions, Platform } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../src/ui/components/Button';
 import { NumberField } from '../../src/ui/components/inputs/NumberField';
@@ -19,6 +18,8 @@ import { Sheet } from '../../src/ui/components/Sheet';
 import { useDialog } from '../../src/ui/overlays/useDialog';
 import { useToast } from '../../src/ui/overlays/useToast';
 import { UiProvider } from '../../src/ui/UiProvider';
+import { setKeyboardHeight } from '../support/keyboard';
+import { pressControl } from '../support/pressControl';
 
 const WEIGHT_OPTIONS = [
   { value: 400, label: 'Regular' },
@@ -31,10 +32,6 @@ function wrapper({ children }) {
       <UiProvider themeName={null}>{children}</UiProvider>
     </GestureHandlerRootView>
   );
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -180,12 +177,12 @@ describe('SliderField', () => {
 });
 
 describe('overlays', () => {
-  test('shows a second dialog after the first one closes', () => {
+  test('shows a second dialog after the first one closes', async () => {
     const dialog = renderHook(useDialog, { wrapper }).result.current;
     act(() => void dialog.showMessage({ title: 'First' }));
     act(() => void dialog.showMessage({ title: 'Second' }));
 
-    pressButton('OK');
+    await pressControl('OK');
 
     expect(screen.getByRole('heading')).toHaveTextContent('Second');
   });
@@ -210,14 +207,14 @@ describe('overlays', () => {
     expect(message).not.toBeOnTheScreen();
   });
 
-  test('a select button reports the option chosen in its menu', () => {
+  test('a select button reports the option chosen in its menu', async () => {
     const onChange = jest.fn();
     render(
       <SelectButton label="Weight" options={WEIGHT_OPTIONS} value={400} onChange={onChange} />,
       { wrapper },
     );
 
-    pressButton('Weight');
+    await pressControl('Weight');
     fireEvent.press(screen.getByRole('menuitem', { name: 'Bold' }));
 
     expect(onChange.mock.calls).toEqual([[700]]);
@@ -225,9 +222,10 @@ describe('overlays', () => {
 });
 
 describe('Sheet', () => {
+  afterEach(() => setKeyboardHeight(0));
+
   function renderSheet({ keyboardHeight = 0 } = {}) {
-    const keyboardState = { isVisible: keyboardHeight > 0, height: keyboardHeight };
-    useKeyboardState.mockImplementation((selector) => selector(keyboardState));
+    setKeyboardHeight(keyboardHeight);
     const callbacks = { onClose: jest.fn(), onCoveredHeightChange: jest.fn() };
     render(
       <Sheet title="Font" {...callbacks}>
@@ -238,10 +236,10 @@ describe('Sheet', () => {
     return callbacks;
   }
 
-  test('closes on Done', () => {
+  test('closes on Done', async () => {
     const { onClose } = renderSheet();
 
-    pressButton('Done');
+    await pressControl('Done');
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
@@ -262,10 +260,10 @@ describe('Sheet', () => {
   });
 
   if (Platform.OS === 'android') {
-    test('stays open when the back button closes a menu above it', () => {
+    test('stays open when the back button closes a menu above it', async () => {
       const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
       const { onClose } = renderSheet();
-      pressButton('Weight');
+      await pressControl('Weight');
 
       const [, topmostListener] = addEventListener.mock.lastCall;
       act(() => void topmostListener());

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 
 import { redirectSystemPath } from '../../src/app/+native-intent';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { generateDesign } from '../support/generateDesign';
+import { pressControl } from '../support/pressControl';
 import {
   flushUpdates,
   navigateTo,
@@ -12,21 +13,12 @@ import {
   renderRoutes,
 } from '../support/renderApp';
 
-jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
-
 async function createServicesWithDatabase() {
   const services = createFakeServices();
   return { services, database: await services.openDatabase() };
 }
 
 describe('splash screen', () => {
-  beforeEach(() => hideSplashScreen.mockClear());
-
   test('stays while the database is opening', async () => {
     const services = createFakeServices();
     jest.spyOn(services, 'openDatabase').mockReturnValue(new Promise(() => {}));
@@ -56,7 +48,7 @@ describe('storage that fails to open', () => {
   test('shows Home after a successful retry', async () => {
     await launchWithFailures(1);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText('No designs yet')).toBeOnTheScreen();
   });
@@ -64,7 +56,7 @@ describe('storage that fails to open', () => {
   test('reports a retry that fails', async () => {
     await launchWithFailures(2);
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByText("Still can't open your designs")).toBeOnTheScreen();
   });
@@ -117,7 +109,7 @@ describe('unexpected error', () => {
     const { services } = await failAfterRename({ isDiskFull: true });
     services.disk.isFull = false;
 
-    await pressButton('Save again');
+    await pressControl('Save again');
 
     expect(screen.getByText(/Your work is saved/)).toBeOnTheScreen();
   });
@@ -125,7 +117,7 @@ describe('unexpected error', () => {
   test('continues on Home, not on the screen that failed', async () => {
     await failAfterRename();
 
-    await pressButton('Back to my designs');
+    await pressControl('Back to my designs');
 
     expect(await screen.findByRole('button', { name: 'More for Renamed' })).toBeOnTheScreen();
   });
@@ -146,7 +138,7 @@ describe('links', () => {
   test('an unknown route leads back to Home', async () => {
     await renderApp({ url: '/unknown' });
 
-    await pressButton('Back to my designs');
+    await pressControl('Back to my designs');
 
     expect(await screen.findByText('No designs yet')).toBeOnTheScreen();
   });

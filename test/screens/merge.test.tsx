@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createText } from '../../src/catalog/templates/nodeBuilder';
 import { createDesignWithNodes } from '../support/outputs';
-import { pressControl } from '../support/pressControl';
+import { chooseMenuItem, pressControl } from '../support/pressControl';
 import { flushUpdates, renderEditor } from '../support/renderApp';
 import { getPdfBoxSizes } from '../support/viewers';
 
@@ -29,11 +29,6 @@ function getListInput() {
 async function submitList(text) {
   fireEvent.changeText(getListInput(), text);
   await pressControl('Continue');
-}
-
-async function chooseOption(selectLabel, optionLabel) {
-  await pressControl(selectLabel);
-  await pressControl(optionLabel, 'menuitem');
 }
 
 function getRowLabels() {
@@ -102,7 +97,7 @@ describe('reading a list', () => {
     const { session } = await renderMerge();
     await submitList('Lee, Ana');
 
-    await chooseOption('Columns', 'Split at commas');
+    await chooseMenuItem('Columns', 'Split at commas');
 
     expect(session.mergeList.rows).toEqual([['Lee', 'Ana']]);
   });
@@ -111,7 +106,7 @@ describe('reading a list', () => {
     await renderMerge();
     await submitList('Class 5B\nAna');
 
-    await chooseOption('Header row', 'Class 5B');
+    await chooseMenuItem('Header row', 'Class 5B');
 
     expect(getRowLabels()).toEqual(['Row 1, Ana']);
   });
@@ -141,7 +136,7 @@ describe('fields', () => {
     const { session } = await renderMerge();
     await submitList('Ana\t4');
 
-    await chooseOption('Replace another text', '“Room”');
+    await chooseMenuItem('Replace another text', '“Room”');
 
     expect(session.mergeList.columnIndexByNodeId).toEqual({ [NAME_ID]: 0, [ROOM_ID]: 1 });
   });

@@ -24,7 +24,7 @@ function listMethodNames(owner: object): string[] {
 
 /**
  * Tracks the Skia objects of every kind that are created from now on and not yet disposed.
- * `jest.restoreAllMocks()` ends the tracking.
+ * The tracking ends with the test.
  */
 export function trackSkiaObjects() {
   const liveObjects = new Set<SkiaObject>();

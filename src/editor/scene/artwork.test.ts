@@ -22,8 +22,6 @@ const GREEN = [0, 255, 0, 255];
 const BLACK = [0, 0, 0, 255];
 const WHITE = [255, 255, 255, 255];
 
-afterEach(() => jest.restoreAllMocks());
-
 function createSmallEditor(options = {}) {
   const editor = createTestEditor({ widthPx: SIZE, heightPx: SIZE, ...options });
   editor.viewport.setLayout({ width: SIZE, height: SIZE, coveredHeight: 0, pixelRatio: 1 });

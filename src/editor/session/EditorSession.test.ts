@@ -18,8 +18,6 @@ function waitForResources({ session: { editor } }) {
 const getLoadedImage = ({ session }, { imageId }) =>
   session.editor.resources.imageSource.getImage(imageId);
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('resources', () => {
   test("loads a photo before the design opens, also after the app's directory moves", async () => {
     const context = await openTestSession();

@@ -7,8 +7,6 @@ import { readDesignFile } from './readDesignFile';
 
 const listEntryNames = ({ bytes }) => Object.keys(unzipSync(bytes));
 
-afterEach(() => jest.restoreAllMocks());
-
 test('stores an image as base64 in a JSON entry named by its id', async () => {
   const context = await openTestSession();
   await context.addPhoto();

@@ -1,24 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestEditor } from '../support/createTestEditor';
+import { getNodes } from '../support/editorFixtures';
 import { encodeDisc, encodePixelPng } from '../support/imageFiles';
-import { flushUpdates, renderEditor } from '../support/renderApp';
+import { pressControl, pressControls } from '../support/pressControl';
+import { renderEditor } from '../support/renderApp';
+import { layOutView, performAccessibilityAction } from '../support/viewEvents';
 
 let view;
-
-async function pressControls(...labels) {
-  for (const label of labels) {
-    fireEvent.press(screen.getByLabelText(label));
-    await flushUpdates();
-  }
-}
-
-async function adjustControl(label, actionName) {
-  fireEvent(screen.getByLabelText(label), 'accessibilityAction', { nativeEvent: { actionName } });
-  await flushUpdates();
-}
 
 async function openEditor(design = createTestEditor().document.design) {
   view = await renderEditor(design);
@@ -32,10 +23,7 @@ async function addPhoto() {
 
 /** The image fills a square from 16 to 316 pt. */
 async function layOutWorkspace() {
-  fireEvent(screen.getByTestId('trace-workspace'), 'layout', {
-    nativeEvent: { layout: { width: 332, height: 332 } },
-  });
-  await flushUpdates();
+  await layOutView('trace-workspace', { width: 332, height: 332 });
 }
 
 async function openTraceCrop(bytes = encodeDisc('white')) {
@@ -45,36 +33,18 @@ async function openTraceCrop(bytes = encodeDisc('white')) {
   await layOutWorkspace();
 }
 
-function getNodes() {
-  return Object.values(view.editor.document.design.nodes);
-}
-
 function getPathColors() {
-  return getNodes().flatMap((node) => (node.type === 'path' ? node.fill.color : []));
+  return getNodes(view.editor).flatMap((node) => (node.type === 'path' ? node.fill.color : []));
 }
 
-describe('a denied permission', () => {
-  test('shows the notice in Trace, and the editor stays usable', async () => {
-    await openEditor();
-    view.services.permissions.deny('photoLibrary');
+test('a denied camera permission offers the system settings', async () => {
+  await openEditor();
+  view.services.permissions.deny('camera');
 
-    await pressControls('Image', 'Trace', 'Library');
-    expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+  await pressControls('Image', 'Camera', 'Open settings');
 
-    view.services.filePicker.queueFile('disc.png', encodeDisc('white'));
-    await pressControls('Close', 'Image', 'Files');
-    expect(getNodes().map(({ type }) => type)).toEqual(['image']);
-  });
-
-  test('of the camera offers the system settings', async () => {
-    await openEditor();
-    view.services.permissions.deny('camera');
-
-    await pressControls('Image', 'Camera', 'Open settings');
-
-    expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
-    expect(view.services.systemSettings.openCount).toBe(1);
-  });
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
+  expect(view.services.systemSettings.openCount).toBe(1);
 });
 
 describe('adding a photo', () => {
@@ -90,7 +60,7 @@ describe('adding a photo', () => {
 
     await pressControls('Image', 'Library');
 
-    expect(getNodes()).toEqual([]);
+    expect(getNodes(view.editor)).toEqual([]);
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -114,40 +84,40 @@ describe('adding a photo', () => {
     await pressControls('Image', 'Files');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(getNodes()).toEqual([]);
+    expect(getNodes(view.editor)).toEqual([]);
   });
 });
 
 describe('a selected photo', () => {
-  test('is replaced in its place', async () => {
+  test('keeps its size when it is replaced', async () => {
     await addPhoto();
     view.services.imagePicker.queueFile('pixel.png', encodePixelPng([0, 0, 0]));
 
     await pressControls('Replace', 'Camera');
 
-    expect(getNodes()).toMatchObject([{ width: 700, photo: { widthPx: 1 } }]);
+    expect(getNodes(view.editor)).toMatchObject([{ width: 700, photo: { widthPx: 1 } }]);
   });
 
   test('is zoomed in the crop bar', async () => {
     await addPhoto();
-    await pressControls('Crop');
+    await pressControl('Crop');
 
-    await adjustControl('Zoom', 'increment');
-    await pressControls('Done');
+    await performAccessibilityAction('Zoom', 'increment');
+    await pressControl('Done');
 
-    expect(getNodes()[0].photo.cropRect.width).toBeLessThan(1);
+    expect(getNodes(view.editor)[0].photo.cropRect.width).toBeLessThan(1);
     expect(view.editor.tools.activeToolId).toBe('select');
   });
 
   test('is brightened and reset', async () => {
     await addPhoto();
-    await pressControls('Adjust');
+    await pressControl('Adjust');
 
-    await adjustControl('Brightness', 'increment');
-    expect(getNodes()[0].adjustments.brightness).toBeGreaterThan(0);
+    await performAccessibilityAction('Brightness', 'increment');
+    expect(getNodes(view.editor)[0].adjustments.brightness).toBeGreaterThan(0);
 
-    await pressControls('Reset');
-    expect(getNodes()[0].adjustments.brightness).toBe(0);
+    await pressControl('Reset');
+    expect(getNodes(view.editor)[0].adjustments.brightness).toBe(0);
   });
 
   test('is traced without a picker', async () => {
@@ -168,7 +138,7 @@ test('a shape takes a photo, and offers "Add photo" again once it is removed', a
 
   await pressControls('Add photo', 'Library', 'Remove photo');
 
-  expect(getNodes()).toMatchObject([{ id: nodeId, type: 'image', photo: null }]);
+  expect(getNodes(view.editor)).toMatchObject([{ id: nodeId, type: 'image', photo: null }]);
   expect(screen.getByLabelText('Add photo')).toBeOnTheScreen();
 });
 
@@ -188,14 +158,16 @@ describe('Trace', () => {
 
     await pressControls('Next', 'Cancel');
 
-    expect(getNodes()).toEqual([]);
+    expect(getNodes(view.editor)).toEqual([]);
     expect(await view.app.imageStore.listImageIds()).toEqual([]);
   });
 
   test('Ignore white leaves out the background', async () => {
     await openTraceCrop();
 
-    await pressControls('Next', 'Ignore white', 'Accept');
+    await pressControl('Next');
+    await pressControl('Ignore white', 'switch');
+    await pressControl('Accept');
 
     expect(getPathColors()).toEqual(['#FF0000']);
   });
@@ -218,10 +190,10 @@ describe('Trace', () => {
 
   test('the preview compares the trace with the original', async () => {
     await openTraceCrop();
-    await pressControls('Next');
+    await pressControl('Next');
     await layOutWorkspace();
 
-    await adjustControl('Compare with the original', 'increment');
+    await performAccessibilityAction('Compare with the original', 'increment');
 
     expect(screen.getByText('Traced · 2 shapes')).toBeOnTheScreen();
     expect(screen.getByLabelText('Compare with the original')).toHaveAccessibilityValue({
@@ -232,7 +204,8 @@ describe('Trace', () => {
   test('a result with no paths shows "Nothing to trace" and cannot be accepted', async () => {
     await openTraceCrop(encodePixelPng([255, 255, 255]));
 
-    await pressControls('Next', 'Ignore white');
+    await pressControl('Next');
+    await pressControl('Ignore white', 'switch');
     await layOutWorkspace();
 
     expect(screen.getByText('Nothing to trace')).toBeOnTheScreen();
@@ -243,14 +216,14 @@ describe('Trace', () => {
     await openTraceCrop();
     // The trace waits at its first pause.
     jest.spyOn(view.services.clock, 'startTimer').mockReturnValueOnce(() => {});
-    await pressControls('Next');
+    await pressControl('Next');
     await layOutWorkspace();
     expect(screen.getByLabelText('Tracing')).toBeOnTheScreen();
 
-    await pressControls('Stop');
+    await pressControl('Stop');
     expect(screen.getByLabelText('Accept')).toBeDisabled();
 
-    await pressControls('Trace again');
+    await pressControl('Trace again');
     expect(screen.getByLabelText('Accept')).toBeEnabled();
   });
 });

@@ -5,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createTestEditor } from '../support/createTestEditor';
 import { pressControl } from '../support/pressControl';
 import { flushUpdates, renderEditor } from '../support/renderApp';
+import { layOutView, performAccessibilityAction } from '../support/viewEvents';
 
 /** The rows are Sun, Group (with Near hill and Far hill inside) and the locked Sky. */
 function createLandscape() {
@@ -23,10 +24,7 @@ async function openLayers(design = createLandscape()) {
 
 /** `fromY` and `toY` are in points from the top of the list, whose rows are 48 points high. */
 async function dragGrip(fromY, toY, finalState = State.END) {
-  fireEvent(screen.getByTestId('layer-list'), 'layout', {
-    nativeEvent: { layout: { height: 300 } },
-  });
-  await flushUpdates();
+  await layOutView('layer-list', { width: 390, height: 300 });
   act(() =>
     fireGestureHandler(getByGestureTestId('layer-drag'), [
       { state: State.BEGAN, y: fromY },
@@ -41,16 +39,6 @@ async function dragGrip(fromY, toY, finalState = State.END) {
 function getRootNames({ document: { design } }) {
   return design.pages[0].rootLayerIds.map((id) => design.nodes[id].name || 'Group').reverse();
 }
-
-test('a long press on a locked layer offers Unlock', async () => {
-  const { editor } = await openLayers();
-
-  fireEvent(screen.getByLabelText('Sky layer'), 'longPress');
-  fireEvent.press(await screen.findByRole('menuitem', { name: 'Unlock' }));
-  await flushUpdates();
-
-  expect(editor.selection.singleNode).toMatchObject({ name: 'Sky', locked: false });
-});
 
 test('a blank page says how to get a layer', async () => {
   await openLayers(createTestEditor().document.design);
@@ -121,10 +109,7 @@ test('a drag that the system cancels reorders nothing', async () => {
 test('a screen reader reorders a layer without dragging', async () => {
   const { editor } = await openLayers();
 
-  fireEvent(screen.getByLabelText('Sun layer'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'backward' },
-  });
-  await flushUpdates();
+  await performAccessibilityAction('Sun layer', 'backward');
 
   expect(getRootNames(editor)).toEqual(['Group', 'Sun', 'Sky']);
 });

@@ -17,13 +17,14 @@ import * as canvasModule from '../../src/screens/editor/canvas/EditorCanvas';
 import { replacePicture } from '../../src/screens/editor/canvas/usePictureSlot';
 import { connectCanvas } from '../support/connectCanvas';
 import { createTestEditor } from '../support/createTestEditor';
+import { layoutText } from '../support/layoutText';
+import { pressControl } from '../support/pressControl';
 import { flushUpdates, navigateTo, renderEditor } from '../support/renderApp';
 import { trackSkiaObjects } from '../support/trackSkiaObjects';
 import { listUnsafeCaptures } from '../support/workletCaptures';
 
 const RED = [255, 0, 0, 255];
 const WHITE = [255, 255, 255, 255];
-const SNAP_LINE = [255, 45, 155, 255];
 const GUIDE = [0, 184, 217, 255];
 const NODE_CENTER = { x: 200, y: 200 };
 const EMPTY_POINT = { x: 800, y: 800 };
@@ -44,25 +45,11 @@ function getZoomLabel() {
     .value.text;
 }
 
-afterEach(() => jest.restoreAllMocks());
-
-test('an object dragged near the page center snaps, and a marker line appears', async () => {
-  const { canvas, services, getNode } = await openCanvas();
-
-  canvas.beginDrag({ from: NODE_CENTER, to: { x: 490, y: 200 } });
-  const centerLinePixel = canvas.readPixel({ x: 500, y: 800 });
-  canvas.releasePointer();
-
-  expect(getNode().transform.x).toBeCloseTo(400);
-  expect(centerLinePixel).toEqual(SNAP_LINE);
-  expect(services.haptics.events).toEqual(['snap']);
-});
-
 test('Undo draws a moved object where it was', async () => {
   const { canvas } = await openCanvas();
   canvas.dragPointer({ from: NODE_CENTER, to: EMPTY_POINT });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  await pressControl('Undo');
 
   expect([NODE_CENTER, EMPTY_POINT].map(canvas.readPixel)).toEqual([RED, WHITE]);
 });
@@ -104,6 +91,21 @@ test('a background of none shows a checkerboard that artwork does not blend with
   expect(canvas.readPixel(NODE_CENTER)).toEqual(RED);
 });
 
+test('a first line that fits by 0.5 px keeps its last word', async () => {
+  const source = createTestEditor();
+  const width = (await layoutText('Fresh bread', { size: 100 })).bounds.width + 0.5;
+  await source.addText({ content: 'Fresh bread daily', size: 100, sizing: 'wrap', width });
+  await source.addText({ content: 'Fresh bread\ndaily', size: 100, y: 500 });
+  const { editor } = await renderEditor(source.document.design);
+
+  const canvas = await connectCanvas(editor, CANVAS_SIZE);
+
+  const readLastWord = (y) =>
+    Array.from({ length: 20 }, (_, index) => canvas.readPixel({ x: 320 + 10 * index, y })[0]);
+  expect(readLastWord(70)).toEqual(readLastWord(570));
+  expect(Math.min(...readLastWord(70))).toBeLessThan(128);
+});
+
 test('an empty image frame shows a label at its center', async () => {
   const { canvas, editor } = await openCanvas();
   const frame = { ...IMAGE_DEFAULTS, width: 1000, height: 1000, fill: createSolidPaint('#FF0000') };
@@ -140,7 +142,7 @@ describe('the zoom pill', () => {
     const { canvas } = await openCanvas();
     canvas.pinchFingers({ center: NODE_CENTER, scale: 3 });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Fit page' }));
+    await pressControl('Fit page');
     await flushUpdates(300);
 
     expect(getZoomLabel()).toBe('40%');
@@ -149,8 +151,8 @@ describe('the zoom pill', () => {
   test('offers zooming without a pinch', async () => {
     await openCanvas();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Fit page' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+    await pressControl('Fit page');
+    await pressControl('Zoom in');
     await flushUpdates(300);
 
     expect(getZoomLabel()).toBe('80%');

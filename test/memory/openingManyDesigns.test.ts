@@ -57,8 +57,6 @@ async function launchWithDesigns(designCount) {
   return { app, designs };
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('opening and closing 50 designs leaks no Skia object', async () => {
   const { app, designs } = await launchWithDesigns(50);
   const { listLiveObjects } = trackSkiaObjects();
