@@ -35,7 +35,7 @@ export const DETAIL_LIMITS: Record<TraceDetail, DetailLimits> = {
     tolerancePx: 0.65,
     minRegionArea: 3,
     minMergeCost: 30_000,
-    maxRegionCount: 3000,
+    maxRegionCount: 2500,
     maxPathCount: 1500,
   },
   high: {

@@ -11,7 +11,7 @@ const MIN_ERROR_REDUCTION = 4;
 /** Two colors are shades of one hue when they are this close, not counting brightness. */
 const MAX_SHADE_CHROMA_DISTANCE = 40;
 /** Two shades must differ by this many times the brightness step between neighboring pixels. */
-const MIN_SHADE_WIDTH_PX = 1.7;
+const MIN_SHADE_WIDTH_PX = 2.1;
 /** A palette grows to this many colors even if their shades are thin. */
 const MIN_SHADE_COUNT = 3;
 

@@ -25,6 +25,6 @@ export function createFitSettings(
     minColorNoise: isArtwork ? 4 : 16,
     blurredStep: isFlat ? 4 : 3,
     minSpanGain: isArtwork ? 1 : 8,
-    maxRefitCount: isArtwork ? 3 : 1,
+    maxRefitCount: isArtwork ? 3 : 0,
   };
 }

@@ -26,21 +26,17 @@ export function findLongestCurve(
   range: CurveRange,
   { minSpanGain, maxRefitCount }: FitSettings,
 ): Curve {
-  const fitSpan = (span: number): Curve => {
-    const subrange = getSubrange(points, range, span);
-    return { range: subrange, fit: fitCubic(points, subrange, maxRefitCount) };
-  };
   const rangeSpan = range.endIndex - range.startIndex;
   // A cubic that spans a whole outline would enclose no area.
   const maxSpan = rangeSpan === points.length ? Math.ceil(rangeSpan / 2) : rangeSpan;
   const isSharp = points[range.startIndex + 1]?.kind === 'sharp';
   let span = Math.min(maxSpan, isSharp ? INITIAL_SHARP_SPAN : INITIAL_BLURRED_SPAN);
   let failedSpan = Infinity;
-  let curve = fitSpan(span);
+  let curve = fitSpan(points, range, span, maxRefitCount);
   while (curve.fit.error > 1) {
     failedSpan = span;
     span = Math.ceil(span / 2);
-    curve = fitSpan(span);
+    curve = fitSpan(points, range, span, maxRefitCount);
   }
   while (span < maxSpan) {
     // The error of a fit grows with about the square of its span.
@@ -48,7 +44,7 @@ export function findLongestCurve(
     const minGain = Math.max(minSpanGain, MIN_SPAN_GAIN_RATIO * span);
     if (estimatedSpan < Math.min(maxSpan, span + minGain)) break;
     const nextSpan = Math.min(maxSpan, 2 * span, Math.floor((span + failedSpan) / 2));
-    const nextCurve = fitSpan(nextSpan);
+    const nextCurve = fitSpan(points, range, nextSpan, maxRefitCount);
     if (nextCurve.fit.error > 1) {
       failedSpan = nextSpan;
     } else {
@@ -59,11 +55,12 @@ export function findLongestCurve(
   return curve;
 }
 
-function getSubrange(
+function fitSpan(
   points: readonly EdgePoint[],
   fullRange: CurveRange,
   span: number,
-): CurveRange {
+  maxRefitCount: number,
+): Curve {
   const { startIndex, startTangent } = fullRange;
   const endIndex = startIndex + span;
   const remainingSpan = fullRange.endIndex - endIndex;
@@ -71,7 +68,8 @@ function getSubrange(
     remainingSpan === 0
       ? fullRange.endTangent
       : getTangent(points, endIndex, Math.min(span, remainingSpan));
-  return { startIndex, endIndex, startTangent, endTangent };
+  const range = { startIndex, endIndex, startTangent, endTangent };
+  return { range, fit: fitCubic(points, range, maxRefitCount) };
 }
 
 /** Returns null for a hidden point, where a corner is invisible and saves segments. */

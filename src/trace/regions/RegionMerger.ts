@@ -43,14 +43,19 @@ export class RegionMerger {
     const { parents, pairs, colors } = this;
     const { firstRegions, secondRegions } = pairs;
     const { areas } = colors;
+    // Without a JIT, a local is faster to read than an import.
+    const paddingRegion = PADDING_REGION;
     const keptKeys = new Set<number>();
     for (let index = startIndex; index < endIndex && this.regionCount > minRegionCount; index++) {
-      const first = findRoot(parents, firstRegions[index] ?? 0);
-      const second = findRoot(parents, secondRegions[index] ?? 0);
+      // Most parents are roots, and testing that is much cheaper than a call without a JIT.
+      let first = parents[firstRegions[index] ?? 0] ?? 0;
+      let second = parents[secondRegions[index] ?? 0] ?? 0;
+      if (parents[first] !== first) first = findRoot(parents, first);
+      if (parents[second] !== second) second = findRoot(parents, second);
       if (first === second) continue;
       const isFirstSource =
-        second === PADDING_REGION ||
-        (first !== PADDING_REGION && (areas[first] ?? 0) < (areas[second] ?? 0));
+        second === paddingRegion ||
+        (first !== paddingRegion && (areas[first] ?? 0) < (areas[second] ?? 0));
       const source = isFirstSource ? first : second;
       const target = isFirstSource ? second : first;
       const key = source * parents.length + target;

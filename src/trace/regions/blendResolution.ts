@@ -25,10 +25,7 @@ interface Blend {
 /** Returns the label of the nearer pure color if the pixel is a blend, and else its own label. */
 export function resolveBlend(source: LabeledBitmap, index: number): number {
   const { labels, width } = source;
-  const { squaredDistances } = source.palette;
-  const getContrast = (step: number) =>
-    squaredDistances[labels[index - step] ?? 0]?.[labels[index + step] ?? 0] ?? 0;
-  const isHorizontal = getContrast(1) >= getContrast(width);
+  const isHorizontal = getContrast(source, index, 1) >= getContrast(source, index, width);
   const acrossStep = isHorizontal ? 1 : width;
   const alongStep = isHorizontal ? width : 1;
   return (
@@ -38,6 +35,10 @@ export function resolveBlend(source: LabeledBitmap, index: number): number {
     labels[index] ??
     0
   );
+}
+
+function getContrast({ labels, palette }: LabeledBitmap, index: number, step: number): number {
+  return palette.squaredDistances[labels[index - step] ?? 0]?.[labels[index + step] ?? 0] ?? 0;
 }
 
 /** Returns null unless the pixel is a blend of two different colors on either side of it. */

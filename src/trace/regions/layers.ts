@@ -115,8 +115,13 @@ function findShapeIds(
   );
   const parents = new Int32Array(regionLayers.length).map((_, region) => region);
   borders.forEach(({ firstRegion, secondRegion }) => {
-    if (isCovered[firstRegion] && isCovered[secondRegion])
+    if (
+      isCovered[firstRegion] &&
+      isCovered[secondRegion] &&
+      parents[firstRegion] !== parents[secondRegion]
+    ) {
       uniteSets(parents, firstRegion, secondRegion);
+    }
   });
   const roots = parents.map((_, region) =>
     isCovered[region] ? findRoot(parents, region) : NO_SHAPE,

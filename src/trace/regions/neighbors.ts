@@ -21,12 +21,14 @@ export function* findNeighborPairs(
   const secondRegions = new Int32Array(2 * runs.count);
   // Consecutive rows mostly repeat a pair, and remembering one neighbor skips most repeats.
   const lastNeighbors = new Int32Array(regionCount).fill(-1);
+  // Without a JIT, a local is faster to read than an import.
+  const paddingRegion = PADDING_REGION;
   let count = 0;
 
   function addPair(first: number, second: number, allowsPadding: boolean): void {
     const earlier = first < second ? first : second;
     const later = first + second - earlier;
-    if (lastNeighbors[later] === earlier || (earlier === PADDING_REGION && !allowsPadding)) return;
+    if (lastNeighbors[later] === earlier || (earlier === paddingRegion && !allowsPadding)) return;
     lastNeighbors[later] = earlier;
     firstRegions[count] = earlier;
     secondRegions[count++] = later;
@@ -37,7 +39,7 @@ export function* findNeighborPairs(
       const region = runRegions[run] ?? 0;
       const left = runRegions[run - 1] ?? 0;
       const upper = runRegions[upperRuns[run] ?? 0] ?? 0;
-      const isAlone = left === PADDING_REGION && runRegions[run + 1] === PADDING_REGION;
+      const isAlone = left === paddingRegion && runRegions[run + 1] === left;
       addPair(region, left, isWhiteBlank || isAlone);
       if (upper !== region && upper !== left) addPair(region, upper, isWhiteBlank);
     }
