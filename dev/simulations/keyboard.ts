@@ -21,7 +21,7 @@ const STYLE_SHEET = `
     height: var(--keyboard-height, 0);
     overflow: hidden;
     /* Behind an opaque element, Chromium skips the wrong part of a WebGL canvas. */
-    background: #8e909afd;
+    background: #8e909afe;
     color: white;
     font: 15px sans-serif;
   }`;

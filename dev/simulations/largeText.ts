@@ -4,7 +4,7 @@ import { MAX_FONT_SCALE } from '../../src/ui/theme/tokens';
 
 /**
  * Scales all text like the largest system setting. This is the worst case, because a browser ignores
- * `maxFontSizeMultiplier` and `adjustsFontSizeToFit`.
+ * `allowFontScaling`, `maxFontSizeMultiplier` and `adjustsFontSizeToFit`.
  */
 export function simulateLargeText(): void {
   const getDimensions = Dimensions.get.bind(Dimensions);

@@ -16,6 +16,8 @@ import { Tabs } from './Tabs';
 
 /** Keeps the header and one field visible above a landscape keyboard. */
 const MIN_SHEET_HEIGHT = 124;
+/** Also keeps one row of search results visible, where the window has room for it. */
+const MIN_LIST_SHEET_HEIGHT = 204;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 interface SheetProps<Tab> {
@@ -49,7 +51,11 @@ export function Sheet<Tab>({
   const [contentHeight, setContentHeight] = useState(Infinity);
 
   const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
-  const maxHeight = Math.max(MIN_SHEET_HEIGHT, (windowHeight - keyboardHeight) / 2);
+  const uncoveredHeight = windowHeight - keyboardHeight;
+  const minListHeight = scrollable
+    ? 0
+    : Math.min(MIN_LIST_SHEET_HEIGHT, uncoveredHeight - insets.top);
+  const maxHeight = Math.max(MIN_SHEET_HEIGHT, minListHeight, uncoveredHeight / 2);
   const fittedHeight = Math.ceil(SHEET_HEADER_HEIGHT + contentHeight);
   const height = scrollable ? Math.min(fittedHeight, maxHeight) : maxHeight;
   const snapPoints = useMemo(() => [height], [height]);

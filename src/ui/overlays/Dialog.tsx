@@ -36,7 +36,7 @@ export interface DialogRequest {
 export function Dialog({ request, onClose }: { request: DialogRequest; onClose: () => void }) {
   const { title, message, input, buttons, cancelLabel = 'Cancel' } = request;
   const styles = useStyles();
-  const { insets } = useLayout();
+  const { isShort, insets } = useLayout();
   const keyboardHeight = useKeyboardHeight();
   const [typedText, setTypedText] = useState<string | null>(null);
   const text = typedText ?? input?.initialValue ?? '';
@@ -71,7 +71,7 @@ export function Dialog({ request, onClose }: { request: DialogRequest; onClose: 
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="always"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, isShort && styles.compactContent]}
           >
             <View style={styles.stack}>
               <Text role="heading" variant="subtitle">
@@ -137,6 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.lg, padding: SPACING.xl },
+  compactContent: { gap: SPACING.sm, padding: SPACING.lg },
   stack: { gap: SPACING.sm },
   buttonRow: { flexDirection: 'row-reverse', gap: SPACING.sm },
   rowButton: { flex: 1 },
