@@ -1,4 +1,4 @@
-import { createScale, createTranslation, multiplyMatrices } from '../../geometry/matrix';
+import { createScale, createTranslation } from '../../geometry/matrix';
 import {
   getSegments,
   transformPathPoint,
