@@ -153,6 +153,16 @@ describe('without touching the canvas, a screen reader can', () => {
     expect(findNode(editor.document.design, ['text']).content).toBe('Open day');
   });
 
+  test('open a path', async () => {
+    const { editor } = await renderEditor(DESIGN);
+    await selectLayer('Hill');
+
+    await pressControl('Edit points');
+    await pressControl('Open path');
+
+    expect(findNode(editor.document.design, ['path']).subpaths[0].closed).toBe(false);
+  });
+
   test('step a slider', async () => {
     const { editor } = await renderEditor(DESIGN);
     await selectLayer('Badge');

@@ -18,6 +18,9 @@ export const PHOTO_FLOWS: Flow[] = [
       'editor-add-image': [...BLANK_PAGE_STEPS, pressControls('Image')],
       'editor-image-selected': [chooseFile('Files', createPhoto), waitForText('Crop')],
       'editor-image-adjustments': [pressControls('Adjust')],
+      'editor-image-replace': [pressControls('Done', 'Replace')],
+      'editor-image-corners': [pressControls('Done', 'Corners')],
+      'editor-image-border': [pressControls('Done', 'Border')],
       'editor-crop': [
         pressControls('Done', 'Crop'),
         typeText('Zoom value', '140'),

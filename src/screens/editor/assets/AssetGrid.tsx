@@ -26,13 +26,17 @@ interface AssetGridProps {
 
 export function AssetGrid({ contentKey, sections, onSelect }: AssetGridProps) {
   const styles = useStyles();
-  const { width: windowWidth, isTablet } = useLayout();
+  const { width: windowWidth, isTablet, isShort } = useLayout();
   // A sheet spans the window, so it shows its tiles without waiting for a measurement.
   const [width, setWidth] = useState(isTablet ? 0 : windowWidth);
 
   const rowWidth = width - 2 * GRID_MARGIN + TILE_GAP;
-  const columnCount = Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP));
+  const columnCount = Math.max(1, Math.floor(rowWidth / (MIN_TILE_SIZE + TILE_GAP)));
   const tileSize = rowWidth / columnCount - TILE_GAP;
+
+  const rows = sections.flatMap((section) => createGridRows(section, columnCount));
+  // Above a landscape keyboard, search results have room for one row.
+  const hasTitles = !isShort || sections.length > 1;
 
   const renderRow = ({ item: row }: { item: GridRow }) =>
     row.type === 'title' ? (
@@ -68,10 +72,10 @@ export function AssetGrid({ contentKey, sections, onSelect }: AssetGridProps) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.grid}
     >
-      {columnCount > 0 && (
+      {width > 0 && (
         <FlashList
           key={contentKey}
-          data={sections.flatMap((section) => createGridRows(section, columnCount))}
+          data={hasTitles ? rows : rows.filter(({ type }) => type === 'tiles')}
           getItemType={(row) => row.type}
           renderItem={renderRow}
           keyboardDismissMode="on-drag"

@@ -18,7 +18,11 @@ export const ToolBar = observer(function ToolBar() {
   const { panels, tools } = useEditor();
   const styles = useStyles();
   const { fontScale } = useLayout();
-  const widthRange = { minWidth: MIN_TOOL_WIDTH * fontScale, maxWidth: MAX_TOOL_WIDTH * fontScale };
+  // Larger labels widen their tools, and need space between them.
+  const scaledStyle = {
+    maxWidth: MAX_TOOL_WIDTH * fontScale,
+    paddingHorizontal: SPACING.sm * (fontScale - 1),
+  };
   const items = useToolBarItems();
   const activeItem =
     items.find((item) => 'panelId' in item && item.panelId === panels.openPanelId) ??
@@ -54,7 +58,7 @@ export const ToolBar = observer(function ToolBar() {
             selected={isActive}
             hitSlop={1}
             onPress={() => activateItem(item)}
-            style={[styles.tool, widthRange]}
+            style={[styles.tool, scaledStyle]}
           >
             <View style={[styles.iconFrame, isActive && styles.activeIconFrame]}>
               <Icon icon={item.icon} color={isActive ? 'accent' : 'text'} />
@@ -76,6 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 3,
+    minWidth: MIN_TOOL_WIDTH,
     paddingTop: SPACING.sm,
     paddingBottom: 6,
   },
