@@ -62,6 +62,8 @@ module.exports = {
   filter: '<rootDir>/test/jest/filterTestFiles.js',
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
+  // Restarts a worker after a combined file, which leaves over 1 GB allocated.
+  workerIdleMemoryLimit: '200MB',
   // With a cold cache, the first screen test also compiles React Native.
   testTimeout: 180_000,
 };
