@@ -1,7 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -9,7 +8,6 @@ import { RADIUS, SPACING } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 const TONE_ICONS = {
@@ -23,10 +21,9 @@ interface NoticeProps {
   title?: string;
   message: string;
   action?: { label: string; onPress: () => void };
-  onDismiss?: () => void;
 }
 
-export function Notice({ tone = 'info', title, message, action, onDismiss }: NoticeProps) {
+export function Notice({ tone = 'info', title, message, action }: NoticeProps) {
   const styles = useStyles();
   const { hasLargeText } = useLayout();
   return (
@@ -56,9 +53,6 @@ export function Notice({ tone = 'info', title, message, action, onDismiss }: Not
           size="compact"
           style={hasLargeText ? styles.actionBelow : styles.action}
         />
-      )}
-      {onDismiss && (
-        <IconButton label="Dismiss" icon={X} iconSize={18} color="textMuted" onPress={onDismiss} />
       )}
     </View>
   );

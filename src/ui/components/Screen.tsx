@@ -1,17 +1,15 @@
 import { type ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useLayout } from '../theme/useLayout';
 
 /** Clears the top and side insets. Content scrolls under the bottom inset and pads for it. */
-export function Screen({ children, style }: { children: ReactNode; style?: StyleProp<ViewStyle> }) {
+export function Screen({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const { top, left, right } = useLayout().insets;
   return (
-    <View
-      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }, style]}
-    >
+    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       {children}
     </View>
   );

@@ -4,53 +4,38 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { Icon, type IconComponent } from '../components/Icon';
 import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useAnnouncement } from './useAnnouncement';
 
-const MESSAGE_DURATION_MS = 3500;
-const ACTION_DURATION_MS = 7000;
+const DURATION_MS = 3500;
 /** Clears the top bar. At the bottom, a toast would cover a sheet, the tools or the main button. */
 const TOP_OFFSET = 60;
 
 export interface ToastRequest {
   message: string;
   icon?: IconComponent;
-  action?: { label: string; onPress: () => void };
 }
 
 export function Toast({ request, onClose }: { request: ToastRequest; onClose: () => void }) {
-  const { message, icon, action } = request;
+  const { message, icon } = request;
   const styles = useStyles();
   const { insets } = useLayout();
   useAnnouncement(message);
 
   useEffect(() => {
-    const timer = setTimeout(onClose, action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
+    const timer = setTimeout(onClose, DURATION_MS);
     return () => clearTimeout(timer);
-  }, [action, onClose]);
-
-  function runAction() {
-    onClose();
-    action?.onPress();
-  }
+  }, [onClose]);
 
   return (
-    <View style={[styles.area, !action && styles.untouchable, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.area, { top: insets.top + TOP_OFFSET }]}>
       <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
         {icon && <Icon icon={icon} size={20} color="background" />}
         <Text role="alert" variant="label" color="background" style={styles.message}>
           {message}
         </Text>
-        {action && (
-          <Touchable label={action.label} onPress={runAction} style={styles.action}>
-            <Text variant="label" weight="bold" color="background" style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
       </Animated.View>
     </View>
   );
@@ -63,7 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     right: SPACING.lg,
     flexDirection: 'row',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   toast: {
     ...ELEVATION.high,
@@ -77,12 +62,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
-  action: {
-    justifyContent: 'center',
-    minWidth: TOUCH_TARGET_SIZE,
-    minHeight: TOUCH_TARGET_SIZE,
-    paddingLeft: SPACING.sm,
-  },
-  actionLabel: { textDecorationLine: 'underline' },
-  untouchable: { pointerEvents: 'none' },
 }));

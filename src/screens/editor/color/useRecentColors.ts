@@ -12,5 +12,5 @@ export function useRecentColors() {
     preferences.updateValue({ recentColors }).catch(showError);
   }
 
-  return { recentColors: preferences.value.recentColors, addRecentColor };
+  return { addRecentColor };
 }
