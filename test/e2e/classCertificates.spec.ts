@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
-import { readFile } from 'node:fs/promises';
 
 import { CLASS_NAMES } from '../support/classNames';
 import { extractPdfTexts } from '../support/readPdf';
-import { getButton, openTemplate } from './support/actions';
+import { getButton, openTemplate, shareFile } from './support/actions';
 import { test } from './support/fixtures';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -21,9 +20,8 @@ test('28 pasted names become one 28-page certificate PDF', async ({ page }) => {
   await pasteText(page, page.getByLabel('Names, one on each line'), CLASS_NAMES.join('\n'));
   await getButton(page, 'Continue').tap();
   await getButton(page, 'Export 28 copies').tap();
-  const downloadEvent = page.waitForEvent('download');
-  await getButton(page, 'Share').tap();
+  const pdf = await shareFile(page);
 
-  const pageTexts = await extractPdfTexts(await readFile(await (await downloadEvent).path()));
+  const pageTexts = await extractPdfTexts(pdf);
   expect(pageTexts).toEqual(CLASS_NAMES.map((name) => expect.stringContaining(name)));
 });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { exportFile, getButton } from './support/actions';
+import { exportFile, getButton, pickPng } from './support/actions';
 import { test } from './support/fixtures';
 import { getCenter } from './support/Touchscreen';
 
@@ -27,9 +27,7 @@ async function traceOnBlankPage(page, buffer) {
   await getButton(page, 'Image').tap();
   await getButton(page, 'Trace').tap();
   await expect(page.getByText('Turn a picture into shapes')).toBeVisible();
-  const chooserEvent = page.waitForEvent('filechooser');
-  await getButton(page, 'Files').tap();
-  await (await chooserEvent).setFiles({ name: 'square.png', mimeType: 'image/png', buffer });
+  await pickPng(page, 'Files', buffer);
   await getButton(page, 'Next').tap();
   await getButton(page, 'Accept').tap();
   await expect(getButton(page, 'Ungroup')).toBeVisible();

@@ -3,7 +3,7 @@ import { PNG } from 'pngjs';
 
 import { decodeQrCode } from '../support/decodeQrCode';
 import { getPdfBoxSizes, renderPdfPage } from '../support/viewers';
-import { exportFile, getButton } from './support/actions';
+import { exportFile, getButton, pickPng } from './support/actions';
 import { test } from './support/fixtures';
 
 const TEAL = [0, 128, 128, 255];
@@ -13,11 +13,8 @@ const RENDERED_SIZE = { width: 616, height: 864 };
 async function addPhoto(page) {
   const png = new PNG({ width: 900, height: 900 });
   png.data.fill(Buffer.from(TEAL));
-  const file = { name: 'photo.png', mimeType: 'image/png', buffer: PNG.sync.write(png) };
   await getButton(page, 'Image').tap();
-  const chooserEvent = page.waitForEvent('filechooser');
-  await getButton(page, 'Library').tap();
-  await (await chooserEvent).setFiles(file);
+  await pickPng(page, 'Library', PNG.sync.write(png));
   await expect(getButton(page, 'Crop')).toBeVisible();
 }
 

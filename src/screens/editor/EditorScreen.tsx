@@ -1,18 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import { useEffect } from 'react';
 
 import { type DesignId } from '../../document/design';
 import { type NodeId } from '../../document/node';
 import { revealNode } from '../../editor/actions/navigation';
 import { type Editor } from '../../editor/editor';
-import { Button } from '../../ui/components/Button';
-import { EmptyState } from '../../ui/components/EmptyState';
-import { Screen } from '../../ui/components/Screen';
-import { ScreenHeader } from '../../ui/components/ScreenHeader';
-import { Spinner } from '../../ui/components/Spinner';
+import { DesignLoadingScreen } from '../../ui/components/DesignLoadingScreen';
 import { EditorContext } from '../../ui/contexts/EditorContext';
-import { describeError } from '../../ui/describeError';
 import { EditorLayout } from './EditorLayout';
 import { useEditorSession } from './useEditorSession';
 
@@ -32,18 +26,7 @@ function DesignEditor({ designId }: { designId: DesignId }) {
       </EditorContext>
     );
   }
-  return (
-    <Screen>
-      <ScreenHeader title="" navigation="back" />
-      {state.status === 'loading' ? (
-        <Spinner label="Opening design" />
-      ) : (
-        <EmptyState icon={FileQuestionMark} {...describeError(state.error)}>
-          <Button label="Back to designs" onPress={() => router.dismissTo('/')} />
-        </EmptyState>
-      )}
-    </Screen>
-  );
+  return <DesignLoadingScreen title="" navigation="back" state={state} />;
 }
 
 /** Selects the node that another screen, such as a print warning, names in the route. */

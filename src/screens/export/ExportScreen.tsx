@@ -1,16 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
 import { type DesignId, type PageId } from '../../document/design';
 import { createSingleDesignSequence } from '../../export/designSequence';
-import { Button } from '../../ui/components/Button';
-import { EmptyState } from '../../ui/components/EmptyState';
-import { Screen } from '../../ui/components/Screen';
-import { ScreenHeader } from '../../ui/components/ScreenHeader';
-import { Spinner } from '../../ui/components/Spinner';
+import { DesignLoadingScreen } from '../../ui/components/DesignLoadingScreen';
 import { useApp } from '../../ui/contexts/AppContext';
-import { describeError } from '../../ui/describeError';
 import { createDefaultSettings } from './exportSettings';
 import { ExportView } from './ExportView';
 import { useAsyncValue } from '../../ui/useAsyncValue';
@@ -29,16 +23,5 @@ export function ExportScreen() {
   if (source.status === 'loaded') {
     return <ExportView key={source.value.designState.design.id} {...source.value} />;
   }
-  return (
-    <Screen>
-      <ScreenHeader title="Export" navigation="close" />
-      {source.status === 'loading' ? (
-        <Spinner label="Opening design" />
-      ) : (
-        <EmptyState icon={FileQuestionMark} {...describeError(source.error)}>
-          <Button label="Back to designs" onPress={() => router.dismissTo('/')} />
-        </EmptyState>
-      )}
-    </Screen>
-  );
+  return <DesignLoadingScreen title="Export" navigation="close" state={source} />;
 }

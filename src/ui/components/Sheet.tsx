@@ -4,14 +4,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { ELEVATION, MOTION_DURATION_MS, RADIUS } from '../theme/tokens';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { useBackHandler } from '../useBackHandler';
 import { useKeyboardHeight } from '../useKeyboardHeight';
 import { useStableCallback } from '../useStableCallback';
 import { type ChoiceProps } from './option';
+import { PanelScrollView } from './PanelScrollView';
 import { SHEET_HEADER_HEIGHT, SheetHeader, SheetHeaderContext } from './SheetHeader';
-import { SheetScrollView } from './SheetScrollView';
 import { Tabs } from './Tabs';
 
 /** Keeps the header and one field visible above a landscape keyboard. */
@@ -105,13 +105,14 @@ export function Sheet<Tab>({
           >
             {scrollable ? (
               // The key scrolls each tab or panel back to its top.
-              <SheetScrollView
+              <PanelScrollView
                 key={title}
+                topInset={SPACING.xs}
                 bottomInset={bottomInset}
                 onContentHeightChange={setContentHeight}
               >
                 {children}
-              </SheetScrollView>
+              </PanelScrollView>
             ) : (
               children
             )}

@@ -11,7 +11,7 @@ import {
   type UnitScale,
 } from '../../document/pageSize';
 import { roundNumber } from '../../geometry/scalar';
-import { type NumberRules, parseNumber } from '../components/inputs/parseNumber';
+import { convertPixelRange, parseNumber, type NumberRules } from '../components/inputs/parseNumber';
 
 const DECIMAL_COUNTS: Record<Unit, number> = { px: 0, mm: 2, in: 3 };
 
@@ -50,15 +50,8 @@ export function parseCustomSize(fields: CustomSizeFields): ParsedCustomSize {
   return { size: createPageSize({ width: width.value, height: height.value, unit, dpi }), errors };
 }
 
-/** The limits are rounded inward, so that every value in the stated range is valid. */
 function getSideRules(scale: UnitScale): NumberRules {
-  const decimalCount = DECIMAL_COUNTS[scale.unit];
-  const precision = 10 ** decimalCount;
-  const pixelsPerUnit = getPixelsPerUnit(scale);
-  return {
-    min: Math.ceil((MIN_PAGE_SIDE_PX * precision) / pixelsPerUnit) / precision,
-    max: Math.floor((MAX_PAGE_SIDE_PX * precision) / pixelsPerUnit) / precision,
-    decimalCount,
-    unit: scale.unit,
-  };
+  const { unit } = scale;
+  const range = { minPx: MIN_PAGE_SIDE_PX, maxPx: MAX_PAGE_SIDE_PX };
+  return { ...convertPixelRange(range, getPixelsPerUnit(scale), DECIMAL_COUNTS[unit]), unit };
 }

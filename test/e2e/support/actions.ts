@@ -28,9 +28,23 @@ export async function exportFile(
   await getButton(page, 'Export').tap();
   await page.getByRole('radio', { name: format, exact: true }).tap();
   for (const name of switchNames) await page.getByRole('switch', { name, exact: true }).tap();
+  const file = await shareFile(page);
+  await getButton(page, 'Close').tap();
+  return file;
+}
+
+/** Presses Share and returns the file, which the preview downloads. */
+export async function shareFile(page: Page): Promise<Buffer> {
   const downloadEvent = page.waitForEvent('download');
   await getButton(page, 'Share').tap();
   const download = await downloadEvent;
-  await getButton(page, 'Close').tap();
   return readFile(await download.path());
+}
+
+/** Presses the image source `sourceName` and picks a PNG file that holds `buffer`. */
+export async function pickPng(page: Page, sourceName: string, buffer: Buffer): Promise<void> {
+  const chooserEvent = page.waitForEvent('filechooser');
+  await getButton(page, sourceName).tap();
+  const chooser = await chooserEvent;
+  await chooser.setFiles({ name: 'photo.png', mimeType: 'image/png', buffer });
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getPixelsPerUnit, type Unit } from '../../../document/pageSize';
 import { MAX_FRAME_LENGTH_PX } from '../../../editor/frame/resizeLimits';
 import { NumberField } from '../../../ui/components/inputs/NumberField';
+import { convertPixelRange } from '../../../ui/components/inputs/parseNumber';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 
 const DECIMAL_COUNTS: Record<Unit, number> = { px: 1, mm: 1, in: 3 };
@@ -26,15 +27,12 @@ export const LengthField = observer(function LengthField({
 }: LengthFieldProps) {
   const { design } = useEditor().document;
   const pixelsPerUnit = getPixelsPerUnit(design);
-  const decimalCount = DECIMAL_COUNTS[design.unit];
-  const stepsPerUnit = 10 ** decimalCount;
+  const range = { minPx, maxPx: MAX_FRAME_LENGTH_PX };
   return (
     <NumberField
       label={label}
       value={lengthPx / pixelsPerUnit}
-      min={Math.ceil((minPx / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
-      max={Math.floor((MAX_FRAME_LENGTH_PX / pixelsPerUnit) * stepsPerUnit) / stepsPerUnit}
-      decimalCount={decimalCount}
+      {...convertPixelRange(range, pixelsPerUnit, DECIMAL_COUNTS[design.unit])}
       unit={design.unit}
       disabled={disabled}
       onChange={(length) => onChange(length * pixelsPerUnit)}

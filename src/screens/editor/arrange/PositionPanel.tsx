@@ -1,12 +1,10 @@
-import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { flipSelection, nudgeSelection } from '../../../editor/actions/arrangement';
+import { nudgeSelection } from '../../../editor/actions/arrangement';
 import { getFrameBounds, getNodesFrame } from '../../../editor/frame/frame';
 import {
   setFrameLength,
@@ -21,6 +19,7 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { SPACING } from '../../../ui/theme/tokens';
 import { useLiveEdit } from '../useLiveEdit';
 import { ButtonGroup } from './ButtonGroup';
+import { getFlipActions } from './flipActions';
 import { LengthField } from './LengthField';
 import { NudgeButtons } from './NudgeButtons';
 
@@ -86,20 +85,7 @@ export const PositionPanel = observer(function PositionPanel() {
       </View>
       <View style={styles.row}>
         <NudgeButtons onNudge={(offset) => nudgeSelection(editor, offset)} />
-        <ButtonGroup
-          buttons={[
-            {
-              label: 'Flip horizontally',
-              icon: FlipVertical2,
-              onPress: () => flipSelection(editor, 'x'),
-            },
-            {
-              label: 'Flip vertically',
-              icon: FlipHorizontal2,
-              onPress: () => flipSelection(editor, 'y'),
-            },
-          ]}
-        />
+        <ButtonGroup buttons={getFlipActions(editor)} />
       </View>
     </>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { type Asset, type AssetSection } from '../../../catalog/assets/asset';
-import { Text } from '../../../ui/components/Text';
+import { SectionTitle } from '../../../ui/components/Section';
 import { Touchable } from '../../../ui/components/Touchable';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
@@ -40,15 +40,7 @@ export function AssetGrid({ contentKey, sections, onSelect }: AssetGridProps) {
 
   const renderRow = ({ item: row }: { item: GridRow }) =>
     row.type === 'title' ? (
-      <Text
-        role="heading"
-        variant="caption"
-        weight="semibold"
-        color="textMuted"
-        style={styles.title}
-      >
-        {row.title}
-      </Text>
+      <SectionTitle title={row.title} style={styles.title} />
     ) : (
       <View style={styles.row}>
         {/* Keyed by column, so that a recycled row keeps its native views. */}

@@ -1,12 +1,12 @@
-import { useId } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Rect } from 'react-native-svg';
 
 import { isPaintOpaque, type Paint } from '../../../document/paint';
 import { type DisplayPaint } from '../../../render/displayList';
 import { resolvePaint } from '../../../render/displayPaint';
 import { Checkerboard } from '../../../ui/components/Checkerboard';
 import { FIXED_COLORS, RADIUS } from '../../../ui/theme/tokens';
+import { useSvgPaint } from './useSvgPaint';
 
 const UNIT_SQUARE = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -30,30 +30,12 @@ export function PaintDot({ paint, size }: { paint: Paint; size: number }) {
 }
 
 function PaintSvg({ paint }: { paint: DisplayPaint }) {
-  const gradientId = useId();
+  const fill = useSvgPaint(paint, 'objectBoundingBox');
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      {paint.kind !== 'solid' && <Defs>{renderGradient(gradientId, paint)}</Defs>}
-      <Rect
-        width="100%"
-        height="100%"
-        fill={paint.kind === 'solid' ? paint.color : `url(#${gradientId})`}
-        fillOpacity={paint.kind === 'solid' ? paint.alpha : 1}
-      />
+      {fill.definition}
+      <Rect width="100%" height="100%" fill={fill.value} fillOpacity={fill.opacity ?? 1} />
     </Svg>
-  );
-}
-
-function renderGradient(id: string, paint: Exclude<DisplayPaint, { kind: 'solid' }>) {
-  const stops = paint.stops.map(({ offset, color, alpha }, index) => (
-    <Stop key={index} offset={offset} stopColor={color} stopOpacity={alpha} />
-  ));
-  if (paint.kind === 'radial') return <RadialGradient id={id}>{stops}</RadialGradient>;
-  const { start, end } = paint;
-  return (
-    <LinearGradient id={id} x1={start.x} y1={start.y} x2={end.x} y2={end.y}>
-      {stops}
-    </LinearGradient>
   );
 }
 

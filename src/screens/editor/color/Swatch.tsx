@@ -1,7 +1,7 @@
 import { type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { createSolidPaint, type Color } from '../../../document/paint';
+import { ChipRow } from '../../../ui/components/Chip';
 import { Touchable } from '../../../ui/components/Touchable';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
@@ -59,15 +59,9 @@ export function ColorSwatches({
 export function SwatchRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
+    <ChipRow style={styles.row} contentContainerStyle={styles.rowContent}>
       {children}
-    </ScrollView>
+    </ChipRow>
   );
 }
 

@@ -1,9 +1,10 @@
-import { memo, useId } from 'react';
-import Svg, { Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
+import { memo } from 'react';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { type VectorDrawing } from '../../../editor/layers/layerPreview';
 import { formatPathData } from '../../../geometry/pathData';
-import { type DisplayPaint, type PathItem } from '../../../render/displayList';
+import { type PathItem } from '../../../render/displayList';
+import { useSvgPaint } from '../color/useSvgPaint';
 
 interface VectorPreviewProps {
   drawing: VectorDrawing;
@@ -25,8 +26,8 @@ export const VectorPreview = memo(function VectorPreview({ drawing, size }: Vect
 });
 
 function PreviewPath({ item, minStrokeWidth }: { item: PathItem; minStrokeWidth: number }) {
-  const fill = useSvgPaint(item.fill);
-  const stroke = useSvgPaint(item.stroke?.paint);
+  const fill = useSvgPaint(item.fill, 'userSpaceOnUse');
+  const stroke = useSvgPaint(item.stroke?.paint ?? null, 'userSpaceOnUse');
   return (
     <>
       {fill.definition}
@@ -47,31 +48,4 @@ function PreviewPath({ item, minStrokeWidth }: { item: PathItem; minStrokeWidth:
       />
     </>
   );
-}
-
-function useSvgPaint(paint?: DisplayPaint | null) {
-  const id = useId();
-  if (!paint) return { value: 'none' };
-  if (paint.kind === 'solid') return { value: paint.color, opacity: paint.alpha };
-
-  const gradientProps = {
-    id,
-    gradientUnits: 'userSpaceOnUse',
-    children: paint.stops.map(({ offset, color, alpha }, index) => (
-      <Stop key={index} offset={offset} stopColor={color} stopOpacity={alpha} />
-    )),
-  } as const;
-  const gradient =
-    paint.kind === 'linear' ? (
-      <LinearGradient
-        {...gradientProps}
-        x1={paint.start.x}
-        y1={paint.start.y}
-        x2={paint.end.x}
-        y2={paint.end.y}
-      />
-    ) : (
-      <RadialGradient {...gradientProps} cx={paint.center.x} cy={paint.center.y} r={paint.radius} />
-    );
-  return { value: `url(#${id})`, definition: <Defs>{gradient}</Defs> };
 }

@@ -2,12 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
 
 import { IconButton } from '../../../ui/components/IconButton';
 import { Text } from '../../../ui/components/Text';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useFocusedFieldReveal } from '../../../ui/useFocusedFieldReveal';
 
 interface DockSectionProps {
   title: string;
@@ -65,23 +63,6 @@ export function DockHeader({ title, tabs, children }: DockHeaderProps) {
   );
 }
 
-/** Gives content the margins and gaps that it has in a sheet. */
-export function DockScrollView({ children }: { children: ReactNode }) {
-  const { scrollViewRef, contentRef, revealFocusedField } = useFocusedFieldReveal();
-  return (
-    <ScrollView
-      ref={scrollViewRef}
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
-    >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
@@ -90,5 +71,4 @@ const styles = StyleSheet.create({
     padding: SPACING.xs,
     paddingLeft: SPACING.lg,
   },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

@@ -2,10 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../ui/components/IconButton';
+import { PanelScrollView } from '../../../ui/components/PanelScrollView';
 import { Tabs } from '../../../ui/components/Tabs';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { useBackHandler } from '../../../ui/useBackHandler';
-import { DockHeader, DockScrollView } from './DockSection';
+import { DockHeader } from './DockSection';
 import { type OpenPanel } from './useOpenPanel';
 
 export function DockedPanel({ panel }: { panel: OpenPanel }) {
@@ -22,7 +23,7 @@ export function DockedPanel({ panel }: { panel: OpenPanel }) {
         {panel.isVirtualized ? (
           panel.content
         ) : (
-          <DockScrollView key={panel.id}>{panel.content}</DockScrollView>
+          <PanelScrollView key={panel.id}>{panel.content}</PanelScrollView>
         )}
       </View>
     </View>

@@ -4,12 +4,13 @@ import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../ui/components/IconButton';
+import { PanelScrollView } from '../../../ui/components/PanelScrollView';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { SPACING } from '../../../ui/theme/tokens';
 import { PropertyList } from '../properties/PropertyList';
 import { DockedPanel } from './DockedPanel';
-import { DockScrollView, DockSection } from './DockSection';
+import { DockSection } from './DockSection';
 import { PANEL_DEFINITIONS } from './panelDefinitions';
 import { type DockState } from './useDockState';
 import { useOpenPanel } from './useOpenPanel';
@@ -54,9 +55,9 @@ export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: Pa
           onToggle={dock.toggleProperties}
         >
           {/* The key scrolls the list back to its top for each selection. */}
-          <DockScrollView key={selection.nodeIds[0]}>
+          <PanelScrollView key={selection.nodeIds[0]}>
             <PropertyList />
-          </DockScrollView>
+          </PanelScrollView>
         </DockSection>
       )}
       {(dock.hasRoomForBoth || dock.isLayersExpanded) && (

@@ -1,3 +1,4 @@
+import Palette from 'lucide-react-native/icons/palette';
 import { type ReactNode } from 'react';
 import { type GestureResponderEvent } from 'react-native';
 
@@ -46,4 +47,8 @@ export function createPaintEntry(
     value: paint.kind === 'solid' ? paint.color : PAINT_KIND_LABELS[paint.kind],
     onPress: () => panels.openPanel(panelId),
   };
+}
+
+export function createColorsEntry(editor: Editor): PropertyEntry {
+  return createPanelEntry(editor, 'selectionColors', 'Colors', Palette);
 }

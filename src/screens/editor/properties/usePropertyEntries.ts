@@ -19,7 +19,12 @@ import { getSelectionActions } from '../selectionActions';
 import { getTextEntries, getTextStyleEntries } from '../text/textEntries';
 import { getPathEntries } from '../vector/pathEntries';
 import { getPageEntries } from './pageEntries';
-import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
+import {
+  createColorsEntry,
+  createPaintEntry,
+  createPanelEntry,
+  type PropertyEntry,
+} from './propertyEntry';
 
 /** Returns the entries of the selection, or of the page when nothing is selected. */
 export function usePropertyEntries(): PropertyEntry[] {
@@ -101,8 +106,4 @@ function getShapeEntries(
     ...geometryEntries,
     ...getAddPhotoEntries(editor, node),
   ];
-}
-
-function createColorsEntry(editor: Editor): PropertyEntry {
-  return createPanelEntry(editor, 'selectionColors', 'Colors', Palette);
 }

@@ -48,6 +48,20 @@ export function formatNumber(
   return `${roundNumber(value, decimalCount)}${separator}${unit}`;
 }
 
+/** Converts a range in px to a unit. It rounds inward, so that every value in the result is valid. */
+export function convertPixelRange(
+  { minPx, maxPx }: { minPx: number; maxPx: number },
+  pixelsPerUnit: number,
+  decimalCount: number,
+): NumberRules {
+  const precision = 10 ** decimalCount;
+  return {
+    min: Math.ceil((minPx * precision) / pixelsPerUnit) / precision,
+    max: Math.floor((maxPx * precision) / pixelsPerUnit) / precision,
+    decimalCount,
+  };
+}
+
 function normalizeNumberText(text: string, unit = ''): string {
   const trimmedText = convertToAsciiDigits(text.normalize('NFKC')).trim().toLowerCase();
   const unitLength = trimmedText.endsWith(unit.toLowerCase()) ? unit.length : 0;
