@@ -2,7 +2,7 @@ import svgpath from 'svgpath';
 
 import { writeSubpaths, type Subpath } from './path';
 import { roundNumber } from './scalar';
-import { SubpathBuilder } from './subpathBuilder';
+import { SubpathBuilder } from './SubpathBuilder';
 
 /** Parses the `d` attribute of an SVG path. */
 export function parsePathData(pathData: string): Subpath[] {

@@ -2,7 +2,7 @@ import { getBoundsCenter, getBoundsCorners, type Bounds, type Size } from './bou
 import { createCornerPoint, type Subpath } from './path';
 import { stretchSubpaths } from './pathBounds';
 import { type Point } from './point';
-import { SubpathBuilder } from './subpathBuilder';
+import { SubpathBuilder } from './SubpathBuilder';
 
 /** Handle length, as a fraction of the radius, of the cubic that approximates a quarter circle. */
 const KAPPA = 0.5522847498307936;

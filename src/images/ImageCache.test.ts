@@ -3,7 +3,7 @@ import { encodeDisc, encodeDrawing } from '../../test/support/imageFiles';
 import { getPixel, readRgbaImage } from '../../test/support/pixels';
 import { MissingImageError } from './errors';
 import { ImageCache } from './ImageCache';
-import { ImageStore } from './imageStore';
+import { ImageStore } from './ImageStore';
 import { getImageSize } from './rasterImage';
 
 async function createCache(purpose, bytes = encodeDisc('white')) {

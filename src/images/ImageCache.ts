@@ -1,7 +1,7 @@
 import { type ImageId } from '../document/photo';
 import { type Skia, type SkImage } from '../services/skia';
 import { type ImageSource } from './imageSource';
-import { openStoredImage, type ImageStore } from './imageStore';
+import { openStoredImage, type ImageStore } from './ImageStore';
 import {
   downscaleSize,
   getImageSize,

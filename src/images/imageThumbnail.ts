@@ -1,6 +1,6 @@
 import { type ImageId } from '../document/photo';
 import { type Skia } from '../services/skia';
-import { openStoredImage, type ImageStore } from './imageStore';
+import { openStoredImage, type ImageStore } from './ImageStore';
 import {
   downscaleSize,
   drawScaledImage,

@@ -12,7 +12,7 @@ import {
 import { decodeImage, getPixel } from '../../test/support/pixels';
 import { StorageFullError } from '../services/errors';
 import { UnreadableImageError } from './errors';
-import { ImageStore } from './imageStore';
+import { ImageStore } from './ImageStore';
 import { importImage } from './importImage';
 
 const JPEG_SIGNATURE = [0xff, 0xd8];

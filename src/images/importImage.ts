@@ -8,7 +8,7 @@ import { type ExternalFile, type Services } from '../services/services';
 import { AlphaType, ColorType, ImageFormat, type SkImage } from '../services/skia';
 import { convertToSrgb } from './colorConversion';
 import { UnreadableImageError } from './errors';
-import { type ImageStore } from './imageStore';
+import { type ImageStore } from './ImageStore';
 import { downscaleSize, getImageSize, openEncodedImage } from './rasterImage';
 import { isTruncated } from './truncation';
 

@@ -6,7 +6,7 @@ import { EMPTY_HISTORY, trimHistory } from '../document/history';
 import { type MergeList } from '../document/mergeList';
 import { type ImageId } from '../document/photo';
 import { InvalidDesignError, parseDesign } from '../document/validation';
-import { type ImageStore } from '../images/imageStore';
+import { type ImageStore } from '../images/ImageStore';
 import { type ExternalFile, type Services } from '../services/services';
 import { createCopyName } from './copyName';
 import { type DesignRepository } from './database/DesignRepository';

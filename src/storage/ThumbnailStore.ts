@@ -1,6 +1,6 @@
 import { type DesignId } from '../document/design';
 import { getSizeForLongestSide } from '../export/raster/rasterSize';
-import { type ImageStore } from '../images/imageStore';
+import { type ImageStore } from '../images/ImageStore';
 import { type AppPath, type Services } from '../services/services';
 import { type TextEngine } from '../text/textLayout';
 import { type DesignRepository } from './database/DesignRepository';

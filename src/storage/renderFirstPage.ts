@@ -1,7 +1,7 @@
 import { getFirstPage, type Design } from '../document/design';
 import { renderPageImage, type PageImageOptions } from '../export/raster/renderPageImage';
 import { ImageCache } from '../images/ImageCache';
-import { type ImageStore } from '../images/imageStore';
+import { type ImageStore } from '../images/ImageStore';
 import { type Services } from '../services/services';
 import { type TextEngine } from '../text/textLayout';
 

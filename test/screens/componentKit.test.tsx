@@ -14,7 +14,7 @@ import { Button } from '../../src/ui/components/Button';
 import { NumberField } from '../../src/ui/components/inputs/NumberField';
 import { SelectButton } from '../../src/ui/components/inputs/SelectButton';
 import { SliderField } from '../../src/ui/components/inputs/SliderField';
-import { Sheet } from '../../src/ui/components/Sheet';
+import { Sheet } from '../../src/ui/components/panels/Sheet';
 import { useDialog } from '../../src/ui/overlays/useDialog';
 import { useToast } from '../../src/ui/overlays/useToast';
 import { UiProvider } from '../../src/ui/UiProvider';

@@ -5,7 +5,7 @@ import { SIZE_PRESETS } from '../../src/catalog/sizePresets';
 import { createBlankDesign } from '../../src/document/design';
 import { EMPTY_HISTORY } from '../../src/document/history';
 import { createPageSize } from '../../src/document/pageSize';
-import { ImageStore } from '../../src/images/imageStore';
+import { ImageStore } from '../../src/images/ImageStore';
 import { writeDesignFile } from '../../src/storage/designFile/writeDesignFile';
 import { chooseMenuItem, pressControl } from '../support/pressControl';
 import { flushUpdates, renderApp } from '../support/renderApp';

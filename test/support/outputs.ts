@@ -17,7 +17,7 @@ import { renderPageImage } from '../../src/export/raster/renderPageImage';
 import { writeSvg } from '../../src/export/svg/writeSvg';
 import { type Size } from '../../src/geometry/bounds';
 import { ImageCache } from '../../src/images/ImageCache';
-import { ImageStore } from '../../src/images/imageStore';
+import { ImageStore } from '../../src/images/ImageStore';
 import { createRgbaImage, resampleImage } from '../../src/images/rasterImage';
 import { AlphaType, type SkCanvas } from '../../src/services/skia';
 import { createTextEngine } from '../../src/text/createTextEngine';

@@ -5,7 +5,7 @@ import { getSubtreeNodes } from '../../document/tree';
 import { loadDisplayList } from '../../export/designSequence';
 import { getSizeForLongestSide } from '../../export/raster/rasterSize';
 import { ImageCache } from '../../images/ImageCache';
-import { type ImageStore } from '../../images/imageStore';
+import { type ImageStore } from '../../images/ImageStore';
 import { encodePngDataUri, rasterizeDrawing } from '../../images/rasterImage';
 import { getPageItems } from '../../render/displayList';
 import { drawItems } from '../../render/skia/drawItems';

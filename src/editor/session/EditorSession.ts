@@ -5,7 +5,7 @@ import { type LimitExceededError } from '../../document/limits';
 import { type MergeList } from '../../document/mergeList';
 import { type InvalidDesignError } from '../../document/validation';
 import { ImageCache } from '../../images/ImageCache';
-import { type ImageStore } from '../../images/imageStore';
+import { type ImageStore } from '../../images/ImageStore';
 import { disposeGlyphRunPaths } from '../../render/skia/glyphPaths';
 import { type Services } from '../../services/services';
 import { type DesignRepository } from '../../storage/database/DesignRepository';

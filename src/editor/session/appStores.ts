@@ -1,6 +1,6 @@
 import { getLeafData } from '../../document/nodeData';
 import { type ImageId } from '../../document/photo';
-import { ImageStore } from '../../images/imageStore';
+import { ImageStore } from '../../images/ImageStore';
 import { type Services } from '../../services/services';
 import { DesignRepository } from '../../storage/database/DesignRepository';
 import { migrateDatabase } from '../../storage/database/migrations';

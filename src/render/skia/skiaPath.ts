@@ -1,6 +1,6 @@
 import { type Matrix } from '../../geometry/matrix';
 import { writeSubpaths, type PathGeometry } from '../../geometry/path';
-import { SubpathBuilder } from '../../geometry/subpathBuilder';
+import { SubpathBuilder } from '../../geometry/SubpathBuilder';
 import { FillType, PathVerb, type Skia, type SkPath } from '../../services/skia';
 
 /** The caller disposes the path. */

@@ -9,8 +9,8 @@ import { Icon } from '../../ui/components/Icon';
 import { TileGrid } from '../../ui/components/TileGrid';
 import { Touchable } from '../../ui/components/Touchable';
 import { useApp } from '../../ui/contexts/AppContext';
+import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/theme/tokens';
-import { useAsyncValue } from '../../ui/useAsyncValue';
 
 const THUMBNAIL_SIDE_PX = 320;
 

@@ -2,7 +2,7 @@ import { type Color } from '../../document/paint';
 import { type Photo } from '../../document/photo';
 import { type FontId } from '../../document/textProps';
 import { useApp } from '../../ui/contexts/AppContext';
-import { useRetryableTask } from '../../ui/useRetryableTask';
+import { useRetryableTask } from '../../ui/hooks/useRetryableTask';
 
 export type BrandFontField = 'brandHeadingFontId' | 'brandBodyFontId';
 

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { type EditorSession } from '../../editor/session/EditorSession';
+import { useBackHandler } from '../../ui/hooks/useBackHandler';
+import { useKeyboardHeight } from '../../ui/hooks/useKeyboardHeight';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { useLayout } from '../../ui/theme/useLayout';
-import { useBackHandler } from '../../ui/useBackHandler';
-import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 import { CanvasHint } from './bars/CanvasHint';
 import { ContextBar } from './bars/ContextBar';
 import { QuickActions } from './bars/QuickActions';
@@ -20,7 +20,7 @@ import { useDockState } from './panels/useDockState';
 import { SaveButton } from './saving/SaveButton';
 import { SaveErrorNotice } from './saving/SaveErrorNotice';
 import { SavingDialogs } from './saving/SavingDialogs';
-import { useContextMenu } from './useContextMenu';
+import { useContextMenu } from './selection/useContextMenu';
 
 const QUICK_ACTIONS = <QuickActions />;
 

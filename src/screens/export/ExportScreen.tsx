@@ -5,9 +5,9 @@ import { type DesignId, type PageId } from '../../document/design';
 import { createSingleDesignSequence } from '../../export/designSequence';
 import { DesignLoadingScreen } from '../../ui/components/DesignLoadingScreen';
 import { useApp } from '../../ui/contexts/AppContext';
+import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import { createDefaultSettings } from './exportSettings';
 import { ExportView } from './ExportView';
-import { useAsyncValue } from '../../ui/useAsyncValue';
 
 export function ExportScreen() {
   const { sessions } = useApp();

@@ -9,8 +9,8 @@ import { Checkerboard } from '../../ui/components/Checkerboard';
 import { Spinner } from '../../ui/components/Spinner';
 import { Text } from '../../ui/components/Text';
 import { useApp } from '../../ui/contexts/AppContext';
+import { useAsyncValue } from '../../ui/hooks/useAsyncValue';
 import { ELEVATION, FIXED_COLORS } from '../../ui/theme/tokens';
-import { useAsyncValue } from '../../ui/useAsyncValue';
 
 interface SheetImageProps extends SheetPreview {
   /** Puts a checkerboard beneath the sheet instead of white. */

@@ -3,8 +3,8 @@ import { planFiles } from '../../export/job/planFiles';
 import { type Destination } from '../../export/job/runExportJob';
 import { AllocationError } from '../../images/errors';
 import { type DesignState } from '../../storage/designState';
+import { useErrorDialog } from '../../ui/hooks/useErrorDialog';
 import { useDialog } from '../../ui/overlays/useDialog';
-import { useErrorDialog } from '../../ui/useErrorDialog';
 import {
   getAllowedScale,
   getExportedSequence,

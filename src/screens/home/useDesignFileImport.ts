@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 import { type ExternalFile } from '../../services/services';
 import { useApp } from '../../ui/contexts/AppContext';
-import { useExclusiveTask } from '../../ui/useExclusiveTask';
-import { useStableCallback } from '../../ui/useStableCallback';
+import { useExclusiveTask } from '../../ui/hooks/useExclusiveTask';
+import { useStableCallback } from '../../ui/hooks/useStableCallback';
 
 /** Opens a design file from the system picker, or from the `fileUri` that another app hands over. */
 export function useDesignFileImport(): { isImporting: boolean; pickDesignFile: () => void } {

@@ -6,13 +6,13 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { type DesignSummary } from '../../storage/designSummary';
 import { useApp } from '../../ui/contexts/AppContext';
+import { useRetryableTask } from '../../ui/hooks/useRetryableTask';
+import { useStableCallback } from '../../ui/hooks/useStableCallback';
 import { type MenuAnchor } from '../../ui/overlays/menuPosition';
+import { promptDesignName } from '../../ui/overlays/promptDesignName';
 import { useDialog } from '../../ui/overlays/useDialog';
 import { useMenu } from '../../ui/overlays/useMenu';
 import { useToast } from '../../ui/overlays/useToast';
-import { useRetryableTask } from '../../ui/useRetryableTask';
-import { useStableCallback } from '../../ui/useStableCallback';
-import { promptDesignName } from '../promptDesignName';
 
 export type ShowDesignMenu = (summary: DesignSummary, anchor: MenuAnchor | null) => void;
 

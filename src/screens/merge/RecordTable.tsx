@@ -5,9 +5,9 @@ import { type MergeTable } from '../../merge/mergeTable';
 import { Card } from '../../ui/components/Card';
 import { Text } from '../../ui/components/Text';
 import { Touchable } from '../../ui/components/Touchable';
+import { useStableCallback } from '../../ui/hooks/useStableCallback';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../ui/theme/tokens';
-import { useStableCallback } from '../../ui/useStableCallback';
 import { Pager } from '../export/Pager';
 import { getColumnLabels } from './labels';
 

@@ -4,7 +4,7 @@ import { createDesignFromTemplate, type Template } from '../../catalog/templates
 import { createBlankDesign, type CreationContext, type Design } from '../../document/design';
 import { type PageSize } from '../../document/pageSize';
 import { useApp } from '../../ui/contexts/AppContext';
-import { useExclusiveTask } from '../../ui/useExclusiveTask';
+import { useExclusiveTask } from '../../ui/hooks/useExclusiveTask';
 
 export const BLANK_ID = 'blank';
 

@@ -9,16 +9,16 @@ import {
   UNDO_LIMIT_OPTIONS,
 } from '../../storage/records/settings';
 import { Card } from '../../ui/components/Card';
-import { SwitchRow } from '../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../ui/components/inputs/SwitchRow';
 import { ListRow } from '../../ui/components/ListRow';
 import { Screen } from '../../ui/components/Screen';
 import { ScreenHeader } from '../../ui/components/ScreenHeader';
 import { Section } from '../../ui/components/Section';
 import { Text } from '../../ui/components/Text';
 import { useApp } from '../../ui/contexts/AppContext';
+import { useRetryableTask } from '../../ui/hooks/useRetryableTask';
 import { SPACING } from '../../ui/theme/tokens';
 import { useReadableColumn } from '../../ui/theme/useReadableColumn';
-import { useRetryableTask } from '../../ui/useRetryableTask';
 import { EntitlementCard } from './EntitlementCard';
 import { NumberChoiceRow } from './NumberChoiceRow';
 import { ThemePicker } from './ThemePicker';

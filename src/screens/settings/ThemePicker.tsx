@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { type ThemeId } from '../../storage/records/settings';
 import { Card } from '../../ui/components/Card';
 import { Icon } from '../../ui/components/Icon';
-import { SwitchRow } from '../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../ui/components/inputs/SwitchRow';
 import { Text } from '../../ui/components/Text';
 import { TileGrid } from '../../ui/components/TileGrid';
 import { Touchable } from '../../ui/components/Touchable';

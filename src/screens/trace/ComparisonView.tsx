@@ -12,8 +12,8 @@ import { Icon } from '../../ui/components/Icon';
 import { Text } from '../../ui/components/Text';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { ELEVATION, RADIUS, SPACING } from '../../ui/theme/tokens';
+import { getRectStyle } from './getRectStyle';
 import { PictureView } from './PictureView';
-import { getRectStyle } from './StepLayout';
 import { useDragGesture } from './useDragGesture';
 
 const INITIAL_ORIGINAL_RATIO = 0.3;

@@ -13,8 +13,8 @@ import { type SkImage } from '../../services/skia';
 import { createAdjustableProps } from '../../ui/adjustableProps';
 import { FIXED_COLORS, OVERLAY_COLORS, RADIUS } from '../../ui/theme/tokens';
 import { dragCropBox, findDraggedEdges } from './cropDrag';
+import { getRectStyle } from './getRectStyle';
 import { PictureView } from './PictureView';
-import { getRectStyle } from './StepLayout';
 import { useDragGesture } from './useDragGesture';
 
 const EDGES = [

@@ -14,13 +14,14 @@ import { Card } from '../../ui/components/Card';
 import { IconButton } from '../../ui/components/IconButton';
 import { SegmentedField } from '../../ui/components/inputs/SegmentedField';
 import { SliderField } from '../../ui/components/inputs/SliderField';
-import { SwitchRow } from '../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../ui/components/inputs/SwitchRow';
 import { ScreenHeader } from '../../ui/components/ScreenHeader';
+import { useBackHandler } from '../../ui/hooks/useBackHandler';
 import { READABLE_WIDTH, SPACING } from '../../ui/theme/tokens';
-import { useBackHandler } from '../../ui/useBackHandler';
 import { ComparisonView } from './ComparisonView';
+import { getRectStyle } from './getRectStyle';
 import { PictureView } from './PictureView';
-import { getRectStyle, StepLayout } from './StepLayout';
+import { StepLayout } from './StepLayout';
 import { TraceStatus } from './TraceStatus';
 
 const DETAIL_OPTIONS = [

@@ -3,10 +3,10 @@ import { ScrollView, View } from 'react-native';
 
 import { createBounds, expandBounds, fitSize, type Bounds, type Size } from '../../geometry/bounds';
 import { Button } from '../../ui/components/Button';
+import { useKeyboardHeight } from '../../ui/hooks/useKeyboardHeight';
 import { createThemedStyles } from '../../ui/theme/createThemedStyles';
 import { RADIUS, READABLE_WIDTH, SPACING } from '../../ui/theme/tokens';
 import { useLayout } from '../../ui/theme/useLayout';
-import { useKeyboardHeight } from '../../ui/useKeyboardHeight';
 
 const SIDEBAR_WIDTH = 328;
 
@@ -64,11 +64,6 @@ export function StepLayout({
       </View>
     </View>
   );
-}
-
-/** Returns the style that places a view at `rect` within its parent. */
-export function getRectStyle({ x, y, width, height }: Bounds) {
-  return { position: 'absolute', left: x, top: y, width, height } as const;
 }
 
 const useStyles = createThemedStyles((colors) => ({

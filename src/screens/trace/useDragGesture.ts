@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { type Point } from '../../geometry/point';
-import { useStableCallback } from '../../ui/useStableCallback';
+import { useStableCallback } from '../../ui/hooks/useStableCallback';
 
 type MoveHandler = (point: Point) => void;
 

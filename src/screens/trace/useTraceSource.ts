@@ -2,14 +2,14 @@ import { useEffect, useRef, useState } from 'react';
 
 import { type PhotoNode } from '../../editor/image/cropGeometry';
 import { TraceStore } from '../../editor/image/TraceStore';
+import { openStoredImage } from '../../images/ImageStore';
 import { decodeImageFile } from '../../images/importImage';
-import { openStoredImage } from '../../images/imageStore';
 import { getVisibleSourceRect } from '../../render/imageItems';
 import { type ExternalFile } from '../../services/services';
 import { type SkImage } from '../../services/skia';
 import { useApp } from '../../ui/contexts/AppContext';
-import { useErrorDialog } from '../../ui/useErrorDialog';
-import { useStableCallback } from '../../ui/useStableCallback';
+import { useErrorDialog } from '../../ui/hooks/useErrorDialog';
+import { useStableCallback } from '../../ui/hooks/useStableCallback';
 
 type TraceSource =
   | { status: 'none' | 'loading' }

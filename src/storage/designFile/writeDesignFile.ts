@@ -4,7 +4,7 @@ import { trimHistory, type History } from '../../document/history';
 import { LIMITS } from '../../document/limits';
 import { type ImageId } from '../../document/photo';
 import { MissingImageError } from '../../images/errors';
-import { type ImageStore } from '../../images/imageStore';
+import { type ImageStore } from '../../images/ImageStore';
 import { type Codec } from '../../services/services';
 import { type DesignState } from '../designState';
 import { getDesignImageIds, getHistoryEntryImageIds } from '../imageReferences';

@@ -2,7 +2,7 @@ import { create, type Font, type Glyph } from 'fontkit';
 
 import { type Bounds } from '../../geometry/bounds';
 import { type Subpath } from '../../geometry/path';
-import { SubpathBuilder } from '../../geometry/subpathBuilder';
+import { SubpathBuilder } from '../../geometry/SubpathBuilder';
 import { type FontFace, type TextDirection } from '../textLayout';
 import { type FaceDescriptor } from './fontCatalog';
 

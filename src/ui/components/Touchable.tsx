@@ -8,8 +8,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { commitTypedText } from '../hooks/useCommitOnPress';
 import { FIXED_COLORS, STATE_OPACITY } from '../theme/tokens';
-import { commitTypedText } from '../useCommitOnPress';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn'> {
   /** The name that a screen reader speaks. */

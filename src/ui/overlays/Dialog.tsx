@@ -4,10 +4,10 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { Button, type ButtonVariant } from '../components/Button';
 import { TextField } from '../components/inputs/TextField';
 import { Text } from '../components/Text';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ELEVATION, RADIUS, SPACING } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
-import { useKeyboardHeight } from '../useKeyboardHeight';
 import { ModalLayer } from './ModalLayer';
 import { useAnnouncement } from './useAnnouncement';
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { ELEVATION, RADIUS, SPACING } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
-import { useKeyboardHeight } from '../useKeyboardHeight';
-import { type MenuItem, type MenuSection, MenuSectionRows } from './MenuSectionRows';
 import { computeMenuPosition, type MenuAnchor } from './menuPosition';
+import { type MenuItem, type MenuSection, MenuSectionRows } from './MenuSectionRows';
 import { ModalLayer } from './ModalLayer';
 
 const MENU_WIDTH = 256;

@@ -2,8 +2,8 @@ import { type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useBackHandler } from '../hooks/useBackHandler';
 import { FIXED_COLORS } from '../theme/tokens';
-import { useBackHandler } from '../useBackHandler';
 
 const FADE_DURATION_MS = 150;
 

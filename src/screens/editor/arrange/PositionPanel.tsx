@@ -17,7 +17,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { NumberField } from '../../../ui/components/inputs/NumberField';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useLiveEdit } from '../useLiveEdit';
+import { useLiveEdit } from '../controls/useLiveEdit';
 import { ButtonGroup } from './ButtonGroup';
 import { getFlipActions } from './flipActions';
 import { LengthField } from './LengthField';

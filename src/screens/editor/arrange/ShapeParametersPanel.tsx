@@ -5,8 +5,9 @@ import { getPixelsPerTypographicUnit } from '../../../document/pageSize';
 import { updateNodesOfType } from '../../../editor/commands/nodes';
 import { SliderField } from '../../../ui/components/inputs/SliderField';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useLiveEdit } from '../useLiveEdit';
-import { LengthSlider, PercentSlider } from '../ValueSliders';
+import { LengthSlider } from '../controls/LengthSlider';
+import { PercentSlider } from '../controls/PercentSlider';
+import { useLiveEdit } from '../controls/useLiveEdit';
 
 const VERTEX_COUNT_RANGE = { min: MIN_VERTEX_COUNT, max: MAX_VERTEX_COUNT };
 const MIN_INNER_RADIUS_RATIO = 0.05;

@@ -9,8 +9,8 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { getPressAnchor } from '../../../ui/overlays/useMenu';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { ELEVATION, RADIUS, SPACING } from '../../../ui/theme/tokens';
-import { getSelectionActions } from '../selectionActions';
-import { useContextMenu } from '../useContextMenu';
+import { getSelectionActions } from '../selection/selectionActions';
+import { useContextMenu } from '../selection/useContextMenu';
 
 const ICON_SIZE = 19;
 

@@ -3,7 +3,7 @@ import { type Editor } from '../../../editor/editor';
 import { findLowContrastQrNode } from '../../../editor/qr/qrActions';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useErrorDialog } from '../../../ui/useErrorDialog';
+import { useErrorDialog } from '../../../ui/hooks/useErrorDialog';
 import { TOOL_CONTROLS } from './toolControls';
 
 /** The tip about guides waits until the user is past the first few edits. */

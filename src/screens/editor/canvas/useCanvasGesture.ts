@@ -17,7 +17,7 @@ import {
   type TouchState,
 } from '../../../editor/input/touchRecognizer';
 import { type Point } from '../../../geometry/point';
-import { useStableCallback } from '../../../ui/useStableCallback';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { useObservedValue } from './useObservedValue';
 
 const LONG_PRESS_DURATION_MS = 450;

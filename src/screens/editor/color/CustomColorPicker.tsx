@@ -5,9 +5,9 @@ import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 
 import { formatColor } from '../../../document/color';
 import { type Color } from '../../../document/paint';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
-import { useStableCallback } from '../../../ui/useStableCallback';
-import { type LiveEdit } from '../useLiveEdit';
+import { type LiveEdit } from '../controls/useLiveEdit';
 import { HexField } from './HexField';
 
 interface CustomColorPickerProps {

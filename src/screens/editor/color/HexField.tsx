@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { parseHexColor } from '../../../document/color';
 import { createSolidPaint, type Color } from '../../../document/paint';
 import { TextField } from '../../../ui/components/inputs/TextField';
-import { useCommitOnPress } from '../../../ui/useCommitOnPress';
-import { useStableCallback } from '../../../ui/useStableCallback';
+import { useCommitOnPress } from '../../../ui/hooks/useCommitOnPress';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { PaintDot } from './PaintPreview';
 
 const SIX_DIGITS_PATTERN = /[0-9a-f]{6}/i;

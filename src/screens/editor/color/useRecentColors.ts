@@ -1,7 +1,7 @@
 import { type Color } from '../../../document/paint';
 import { prependRecentItem } from '../../../storage/records/preferences';
 import { useApp } from '../../../ui/contexts/AppContext';
-import { useErrorDialog } from '../../../ui/useErrorDialog';
+import { useErrorDialog } from '../../../ui/hooks/useErrorDialog';
 
 export function useRecentColors() {
   const { preferences } = useApp();

@@ -9,7 +9,7 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { Section } from '../../../ui/components/Section';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useExclusiveTask } from '../../../ui/useExclusiveTask';
+import { useExclusiveTask } from '../../../ui/hooks/useExclusiveTask';
 import { LogoGrid } from '../../brand/LogoGrid';
 import { openTraceScreen } from './openTraceScreen';
 import { PhotoImporter } from './PhotoImporter';

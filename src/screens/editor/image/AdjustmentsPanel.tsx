@@ -5,8 +5,8 @@ import { NO_ADJUSTMENTS } from '../../../document/photo';
 import { updateAdjustments } from '../../../editor/image/imageCommands';
 import { Button } from '../../../ui/components/Button';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { mapLiveEdit, useLiveEdit } from '../useLiveEdit';
-import { PercentSlider } from '../ValueSliders';
+import { PercentSlider } from '../controls/PercentSlider';
+import { mapLiveEdit, useLiveEdit } from '../controls/useLiveEdit';
 
 const SLIDERS = [
   { name: 'brightness', label: 'Brightness' },

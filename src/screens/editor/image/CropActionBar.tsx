@@ -12,7 +12,7 @@ import { SliderField } from '../../../ui/components/inputs/SliderField';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { SPACING } from '../../../ui/theme/tokens';
 import { ToolButtons } from '../bars/ToolButtons';
-import { useLiveEdit } from '../useLiveEdit';
+import { useLiveEdit } from '../controls/useLiveEdit';
 
 export const CropActionBar = observer(function CropActionBar() {
   const { document, tools } = useEditor();

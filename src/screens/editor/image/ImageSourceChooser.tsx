@@ -13,10 +13,10 @@ import { TileGrid } from '../../../ui/components/TileGrid';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { describeError } from '../../../ui/describeError';
+import { useExclusiveTask } from '../../../ui/hooks/useExclusiveTask';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { useTheme } from '../../../ui/theme/ThemeContext';
 import { RADIUS, SPACING } from '../../../ui/theme/tokens';
-import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 
 const ICON_SIZE = 26;
 const SOURCES = [

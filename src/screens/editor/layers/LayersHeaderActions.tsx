@@ -5,7 +5,7 @@ import { observer } from 'mobx-react-lite';
 import { getPage } from '../../../document/design';
 import { IconButton } from '../../../ui/components/IconButton';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { getSelectionActions } from '../selectionActions';
+import { getSelectionActions } from '../selection/selectionActions';
 import { useLayerRename } from './useLayerRename';
 
 export const LayersHeaderActions = observer(function LayersHeaderActions() {

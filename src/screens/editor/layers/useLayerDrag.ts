@@ -6,7 +6,7 @@ import { type LayerListStore } from '../../../editor/layers/LayerListStore';
 import { getAutoScrollVelocity } from '../../../editor/layers/layerScroll';
 import { clampNumber } from '../../../geometry/scalar';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useStableCallback } from '../../../ui/useStableCallback';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { INDENT_WIDTH, ROW_HEIGHT } from './layerMetrics';
 import { type LayerScroller } from './useLayerScroll';
 

@@ -7,7 +7,7 @@ import { type LayerRow } from '../../../editor/layers/layerRows';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { type MenuAnchor } from '../../../ui/overlays/menuPosition';
 import { getPressAnchor } from '../../../ui/overlays/useMenu';
-import { useContextMenu } from '../useContextMenu';
+import { useContextMenu } from '../selection/useContextMenu';
 import { useLayerRename } from './useLayerRename';
 
 /** Returns a row's tap and long press handlers, and the screen reader's alternatives to dragging. */

@@ -11,7 +11,7 @@ import { type LayerListStore } from '../../../editor/layers/LayerListStore';
 import { type LayerRow } from '../../../editor/layers/layerRows';
 import { getRevealingStart, type VisibleRange } from '../../../editor/layers/layerScroll';
 import { clampNumber } from '../../../geometry/scalar';
-import { useStableCallback } from '../../../ui/useStableCallback';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { ROW_HEIGHT } from './layerMetrics';
 
 export interface LayerScroller {

@@ -8,9 +8,9 @@ import { createResizedDesign, resizeDesign } from '../../../editor/resize/resize
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useExclusiveTask } from '../../../ui/hooks/useExclusiveTask';
 import { useToast } from '../../../ui/overlays/useToast';
 import { PageSizeChooser } from '../../../ui/pageSize/PageSizeChooser';
-import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 
 const TARGET_OPTIONS = [
   { value: 'design', label: 'Resize this design' },

@@ -4,7 +4,7 @@ import { type GestureResponderEvent, type ViewProps } from 'react-native';
 import { moveCurrentPage } from '../../../editor/pages/pageActions';
 import { clampNumber } from '../../../geometry/scalar';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useStableCallback } from '../../../ui/useStableCallback';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 
 interface PageDrag {
   sourceIndex: number;

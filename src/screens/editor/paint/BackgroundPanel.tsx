@@ -4,7 +4,7 @@ import { getPage, type Background, type PageId } from '../../../document/design'
 import { WHITE, type Paint } from '../../../document/paint';
 import { updateBackground } from '../../../editor/commands/style';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { mapLiveEdit, useLiveEdit } from '../useLiveEdit';
+import { mapLiveEdit, useLiveEdit } from '../controls/useLiveEdit';
 import { CompositingControls } from './CompositingControls';
 import { PaintEditor } from './PaintEditor';
 

@@ -13,7 +13,7 @@ import { Section } from '../../../ui/components/Section';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { ColorControl } from '../color/ColorControl';
 import { ColorSwatches, SwatchRow } from '../color/Swatch';
-import { useLiveEdit } from '../useLiveEdit';
+import { useLiveEdit } from '../controls/useLiveEdit';
 
 /** Beyond this many swatches the row would be slow to show and of no use to scroll. */
 const MAX_SWATCH_COUNT = 64;

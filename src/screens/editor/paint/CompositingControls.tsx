@@ -5,8 +5,8 @@ import { BLEND_MODES, type BlendMode } from '../../../document/paint';
 import { ChoiceChips } from '../../../ui/components/inputs/ChoiceChips';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SPACING } from '../../../ui/theme/tokens';
-import { mapLiveEdit, type LiveEdit } from '../useLiveEdit';
-import { PercentSlider } from '../ValueSliders';
+import { PercentSlider } from '../controls/PercentSlider';
+import { mapLiveEdit, type LiveEdit } from '../controls/useLiveEdit';
 
 const BLEND_MODE_LABELS: Record<BlendMode, string> = {
   normal: 'Normal',

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 
 import { setFill } from '../../../editor/commands/style';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useLiveEdit } from '../useLiveEdit';
+import { useLiveEdit } from '../controls/useLiveEdit';
 import { OpacityPanel } from './OpacityPanel';
 import { PaintEditor } from './PaintEditor';
 

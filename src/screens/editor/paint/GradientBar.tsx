@@ -20,7 +20,7 @@ import { clampNumber } from '../../../geometry/scalar';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
 import { PaintPreview } from '../color/PaintPreview';
-import { mapLiveEdit, type LiveEdit } from '../useLiveEdit';
+import { mapLiveEdit, type LiveEdit } from '../controls/useLiveEdit';
 import { GradientStopThumb, STOP_THUMB_SIZE } from './GradientStopThumb';
 
 interface GradientBarProps {

@@ -4,11 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createSolidPaint, type GradientStop } from '../../../document/paint';
 import { clampNumber } from '../../../geometry/scalar';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { ELEVATION, FIXED_COLORS, RADIUS, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
-import { useStableCallback } from '../../../ui/useStableCallback';
 import { PaintDot } from '../color/PaintPreview';
-import { type LiveEdit } from '../useLiveEdit';
+import { type LiveEdit } from '../controls/useLiveEdit';
 
 export const STOP_THUMB_SIZE = 36;
 const HIT_SLOP = (TOUCH_TARGET_SIZE - STOP_THUMB_SIZE) / 2;

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 
 import { updateNodes } from '../../../editor/commands/nodes';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useLiveEdit } from '../useLiveEdit';
+import { useLiveEdit } from '../controls/useLiveEdit';
 import { CompositingControls } from './CompositingControls';
 
 export const OpacityPanel = observer(function OpacityPanel() {

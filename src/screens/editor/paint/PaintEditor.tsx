@@ -9,8 +9,8 @@ import {
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
 import { SliderField } from '../../../ui/components/inputs/SliderField';
 import { ColorControl } from '../color/ColorControl';
-import { mapLiveEdit, type LiveEdit } from '../useLiveEdit';
-import { PercentSlider } from '../ValueSliders';
+import { PercentSlider } from '../controls/PercentSlider';
+import { mapLiveEdit, type LiveEdit } from '../controls/useLiveEdit';
 import { GradientBar } from './GradientBar';
 import { GradientPresets } from './GradientPresets';
 

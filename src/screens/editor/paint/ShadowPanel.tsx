@@ -3,11 +3,12 @@ import { observer } from 'mobx-react-lite';
 import { getPixelsPerTypographicUnit } from '../../../document/pageSize';
 import { BLACK, type Shadow } from '../../../document/paint';
 import { updateNodes } from '../../../editor/commands/nodes';
-import { SwitchRow } from '../../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../../ui/components/inputs/SwitchRow';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { ColorControl } from '../color/ColorControl';
-import { mapLiveEdit, useLiveEdit } from '../useLiveEdit';
-import { LengthSlider, PercentSlider } from '../ValueSliders';
+import { LengthSlider } from '../controls/LengthSlider';
+import { PercentSlider } from '../controls/PercentSlider';
+import { mapLiveEdit, useLiveEdit } from '../controls/useLiveEdit';
 
 // Fractions of the shorter page side.
 const DEFAULT_OFFSET_RATIO = 0.008;

@@ -4,8 +4,8 @@ import { hasOutsideStroke } from '../../../document/node';
 import { isStrokeVisible, type Paint } from '../../../document/paint';
 import { updateStroke } from '../../../editor/commands/style';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { mapLiveEdit, useLiveEdit } from '../useLiveEdit';
-import { LengthSlider } from '../ValueSliders';
+import { LengthSlider } from '../controls/LengthSlider';
+import { mapLiveEdit, useLiveEdit } from '../controls/useLiveEdit';
 import { LineStyleControls } from './LineStyleControls';
 import { PaintEditor } from './PaintEditor';
 

@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../ui/components/IconButton';
-import { PanelScrollView } from '../../../ui/components/PanelScrollView';
+import { PanelScrollView } from '../../../ui/components/panels/PanelScrollView';
 import { Tabs } from '../../../ui/components/Tabs';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useBackHandler } from '../../../ui/useBackHandler';
+import { useBackHandler } from '../../../ui/hooks/useBackHandler';
 import { DockHeader } from './DockSection';
 import { type OpenPanel } from './useOpenPanel';
 

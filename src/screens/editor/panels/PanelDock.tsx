@@ -4,7 +4,7 @@ import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../ui/components/IconButton';
-import { PanelScrollView } from '../../../ui/components/PanelScrollView';
+import { PanelScrollView } from '../../../ui/components/panels/PanelScrollView';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { SPACING } from '../../../ui/theme/tokens';

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 
-import { Sheet } from '../../../ui/components/Sheet';
+import { Sheet } from '../../../ui/components/panels/Sheet';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { useOpenPanel } from './useOpenPanel';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useKeyboardHeight } from '../../../ui/hooks/useKeyboardHeight';
 import { useLayout } from '../../../ui/theme/useLayout';
-import { useKeyboardHeight } from '../../../ui/useKeyboardHeight';
 
 /** Below this window height, as on a phone in landscape, only one section is expanded at a time. */
 const TWO_SECTIONS_MIN_HEIGHT = 600;

@@ -6,7 +6,7 @@ import { getPage, getPageIndex } from '../../../document/design';
 import { type Editor } from '../../../editor/editor';
 import { hasNameNode } from '../../../merge/fields';
 import { createMergeEntry } from '../../merge/mergeEntry';
-import { getSelectionActions } from '../selectionActions';
+import { getSelectionActions } from '../selection/selectionActions';
 import { createPaintEntry, createPanelEntry, type PropertyEntry } from './propertyEntry';
 
 export function getPageEntries(editor: Editor): PropertyEntry[] {

@@ -15,7 +15,7 @@ import { isStrokeOnly } from '../../../editor/commands/style';
 import { type Editor } from '../../../editor/editor';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { getAddPhotoEntries, getImageEntries } from '../image/imageEntries';
-import { getSelectionActions } from '../selectionActions';
+import { getSelectionActions } from '../selection/selectionActions';
 import { getTextEntries, getTextStyleEntries } from '../text/textEntries';
 import { getPathEntries } from '../vector/pathEntries';
 import { getPageEntries } from './pageEntries';

@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl
 import { Notice } from '../../../ui/components/Notice';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { ColorControl } from '../color/ColorControl';
-import { mapLiveEdit, useLiveEdit } from '../useLiveEdit';
+import { mapLiveEdit, useLiveEdit } from '../controls/useLiveEdit';
 
 const FIELD_OPTIONS = [
   { value: 'moduleColor', label: 'Code' },

@@ -5,11 +5,11 @@ import { type QrContent } from '../../../document/qrContent';
 import { parseQrInput, type QrInput } from '../../../editor/qr/parseQrInput';
 import { Button } from '../../../ui/components/Button';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
-import { SwitchRow } from '../../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../../ui/components/inputs/SwitchRow';
 import { TextField } from '../../../ui/components/inputs/TextField';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
 import { useToast } from '../../../ui/overlays/useToast';
-import { useStableCallback } from '../../../ui/useStableCallback';
 
 type QrKind = QrContent['kind'];
 

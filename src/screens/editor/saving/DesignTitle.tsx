@@ -6,11 +6,11 @@ import { type EditorSession } from '../../../editor/session/EditorSession';
 import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useApp } from '../../../ui/contexts/AppContext';
+import { promptDesignName } from '../../../ui/overlays/promptDesignName';
 import { useDialog } from '../../../ui/overlays/useDialog';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
 import { useLayout } from '../../../ui/theme/useLayout';
-import { promptDesignName } from '../../promptDesignName';
 
 const AVERAGE_CHARACTER_WIDTH = 9;
 /** Two lines of the name at this scale fill the bar. */

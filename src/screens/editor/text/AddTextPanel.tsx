@@ -13,9 +13,9 @@ import { Text } from '../../../ui/components/Text';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useExclusiveTask } from '../../../ui/hooks/useExclusiveTask';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
-import { useExclusiveTask } from '../../../ui/useExclusiveTask';
 import { StyledPresetGrid } from './StyledPresetGrid';
 
 const PLAIN_ROWS = [

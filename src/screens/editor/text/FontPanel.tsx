@@ -20,8 +20,8 @@ import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl
 import { SelectButton } from '../../../ui/components/inputs/SelectButton';
 import { useApp } from '../../../ui/contexts/AppContext';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useRetryableTask } from '../../../ui/hooks/useRetryableTask';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useRetryableTask } from '../../../ui/useRetryableTask';
 import { FontGrid } from './FontGrid';
 import { SizeSlider } from './SizeSlider';
 import { useSelectedText } from './useSelectedText';

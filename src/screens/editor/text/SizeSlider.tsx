@@ -1,6 +1,6 @@
 import { MAX_TEXT_SIZE, MIN_TEXT_SIZE } from '../../../document/textProps';
-import { mapLiveEdit } from '../useLiveEdit';
-import { LengthSlider } from '../ValueSliders';
+import { LengthSlider } from '../controls/LengthSlider';
+import { mapLiveEdit } from '../controls/useLiveEdit';
 import { type SelectedText } from './useSelectedText';
 
 export function SizeSlider({ text: { layout, edit } }: { text: SelectedText }) {

@@ -2,9 +2,9 @@ import { observer } from 'mobx-react-lite';
 
 import { SegmentedField } from '../../../ui/components/inputs/SegmentedField';
 import { SliderField } from '../../../ui/components/inputs/SliderField';
-import { SwitchRow } from '../../../ui/components/inputs/Switch';
-import { mapLiveEdit } from '../useLiveEdit';
-import { PercentSlider } from '../ValueSliders';
+import { SwitchRow } from '../../../ui/components/inputs/SwitchRow';
+import { PercentSlider } from '../controls/PercentSlider';
+import { mapLiveEdit } from '../controls/useLiveEdit';
 import { SizeSlider } from './SizeSlider';
 import { useSelectedText } from './useSelectedText';
 

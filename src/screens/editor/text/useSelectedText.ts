@@ -3,7 +3,7 @@ import { type TextProps } from '../../../document/textProps';
 import { updateTextStyle } from '../../../editor/text/textCommands';
 import { type TextLayout } from '../../../text/textLayout';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { useLiveEdit, type LiveEdit } from '../useLiveEdit';
+import { useLiveEdit, type LiveEdit } from '../controls/useLiveEdit';
 
 export interface SelectedText {
   /** The first of the selected texts, whose values the controls show. */

@@ -2,8 +2,8 @@ import Spline from 'lucide-react-native/icons/spline';
 
 import { convertSelectionToPaths, getConvertibleLeaves } from '../../../editor/path/pathConversion';
 import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useRetryableTask } from '../../../ui/hooks/useRetryableTask';
 import { useDialog } from '../../../ui/overlays/useDialog';
-import { useRetryableTask } from '../../../ui/useRetryableTask';
 
 /** Returns the action that converts the selection to paths after the user confirms. */
 export function useConvertToPath() {

@@ -1,7 +1,7 @@
 import { getPageCount } from '../../../export/designSequence';
 import { Card } from '../../../ui/components/Card';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
-import { SwitchRow } from '../../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../../ui/components/inputs/SwitchRow';
 import { type SettingsProps } from '../exportSettings';
 import { InfoNote } from './InfoNote';
 import { PdfOptions } from './PdfOptions';

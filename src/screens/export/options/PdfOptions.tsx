@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { type Paper } from '../../../export/imposition/severalPerSheet';
 import { Card } from '../../../ui/components/Card';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
-import { SwitchRow } from '../../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../../ui/components/inputs/SwitchRow';
 import { SPACING } from '../../../ui/theme/tokens';
 import { getPaperChoices, getPrintOptions, type SettingsProps } from '../exportSettings';
 import { InfoNote } from './InfoNote';

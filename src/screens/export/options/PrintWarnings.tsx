@@ -14,8 +14,8 @@ import { Icon } from '../../../ui/components/Icon';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Text } from '../../../ui/components/Text';
 import { useApp } from '../../../ui/contexts/AppContext';
+import { useAsyncValue } from '../../../ui/hooks/useAsyncValue';
 import { SPACING } from '../../../ui/theme/tokens';
-import { useAsyncValue } from '../../../ui/useAsyncValue';
 
 const INITIAL_ROW_COUNT = 3;
 const ADDED_ROW_COUNT = 20;

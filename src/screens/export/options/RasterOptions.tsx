@@ -5,7 +5,7 @@ import { findExceededLimit, RASTER_SCALES } from '../../../export/raster/rasterS
 import { Card } from '../../../ui/components/Card';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
 import { SliderField } from '../../../ui/components/inputs/SliderField';
-import { SwitchRow } from '../../../ui/components/inputs/Switch';
+import { SwitchRow } from '../../../ui/components/inputs/SwitchRow';
 import { Text } from '../../../ui/components/Text';
 import { SPACING } from '../../../ui/theme/tokens';
 import { getAllowedScale, type SettingsProps } from '../exportSettings';

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { roundNumber } from '../../../geometry/scalar';
 import { createAdjustableProps } from '../../adjustableProps';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import {
   ELEVATION,
@@ -12,7 +13,6 @@ import {
   STATE_OPACITY,
   TOUCH_TARGET_SIZE,
 } from '../../theme/tokens';
-import { useStableCallback } from '../../useStableCallback';
 import {
   adjustValue,
   convertFractionToValue,

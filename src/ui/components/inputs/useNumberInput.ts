@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 
-import { useCommitOnPress } from '../../useCommitOnPress';
-import { useStableCallback } from '../../useStableCallback';
+import { useCommitOnPress } from '../../hooks/useCommitOnPress';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { formatNumber, type NumberRules, parseNumber } from './parseNumber';
 
 interface NumberInputOptions extends NumberRules {

@@ -2,7 +2,7 @@ import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import { OverlayContext } from './overlays/OverlayContext';
+import { OverlayContext } from '../overlays/OverlayContext';
 import { useStableCallback } from './useStableCallback';
 
 /**

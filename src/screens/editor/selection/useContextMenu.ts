@@ -3,15 +3,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BringToFront from 'lucide-react-native/icons/bring-to-front';
 import SendToBack from 'lucide-react-native/icons/send-to-back';
 
-import { reorderSelection } from '../../editor/actions/arrangement';
-import { type Editor } from '../../editor/editor';
-import { useEditor } from '../../ui/contexts/EditorContext';
-import { type MenuAnchor } from '../../ui/overlays/menuPosition';
-import { type MenuSection } from '../../ui/overlays/MenuSectionRows';
-import { useMenu } from '../../ui/overlays/useMenu';
-import { useStableCallback } from '../../ui/useStableCallback';
+import { reorderSelection } from '../../../editor/actions/arrangement';
+import { type Editor } from '../../../editor/editor';
+import { useEditor } from '../../../ui/contexts/EditorContext';
+import { useStableCallback } from '../../../ui/hooks/useStableCallback';
+import { type MenuAnchor } from '../../../ui/overlays/menuPosition';
+import { type MenuSection } from '../../../ui/overlays/MenuSectionRows';
+import { useMenu } from '../../../ui/overlays/useMenu';
+import { useConvertToPath } from '../vector/useConvertToPath';
 import { getSelectionActions } from './selectionActions';
-import { useConvertToPath } from './vector/useConvertToPath';
 
 const REORDER_ITEMS = [
   { label: 'To front', icon: BringToFront, direction: 'front' },

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { SPACING } from '../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 
 interface PanelScrollViewProps {
   topInset?: number;

@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import { createContext, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../theme/tokens';
-import { useLayout } from '../theme/useLayout';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
 
 export const SHEET_HEADER_HEIGHT = 60;
 

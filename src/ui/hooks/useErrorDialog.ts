@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 
-import { PermissionDeniedError } from '../services/errors';
-import { useApp } from './contexts/AppContext';
-import { describeError } from './describeError';
-import { useDialog } from './overlays/useDialog';
+import { PermissionDeniedError } from '../../services/errors';
+import { useApp } from '../contexts/AppContext';
+import { describeError } from '../describeError';
+import { useDialog } from '../overlays/useDialog';
 
 type ShowError = (error: unknown, options?: { onRetry?: () => unknown }) => Promise<void>;
 

@@ -11,8 +11,8 @@ import SquareDashedMousePointer from 'lucide-react-native/icons/square-dashed-mo
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Ungroup from 'lucide-react-native/icons/ungroup';
 
-import { getPage } from '../../document/design';
-import { isNodeHidden } from '../../document/tree';
+import { getPage } from '../../../document/design';
+import { isNodeHidden } from '../../../document/tree';
 import {
   deleteSelection,
   groupSelection,
@@ -20,10 +20,14 @@ import {
   setNodesHidden,
   setNodesLocked,
   ungroupSelection,
-} from '../../editor/actions/arrangement';
-import { copySelection, duplicateSelection, pasteClipboard } from '../../editor/actions/clipboard';
-import { type Editor } from '../../editor/editor';
-import { type IconComponent } from '../../ui/components/Icon';
+} from '../../../editor/actions/arrangement';
+import {
+  copySelection,
+  duplicateSelection,
+  pasteClipboard,
+} from '../../../editor/actions/clipboard';
+import { type Editor } from '../../../editor/editor';
+import { type IconComponent } from '../../../ui/components/Icon';
 
 interface SelectionAction {
   label: string;

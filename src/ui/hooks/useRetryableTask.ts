@@ -1,4 +1,4 @@
-import { StorageFullError } from '../services/errors';
+import { StorageFullError } from '../../services/errors';
 import { useErrorDialog } from './useErrorDialog';
 
 /**

@@ -1,10 +1,10 @@
 import { type Draft } from 'immer';
 import { useEffect, useRef } from 'react';
 
-import { type Design } from '../../document/design';
-import { type NodeId } from '../../document/node';
-import { type Transaction } from '../../editor/stores/DocumentStore';
-import { useEditor } from '../../ui/contexts/EditorContext';
+import { type Design } from '../../../document/design';
+import { type NodeId } from '../../../document/node';
+import { type Transaction } from '../../../editor/stores/DocumentStore';
+import { useEditor } from '../../../ui/contexts/EditorContext';
 
 /** The change callbacks of a slider or another control that previews while it is dragged. */
 export interface LiveEdit<Value> {

@@ -1,15 +1,8 @@
 import { observer } from 'mobx-react-lite';
 
-import { insertQrCode, setQrContent } from '../../../editor/qr/qrActions';
+import { setQrContent } from '../../../editor/qr/qrActions';
 import { useEditor } from '../../../ui/contexts/EditorContext';
 import { QrForm } from './QrForm';
-
-export function AddQrPanel() {
-  const editor = useEditor();
-  return (
-    <QrForm submitLabel="Add QR code" onSubmit={(content) => void insertQrCode(editor, content)} />
-  );
-}
 
 export const QrContentPanel = observer(function QrContentPanel() {
   const editor = useEditor();

@@ -1,6 +1,6 @@
-import { designNameSchema } from '../document/design';
-import { MAX_NAME_LENGTH } from '../document/node';
-import { type Dialogs } from '../ui/overlays/useDialog';
+import { designNameSchema } from '../../document/design';
+import { MAX_NAME_LENGTH } from '../../document/node';
+import { type Dialogs } from './useDialog';
 
 /** Resolves to null when the user cancels or keeps `currentName`. */
 export async function promptDesignName(

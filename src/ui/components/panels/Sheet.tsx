@@ -3,16 +3,16 @@ import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/tokens';
-import { useLayout } from '../theme/useLayout';
-import { useBackHandler } from '../useBackHandler';
-import { useKeyboardHeight } from '../useKeyboardHeight';
-import { useStableCallback } from '../useStableCallback';
-import { type ChoiceProps } from './option';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ELEVATION, MOTION_DURATION_MS, RADIUS, SPACING } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { type ChoiceProps } from '../option';
+import { Tabs } from '../Tabs';
 import { PanelScrollView } from './PanelScrollView';
 import { SHEET_HEADER_HEIGHT, SheetHeader, SheetHeaderContext } from './SheetHeader';
-import { Tabs } from './Tabs';
 
 /** Keeps the header and one field visible above a landscape keyboard. */
 const MIN_SHEET_HEIGHT = 124;
