@@ -212,6 +212,15 @@ describe('Trace', () => {
     expect(screen.getByLabelText('Accept')).toBeDisabled();
   });
 
+  test('a crop that cannot be allocated shows "Not enough memory"', async () => {
+    await openTraceCrop();
+    jest.spyOn(view.services.skia.Surface, 'Make').mockReturnValueOnce(null);
+
+    await pressControl('Next');
+
+    expect(screen.getByText('Not enough memory')).toBeOnTheScreen();
+  });
+
   test('a trace in progress is stopped and started again', async () => {
     await openTraceCrop();
     // The trace waits at its first pause.

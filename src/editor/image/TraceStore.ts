@@ -39,7 +39,12 @@ export class TraceStore {
     public cropRect: Bounds = FULL_CROP_RECT,
     private readonly adjustments: Adjustments = NO_ADJUSTMENTS,
   ) {
-    this.overviewImage = this.createInput(FULL_CROP_RECT);
+    try {
+      this.overviewImage = this.createInput(FULL_CROP_RECT);
+    } catch (error) {
+      sourceImage.dispose();
+      throw error;
+    }
     makeObservable<this, 'setState'>(this, {
       state: observableRef,
       progressPercent: observableRef,
@@ -62,6 +67,7 @@ export class TraceStore {
     this.cropRect = cropRect;
   }
 
+  /** Throws `AllocationError` when the cropped image cannot be allocated. */
   confirmCrop(): Promise<void> {
     this.inputImage ??= this.createInput(this.cropRect);
     return this.runTrace();

@@ -7,6 +7,7 @@ import { getImageSize } from '../../images/rasterImage';
 import { Button } from '../../ui/components/Button';
 import { ScreenHeader } from '../../ui/components/ScreenHeader';
 import { Text } from '../../ui/components/Text';
+import { useRetryableTask } from '../../ui/hooks/useRetryableTask';
 import { CropBox } from './CropBox';
 import { StepLayout } from './StepLayout';
 
@@ -17,6 +18,7 @@ interface CropStepProps {
 
 export const CropStep = observer(function CropStep({ store, onChangeImage }: CropStepProps) {
   const { overviewImage, cropRect } = store;
+  const runTask = useRetryableTask();
   const resetButton = (
     <Button
       label="Reset"
@@ -40,7 +42,7 @@ export const CropStep = observer(function CropStep({ store, onChangeImage }: Cro
           />
         )}
         secondaryAction={{ label: 'Change image', onPress: onChangeImage }}
-        primaryAction={{ label: 'Next', onPress: () => void store.confirmCrop() }}
+        primaryAction={{ label: 'Next', onPress: () => void runTask(() => store.confirmCrop()) }}
       >
         <Text variant="caption" color="textMuted" align="center">
           Drag the edges around the part to trace.
