@@ -33,6 +33,29 @@ export function getFields(design: Design, mapping: ColumnMapping): Field[] {
   });
 }
 
+/** Returns the mapping of `fields` after an edit. A null `oldField` adds; a null `newField` removes. */
+export function replaceField(
+  fields: readonly Field[],
+  oldField: Field | null,
+  newField: Field | null,
+): ColumnMapping {
+  const entries = [...fields.filter((field) => field !== oldField), newField]
+    .filter((field) => field !== null)
+    .map(({ node, columnIndex }) => [node.id, columnIndex] as const);
+  return Object.fromEntries(entries);
+}
+
+/** Returns the column for a new field: the names, or else the first column that no field uses. */
+export function chooseColumnIndex(
+  fields: readonly Field[],
+  { columnNames, nameColumnIndex }: MergeTable,
+): number {
+  const unusedIndex = [nameColumnIndex, ...columnNames.keys()].find((index) =>
+    fields.every(({ columnIndex }) => columnIndex !== index),
+  );
+  return unusedIndex ?? nameColumnIndex;
+}
+
 /**
  * Names go into `selectedNodeId`, or else the nodes called "Name", or else the largest text. Other
  * columns go into the nodes that their headers name or, without a header, the named nodes in order.

@@ -6,7 +6,13 @@ import { getPageIndex, type Design } from '../../document/design';
 import { type MergeList } from '../../document/mergeList';
 import { type TextNode } from '../../document/node';
 import { getNodePage } from '../../document/tree';
-import { getFields, getTextNodes, type Field } from '../../merge/fields';
+import {
+  chooseColumnIndex,
+  getFields,
+  getTextNodes,
+  replaceField,
+  type Field,
+} from '../../merge/fields';
 import { type MergeTarget } from '../../merge/mergeLists';
 import { getMergeTable } from '../../merge/mergeTable';
 import { Button } from '../../ui/components/Button';
@@ -29,7 +35,7 @@ interface FieldsSectionProps {
 export function FieldsSection({ list, target, onChange }: FieldsSectionProps) {
   const menu = useMenu();
   const { design, selectedNodeId } = target;
-  const { columnNames, nameColumnIndex } = getMergeTable(list);
+  const table = getMergeTable(list);
   const fields = getFields(design, list.columnIndexByNodeId);
   const nodeOptions = getTextNodes(design).map((node) => ({
     value: node,
@@ -39,23 +45,16 @@ export function FieldsSection({ list, target, onChange }: FieldsSectionProps) {
   const unusedOptions = nodeOptions.filter(({ value }) => isUnused(value));
   const selectedOption = unusedOptions.find(({ value }) => value.id === selectedNodeId);
   const columnOptions = [
-    ...getColumnLabels(columnNames).map((label, index) => ({ value: index, label })),
+    ...getColumnLabels(table.columnNames).map((label, index) => ({ value: index, label })),
     { value: null, label: "Don't replace" },
   ];
 
-  /** A null `oldField` adds, and a null `newField` removes. */
-  function replaceField(oldField: Field | null, newField: Field | null) {
-    const entries = [...fields.filter((field) => field !== oldField), newField]
-      .filter((field) => field !== null)
-      .map(({ node, columnIndex }) => [node.id, columnIndex] as const);
-    onChange({ ...list, columnIndexByNodeId: Object.fromEntries(entries) });
+  function changeField(oldField: Field | null, newField: Field | null) {
+    onChange({ ...list, columnIndexByNodeId: replaceField(fields, oldField, newField) });
   }
 
   function addField(node: TextNode) {
-    const unusedIndex = [nameColumnIndex, ...columnNames.keys()].find((index) =>
-      fields.every(({ columnIndex }) => columnIndex !== index),
-    );
-    replaceField(null, { node, columnIndex: unusedIndex ?? nameColumnIndex });
+    changeField(null, { node, columnIndex: chooseColumnIndex(fields, table) });
   }
 
   function showUnusedTexts(event: GestureResponderEvent) {
@@ -77,7 +76,7 @@ export function FieldsSection({ list, target, onChange }: FieldsSectionProps) {
               label={`Text ${getTextLabel(design, field.node)}`}
               options={nodeOptions.filter(({ value }) => value === field.node || isUnused(value))}
               value={field.node}
-              onChange={(node) => replaceField(field, { ...field, node })}
+              onChange={(node) => changeField(field, { ...field, node })}
               style={styles.textSelect}
             />
             <Icon icon={ArrowRight} size={16} color="textMuted" />
@@ -86,7 +85,7 @@ export function FieldsSection({ list, target, onChange }: FieldsSectionProps) {
               options={columnOptions}
               value={field.columnIndex}
               onChange={(columnIndex) =>
-                replaceField(field, columnIndex === null ? null : { ...field, columnIndex })
+                changeField(field, columnIndex === null ? null : { ...field, columnIndex })
               }
               style={styles.columnSelect}
             />
