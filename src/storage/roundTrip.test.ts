@@ -13,7 +13,7 @@ const SEED = 20260314;
 
 const createTextData = (content) => ({ ...TEXT_DEFAULTS, content, size: 12 });
 
-/** Returns an edit that applies `command` to one of the design's nodes, if it has any. */
+/** Returns an edit that applies `command` to one of the design's nodes, unless it is empty. */
 function createNodeEdit(command) {
   return ({ document, services }, values) => {
     const nodeIds = Object.keys(document.design.nodes);

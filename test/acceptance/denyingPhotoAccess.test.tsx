@@ -6,7 +6,7 @@ import { pressControls } from '../support/pressControl';
 
 async function openTraceWithoutPhotoAccess() {
   const view = await renderRects();
-  view.services.permissions.deny('photoLibrary');
+  view.services.permissions.denyPermission('photoLibrary');
   await pressControls('Image', 'Trace', 'Library');
   return view;
 }

@@ -4,11 +4,11 @@ import { type Permission, PermissionDeniedError } from '../../src/services/error
 export class FakePermissions {
   private readonly deniedPermissions = new Set<Permission>();
 
-  deny(permission: Permission): void {
+  denyPermission(permission: Permission): void {
     this.deniedPermissions.add(permission);
   }
 
-  grant(permission: Permission): void {
+  grantPermission(permission: Permission): void {
     this.deniedPermissions.delete(permission);
   }
 

@@ -232,7 +232,7 @@ describe('interruptions', () => {
 
   test('a denied Photos permission offers the system settings', async () => {
     const { services } = await renderExport();
-    services.permissions.deny('saveToPhotos');
+    services.permissions.denyPermission('saveToPhotos');
 
     await pressControl('Save to device');
     await pressControl('Open settings');

@@ -39,7 +39,7 @@ function getPathColors() {
 
 test('a denied camera permission offers the system settings', async () => {
   await openEditor();
-  view.services.permissions.deny('camera');
+  view.services.permissions.denyPermission('camera');
 
   await pressControls('Image', 'Camera', 'Open settings');
 

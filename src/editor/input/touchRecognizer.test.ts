@@ -50,7 +50,7 @@ test('holds the camera still until the tool has answered the pointer down', () =
   expect(recognizer.context.camera.x).toBe(0);
 });
 
-test('pans by the whole distance once a late answer arrives', () => {
+test('pans by the whole distance once a late response arrives', () => {
   const recognizer = createRecognizer('pending');
   recognizer.playFrames([100], [150]);
 
@@ -60,7 +60,7 @@ test('pans by the whole distance once a late answer arrives', () => {
   expect(recognizer.context.camera.x).toBe(60);
 });
 
-test('reports a flick that ends before the answer as a drag', () => {
+test('reports a flick that ends before the response as a drag', () => {
   const recognizer = createRecognizer('pending');
 
   recognizer.playFrames([100], [150], []);

@@ -109,7 +109,7 @@ test('progress is reported after each slow file', async () => {
 
 test('a denied Photos permission stops the job at its first image', async () => {
   const services = createFakeServices();
-  services.permissions.deny('saveToPhotos');
+  services.permissions.denyPermission('saveToPhotos');
   const createSecond = jest.fn();
 
   const result = runJob(services, {

@@ -16,7 +16,7 @@ export function useDesignFilePlanner() {
   const { services, settings, imageStore } = useApp();
   const dialog = useDialog();
 
-  async function decideOnHistory({ history }: DesignState, isShared: boolean) {
+  async function shouldIncludeHistory({ history }: DesignState, isShared: boolean) {
     const hasHistory = settings.value.keepHistoryInFile && history.entries.length > 0;
     if (!hasHistory || !isShared) return hasHistory;
     return dialog.chooseAction({
@@ -34,7 +34,7 @@ export function useDesignFilePlanner() {
     state: DesignState,
     { isShared, includeMergeList }: DesignFileRequest,
   ): Promise<CreateFile | null> {
-    const includeHistory = await decideOnHistory(state, isShared);
+    const includeHistory = await shouldIncludeHistory(state, isShared);
     if (includeHistory === null) return null;
     return async () => {
       const { bytes, omittedHistoryEntryCount } = await writeDesignFile(

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { Text } from '../../ui/components/Text';
 import { useTheme } from '../../ui/theme/ThemeContext';
-import { FONT_FAMILIES, SPACING } from '../../ui/theme/tokens';
+import { INTERFACE_FONT_FAMILIES, SPACING } from '../../ui/theme/tokens';
 
 const CARDS = [
   { name: 'Ava', transform: 'translate(4 34) rotate(-9)' },
@@ -26,7 +26,7 @@ export function ListIntroduction() {
               x={56}
               y={60}
               textAnchor="middle"
-              fontFamily={FONT_FAMILIES.bold}
+              fontFamily={INTERFACE_FONT_FAMILIES.bold}
               fontSize={18}
               fill={colors.text}
             >

@@ -38,7 +38,7 @@ export function StepLayout({
   const keyboardHeight = useKeyboardHeight();
   const [workspaceSize, setWorkspaceSize] = useState<Size>({ width: 0, height: 0 });
   const contentRect = expandBounds(createBounds(workspaceSize), -SPACING.lg);
-  const hasRoom = contentRect.width > 0 && contentRect.height > 0;
+  const hasContentArea = contentRect.width > 0 && contentRect.height > 0;
   const isLandscape = width > height;
   const paddingBottom = Math.max(insets.bottom, keyboardHeight) + SPACING.sm;
 
@@ -49,7 +49,7 @@ export function StepLayout({
         onLayout={(event) => setWorkspaceSize(event.nativeEvent.layout)}
         style={styles.workspace}
       >
-        {hasRoom && renderWorkspace(fitSize(imageSize, contentRect, 'contain'))}
+        {hasContentArea && renderWorkspace(fitSize(imageSize, contentRect, 'contain'))}
       </View>
       <View style={[styles.controls, isLandscape && styles.sidebar]}>
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">

@@ -4,7 +4,7 @@ import { type Bounds } from '../../geometry/bounds';
 import { type Point } from '../../geometry/point';
 import { clampNumber } from '../../geometry/scalar';
 
-const EDGE_REACH = 28;
+const EDGE_TOLERANCE = 28;
 const MIN_BOX_SIZE = { width: 32, height: 32 };
 
 /** Returns the edges that a finger at `point` holds. In the middle of the box it holds none. */
@@ -29,7 +29,7 @@ export function dragCropBox(
 }
 
 function findEdge(position: number, length: number): number {
-  const reach = Math.min(EDGE_REACH, length / 3);
-  if (position < reach) return -1;
-  return position > length - reach ? 1 : 0;
+  const tolerance = Math.min(EDGE_TOLERANCE, length / 3);
+  if (position < tolerance) return -1;
+  return position > length - tolerance ? 1 : 0;
 }

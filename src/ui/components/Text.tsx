@@ -2,12 +2,12 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 
 import { useTheme } from '../theme/ThemeContext';
 import { type ColorName } from '../theme/themes';
-import { FONT_FAMILIES, MAX_FONT_SCALE, TYPE_SCALE } from '../theme/tokens';
+import { INTERFACE_FONT_FAMILIES, MAX_FONT_SCALE, TYPE_SCALE } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE_SCALE;
   /** Overrides the variant's weight. */
-  weight?: keyof typeof FONT_FAMILIES;
+  weight?: keyof typeof INTERFACE_FONT_FAMILIES;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
   /** Uses figures of equal width, so that a changing value does not shift. */
@@ -31,7 +31,7 @@ export function Text({
       style={[
         TYPE_SCALE[variant],
         { color: colors[color], textAlign: align },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
+        weight && { fontFamily: INTERFACE_FONT_FAMILIES[weight] },
         tabular && styles.tabular,
         style,
       ]}

@@ -3,12 +3,12 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
-import { FONT_FAMILIES } from './tokens';
+import { INTERFACE_FONT_FAMILIES } from './tokens';
 
 /** Font assets by family name, in the form that `useFonts` takes. */
 export const INTERFACE_FONTS = {
-  [FONT_FAMILIES.regular]: Inter_400Regular,
-  [FONT_FAMILIES.medium]: Inter_500Medium,
-  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
-  [FONT_FAMILIES.bold]: Inter_700Bold,
+  [INTERFACE_FONT_FAMILIES.regular]: Inter_400Regular,
+  [INTERFACE_FONT_FAMILIES.medium]: Inter_500Medium,
+  [INTERFACE_FONT_FAMILIES.semibold]: Inter_600SemiBold,
+  [INTERFACE_FONT_FAMILIES.bold]: Inter_700Bold,
 };

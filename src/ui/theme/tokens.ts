@@ -8,7 +8,7 @@ export const READABLE_WIDTH = 640;
 export const MOTION_DURATION_MS = 200;
 
 /** Each weight is its own family, because Android ignores `fontWeight` for a loaded font. */
-export const FONT_FAMILIES = {
+export const INTERFACE_FONT_FAMILIES = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
@@ -16,19 +16,29 @@ export const FONT_FAMILIES = {
 } as const;
 
 export const TYPE_SCALE = {
-  title: { fontFamily: FONT_FAMILIES.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.7 },
-  subtitle: { fontFamily: FONT_FAMILIES.bold, fontSize: 21, lineHeight: 28, letterSpacing: -0.4 },
+  title: {
+    fontFamily: INTERFACE_FONT_FAMILIES.bold,
+    fontSize: 30,
+    lineHeight: 36,
+    letterSpacing: -0.7,
+  },
+  subtitle: {
+    fontFamily: INTERFACE_FONT_FAMILIES.bold,
+    fontSize: 21,
+    lineHeight: 28,
+    letterSpacing: -0.4,
+  },
   heading: {
-    fontFamily: FONT_FAMILIES.semibold,
+    fontFamily: INTERFACE_FONT_FAMILIES.semibold,
     fontSize: 17,
     lineHeight: 22,
     letterSpacing: -0.2,
   },
-  body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 20 },
-  label: { fontFamily: FONT_FAMILIES.medium, fontSize: 14, lineHeight: 18 },
-  caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
-  footnote: { fontFamily: FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
-  toolLabel: { fontFamily: FONT_FAMILIES.medium, fontSize: 10, lineHeight: 12 },
+  body: { fontFamily: INTERFACE_FONT_FAMILIES.regular, fontSize: 15, lineHeight: 20 },
+  label: { fontFamily: INTERFACE_FONT_FAMILIES.medium, fontSize: 14, lineHeight: 18 },
+  caption: { fontFamily: INTERFACE_FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
+  footnote: { fontFamily: INTERFACE_FONT_FAMILIES.regular, fontSize: 12, lineHeight: 16 },
+  toolLabel: { fontFamily: INTERFACE_FONT_FAMILIES.medium, fontSize: 10, lineHeight: 12 },
 } as const;
 
 /** System text size is honored up to this factor, the 200% that WCAG asks for. */

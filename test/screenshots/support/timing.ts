@@ -1,7 +1,7 @@
 import { type Page } from '@playwright/test';
 
 const MIN_HELD_DELAY_MS = 3000;
-const QUIET_FRAME_COUNT = 4;
+const IDLE_FRAME_COUNT = 4;
 const SETTLE_TIMEOUT_MS = 60_000;
 
 /**
@@ -46,19 +46,19 @@ export async function waitUntilSettled(page: Page): Promise<void> {
           (element) => element.checkVisibility() && element.getBoundingClientRect().y < innerHeight,
         );
       const hasPendingImage = () => [...document.images].some((image) => !image.complete);
-      let quietFrameCount = 0;
-      const observer = new MutationObserver(() => (quietFrameCount = 0));
+      let idleFrameCount = 0;
+      const observer = new MutationObserver(() => (idleFrameCount = 0));
       observer.observe(document.body, { attributes: true, childList: true, subtree: true });
       const deadlineMs = performance.now() + timeoutMs;
-      while (quietFrameCount < frameCount) {
+      while (idleFrameCount < frameCount) {
         if (performance.now() > deadlineMs) throw new Error(`still changing after ${timeoutMs} ms`);
         await new Promise(requestAnimationFrame);
         await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 100 }));
         const isBusy = hasPendingImage() || (isLoading() && !isStalled);
-        quietFrameCount = isBusy ? 0 : quietFrameCount + 1;
+        idleFrameCount = isBusy ? 0 : idleFrameCount + 1;
       }
       observer.disconnect();
     },
-    { frameCount: QUIET_FRAME_COUNT, timeoutMs: SETTLE_TIMEOUT_MS },
+    { frameCount: IDLE_FRAME_COUNT, timeoutMs: SETTLE_TIMEOUT_MS },
   );
 }

@@ -31,7 +31,7 @@ const TAB_OPTIONS = ASSET_KINDS.map((kind) => ({ value: kind, label: ASSET_TABS[
 export const AssetPicker = observer(function AssetPicker() {
   const editor = useEditor();
   const { preferences } = useApp();
-  const hasRoomForTabs = useLayout().height - useKeyboardHeight() >= TABS_MIN_WINDOW_HEIGHT;
+  const areTabsVisible = useLayout().height - useKeyboardHeight() >= TABS_MIN_WINDOW_HEIGHT;
   const [query, setQuery] = useState('');
 
   const { panels } = editor;
@@ -54,7 +54,7 @@ export const AssetPicker = observer(function AssetPicker() {
   return (
     <View style={styles.panel}>
       <View style={styles.controls}>
-        {hasRoomForTabs && (
+        {areTabsVisible && (
           <SegmentedControl
             label="Artwork type"
             options={TAB_OPTIONS}

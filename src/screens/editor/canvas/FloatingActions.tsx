@@ -33,15 +33,18 @@ function PositionedActions({ camera, children }: FloatingActionsProps) {
   const getPlacement = useCallback(
     (editor: Editor) => ({
       position: size && getQuickActionsPosition(editor, size),
-      restingCamera: editor.viewport.camera,
+      committedCamera: editor.viewport.camera,
     }),
     [size],
   );
   const placement = useObservedValue(useEditor(), getPlacement);
 
   const animatedStyle = useAnimatedStyle(() => {
-    const { position, restingCamera } = placement.get();
-    const offset = Math.hypot(camera.get().x - restingCamera.x, camera.get().y - restingCamera.y);
+    const { position, committedCamera } = placement.get();
+    const offset = Math.hypot(
+      camera.get().x - committedCamera.x,
+      camera.get().y - committedCamera.y,
+    );
     const isVisible = position !== null && offset < CAMERA_TOLERANCE_SCREEN_PX;
     const { x, y } = isVisible ? position : HIDDEN_POSITION;
     return { transform: [{ translateX: x }, { translateY: y }] };

@@ -19,7 +19,7 @@ import { useEditor } from '../../../ui/contexts/EditorContext';
 import { createThemedStyles } from '../../../ui/theme/createThemedStyles';
 import {
   ELEVATION,
-  FONT_FAMILIES,
+  INTERFACE_FONT_FAMILIES,
   RADIUS,
   SPACING,
   TOUCH_TARGET_SIZE,
@@ -122,7 +122,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   fitPill: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: SPACING.md },
   label: {
-    fontFamily: FONT_FAMILIES.medium,
+    fontFamily: INTERFACE_FONT_FAMILIES.medium,
     fontSize: TYPE_SCALE.caption.fontSize,
     fontVariant: ['tabular-nums'],
     color: colors.text,

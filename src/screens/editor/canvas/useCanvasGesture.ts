@@ -22,8 +22,8 @@ import { useObservedValue } from './useObservedValue';
 
 const LONG_PRESS_DURATION_MS = 450;
 
-/** The tool's answer to a pointer down. The id keeps a late answer from steering the next press. */
-interface PressAnswer {
+/** The tool's response to a pointer down. The id keeps a late response from steering the next press. */
+interface PressResponse {
   pressId: number;
   gestureMode: GestureMode;
 }
@@ -34,7 +34,7 @@ interface TouchValues {
   touches: SharedValue<Touch[]>;
   state: SharedValue<TouchState>;
   pressId: SharedValue<number>;
-  answer: SharedValue<PressAnswer>;
+  response: SharedValue<PressResponse>;
 }
 
 /** Pans and pinches on the UI thread, and sends every other touch to the editor. */
@@ -47,18 +47,18 @@ export function useCanvasGesture(
   const touches = useSharedValue<Touch[]>([]);
   const state = useSharedValue<TouchState>({ phase: 'idle' });
   const pressId = useSharedValue(0);
-  const answer = useSharedValue<PressAnswer>({ pressId: 0, gestureMode: 'pending' });
+  const response = useSharedValue<PressResponse>({ pressId: 0, gestureMode: 'pending' });
 
   const handleLongPress = useStableCallback((windowPoint: Point, longPressId: number) => {
     if (!editor.pointer.handleLongPress()) return;
-    answer.set({ pressId: longPressId, gestureMode: 'none' });
+    response.set({ pressId: longPressId, gestureMode: 'none' });
     onLongPress(windowPoint);
   });
 
   useEffect(() => () => editor.pointer.cancelPointer(), [editor]);
 
   return useMemo(() => {
-    const values = { camera, fitZoom, touches, state, pressId, answer };
+    const values = { camera, fitZoom, touches, state, pressId, response };
     const longPress = Gesture.LongPress()
       .withTestId('canvas long press')
       .minDuration(LONG_PRESS_DURATION_MS)
@@ -67,19 +67,20 @@ export function useCanvasGesture(
         'worklet';
         scheduleOnRN(handleLongPress, { x: absoluteX, y: absoluteY }, pressId.get());
       });
-    const touchGesture = createTouchGesture(values, createMessageReceiver(editor, answer));
+    const touchGesture = createTouchGesture(values, createMessageReceiver(editor, response));
     return Gesture.Simultaneous(touchGesture, longPress);
-  }, [editor, camera, fitZoom, touches, state, pressId, answer, handleLongPress]);
+  }, [editor, camera, fitZoom, touches, state, pressId, response, handleLongPress]);
 }
 
 function createTouchGesture(
-  { camera, fitZoom, touches, state, pressId, answer }: TouchValues,
+  { camera, fitZoom, touches, state, pressId, response }: TouchValues,
   receiveMessage: (message: TouchMessage, pressId: number) => void,
 ) {
   const createContext = (): TouchContext => {
     'worklet';
     return {
-      gestureMode: answer.get().pressId === pressId.get() ? answer.get().gestureMode : 'pending',
+      gestureMode:
+        response.get().pressId === pressId.get() ? response.get().gestureMode : 'pending',
       camera: camera.get(),
       fitZoom: fitZoom.get(),
       timestampMs: Date.now(),
@@ -128,7 +129,7 @@ function createTouchGesture(
 }
 
 /** Handles at most one move per frame, so that a slow frame never builds up a backlog of moves. */
-function createMessageReceiver(editor: Editor, answer: SharedValue<PressAnswer>) {
+function createMessageReceiver(editor: Editor, response: SharedValue<PressResponse>) {
   let dispatchPendingMove: (() => void) | null = null;
   const flushPendingMove = () => {
     const dispatchMove = dispatchPendingMove;
@@ -137,7 +138,9 @@ function createMessageReceiver(editor: Editor, answer: SharedValue<PressAnswer>)
   };
   return (message: TouchMessage, pressId: number) => {
     const dispatchMessage = () =>
-      dispatchTouchMessage(editor, message, (gestureMode) => answer.set({ pressId, gestureMode }));
+      dispatchTouchMessage(editor, message, (gestureMode) =>
+        response.set({ pressId, gestureMode }),
+      );
     if (message.type === 'pointerMove') {
       if (!dispatchPendingMove) requestAnimationFrame(flushPendingMove);
       dispatchPendingMove = dispatchMessage;

@@ -50,7 +50,7 @@ export const PageStrip = observer(function PageStrip() {
         label="Fold Pages"
         icon={ChevronDown}
         onPress={() => editor.panels.togglePageStrip()}
-        style={styles.foldButton}
+        style={styles.collapseButton}
       />
     </View>
   );
@@ -143,5 +143,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.small,
     backgroundColor: colors.surfaceMuted,
   },
-  foldButton: { marginLeft: 'auto' },
+  collapseButton: { marginLeft: 'auto' },
 }));

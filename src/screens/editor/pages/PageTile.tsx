@@ -19,7 +19,7 @@ import { getPageMenuSections } from './pageMenu';
 /** The selection ring and the gap inside it, on each side of the thumbnail. */
 export const TILE_INSET = 4;
 const LONG_PRESS_DELAY_MS = 300;
-const LIFTED_SCALE = 1.12;
+const DRAGGED_SCALE = 1.12;
 
 interface PageTileProps {
   pageId: PageId;
@@ -61,7 +61,7 @@ export const PageTile = observer(function PageTile(props: PageTileProps) {
       style={{
         transform: [
           { translateX: (displayedIndex - index) * width },
-          { scale: isDragActive && isCurrent ? LIFTED_SCALE : 1 },
+          { scale: isDragActive && isCurrent ? DRAGGED_SCALE : 1 },
         ],
         transitionProperty: 'transform',
         // A drop moves the tile in the list, so its offset must vanish at once.

@@ -60,7 +60,7 @@ export const PanelDock = observer(function PanelDock({ dock, coveredHeight }: Pa
           </PanelScrollView>
         </DockSection>
       )}
-      {(dock.hasRoomForBoth || dock.isLayersExpanded) && (
+      {(dock.canExpandBoth || dock.isLayersExpanded) && (
         <>
           <View style={styles.divider} />
           <DockSection

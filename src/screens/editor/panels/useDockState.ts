@@ -10,18 +10,18 @@ const TWO_SECTIONS_MIN_HEIGHT = 600;
 export interface DockState {
   isPropertiesExpanded: boolean;
   isLayersExpanded: boolean;
-  hasRoomForBoth: boolean;
+  canExpandBoth: boolean;
   toggleProperties: () => void;
   toggleLayers: () => void;
 }
 
 export function useDockState(): DockState {
   const { panels } = useEditor();
-  const hasRoomForBoth = useLayout().height - useKeyboardHeight() >= TWO_SECTIONS_MIN_HEIGHT;
-  const [sections, setSections] = useState({ properties: true, layers: hasRoomForBoth });
+  const canExpandBoth = useLayout().height - useKeyboardHeight() >= TWO_SECTIONS_MIN_HEIGHT;
+  const [sections, setSections] = useState({ properties: true, layers: canExpandBoth });
   const hasOpenPanel = panels.openPanelId !== null && panels.openPanelId !== 'layers';
   const isPropertiesExpanded = sections.properties || hasOpenPanel;
-  const isLayersExpanded = sections.layers && (hasRoomForBoth || !isPropertiesExpanded);
+  const isLayersExpanded = sections.layers && (canExpandBoth || !isPropertiesExpanded);
 
   function expandSections(properties: boolean, layers: boolean) {
     if (!properties) panels.closePanel();
@@ -31,8 +31,8 @@ export function useDockState(): DockState {
   return {
     isPropertiesExpanded,
     isLayersExpanded,
-    hasRoomForBoth,
+    canExpandBoth,
     toggleProperties: () => expandSections(!isPropertiesExpanded, isLayersExpanded),
-    toggleLayers: () => expandSections(isPropertiesExpanded && hasRoomForBoth, !isLayersExpanded),
+    toggleLayers: () => expandSections(isPropertiesExpanded && canExpandBoth, !isLayersExpanded),
   };
 }

@@ -23,7 +23,7 @@ export function useLeaveGuard(session: EditorSession): void {
   usePreventRemove(session.saver.hasUnsavedChanges, async ({ data }) => {
     if (isResolving.current) return;
     isResolving.current = true;
-    const choice = settings.value.autoSave ? 'save' : await askToSave(session, dialog);
+    const choice = settings.value.autoSave ? 'save' : await showSaveDialog(session, dialog);
     const canLeave = await applyChoice(choice, session, dialog);
     isResolving.current = false;
     if (canLeave) navigation.dispatch(data.action);
@@ -45,11 +45,11 @@ async function applyChoice(
       return true;
     case 'save':
       if (await saver.saveChanges()) return true;
-      return applyChoice(await askToRetry(saver.error, dialog), session, dialog);
+      return applyChoice(await showRetryDialog(saver.error, dialog), session, dialog);
   }
 }
 
-function askToSave({ state }: EditorSession, dialog: Dialogs): Promise<LeaveChoice> {
+function showSaveDialog({ state }: EditorSession, dialog: Dialogs): Promise<LeaveChoice> {
   return dialog.chooseAction({
     title: 'Save your changes?',
     message: `“${state.design.name}” has changes that aren't saved yet.`,
@@ -60,7 +60,7 @@ function askToSave({ state }: EditorSession, dialog: Dialogs): Promise<LeaveChoi
   });
 }
 
-function askToRetry(error: unknown, dialog: Dialogs): Promise<LeaveChoice> {
+function showRetryDialog(error: unknown, dialog: Dialogs): Promise<LeaveChoice> {
   return dialog.chooseAction({
     ...describeSaveError(error),
     actions: [

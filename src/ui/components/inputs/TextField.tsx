@@ -11,7 +11,7 @@ import {
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeContext';
 import {
-  FONT_FAMILIES,
+  INTERFACE_FONT_FAMILIES,
   MAX_FONT_SCALE,
   RADIUS,
   SPACING,
@@ -142,11 +142,11 @@ const useStyles = createThemedStyles((colors) => ({
     // The border of the box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
-    fontFamily: FONT_FAMILIES.regular,
+    fontFamily: INTERFACE_FONT_FAMILIES.regular,
     fontSize: TYPE_SCALE.body.fontSize,
     color: colors.text,
   },
-  numberInput: { fontFamily: FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
+  numberInput: { fontFamily: INTERFACE_FONT_FAMILIES.semibold, fontVariant: ['tabular-nums'] },
   compactInput: { fontSize: TYPE_SCALE.label.fontSize, textAlign: 'center' },
   filling: { flex: 1, alignSelf: 'stretch' },
   multilineInput: { textAlignVertical: 'top' },
