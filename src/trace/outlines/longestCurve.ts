@@ -9,8 +9,8 @@ const INITIAL_BLURRED_SPAN = 5;
 /** The search ends when it could lengthen the span by less than this share. */
 const MIN_SPAN_GAIN_RATIO = 0.1;
 /** Points on a sharp edge are one pixel apart, so their tangent is measured over several. */
-const SHARP_TANGENT_REACH = 3;
-const ALIASED_TANGENT_REACH = 8;
+const SHARP_TANGENT_RADIUS = 3;
+const ALIASED_TANGENT_RADIUS = 8;
 
 interface Curve {
   range: CurveRange;
@@ -76,11 +76,11 @@ function fitSpan(
 export function getTangent(
   points: readonly EdgePoint[],
   index: number,
-  maxReach: number,
+  maxRadius: number,
 ): Point | null {
   const { kind, isAliased } = getPoint(points, index);
   if (kind === 'hidden') return null;
-  const sharpReach = isAliased ? ALIASED_TANGENT_REACH : SHARP_TANGENT_REACH;
-  const reach = kind === 'sharp' ? Math.min(sharpReach, maxReach) : 1;
-  return getDirection(getPoint(points, index - reach), getPoint(points, index + reach));
+  const sharpRadius = isAliased ? ALIASED_TANGENT_RADIUS : SHARP_TANGENT_RADIUS;
+  const radius = kind === 'sharp' ? Math.min(sharpRadius, maxRadius) : 1;
+  return getDirection(getPoint(points, index - radius), getPoint(points, index + radius));
 }

@@ -3,7 +3,7 @@ import { getDirection, getPoint, type EdgePoint } from './edgePoint';
 
 const PROBES_PER_CHUNK = 1024;
 /** A point is flat when it lies on the chord between the points this far before and after it. */
-const PROBE_REACH = 5;
+const PROBE_RADIUS = 5;
 const PROBE_STEP = 2;
 const MAX_FLAT_DEVIATION_PX = 0.16;
 const MIN_EDGE_POINT_COUNT = 12;
@@ -52,8 +52,8 @@ export function* findStraightEdges(
   endIndex: number,
 ): Task<IndexRange[]> {
   const edges: IndexRange[] = [];
-  const firstProbe = startIndex + PROBE_REACH;
-  const lastProbe = endIndex - PROBE_REACH;
+  const firstProbe = startIndex + PROBE_RADIUS;
+  const lastProbe = endIndex - PROBE_RADIUS;
   let flatStart = firstProbe;
   for (let probe = firstProbe; probe <= lastProbe + PROBE_STEP; probe += PROBE_STEP) {
     if (probe % (PROBES_PER_CHUNK * PROBE_STEP) < PROBE_STEP) yield;
@@ -72,8 +72,8 @@ export function* findStraightEdges(
 
 function isPointFlat(points: readonly EdgePoint[], index: number): boolean {
   const point = points[index];
-  const before = points[index - PROBE_REACH];
-  const after = points[index + PROBE_REACH];
+  const before = points[index - PROBE_RADIUS];
+  const after = points[index + PROBE_RADIUS];
   if (point?.kind !== 'sharp' || !before || !after) return false;
   const chordX = after.x - before.x;
   const chordY = after.y - before.y;
@@ -91,7 +91,7 @@ function isStraightEdge(
 ): boolean {
   const pointCount = endIndex - startIndex;
   // A level edge can look aliased in any image, so the curve that follows it is tested.
-  const { isAliased } = getPoint(points, endIndex + PROBE_REACH + PROBE_STEP);
+  const { isAliased } = getPoint(points, endIndex + PROBE_RADIUS + PROBE_STEP);
   const minPointCount = isAliased ? MIN_ALIASED_EDGE_POINT_COUNT : MIN_EDGE_POINT_COUNT;
   if (pointCount < minPointCount || !isStraight(points, startIndex, endIndex)) return false;
   const start = getPoint(points, startIndex);

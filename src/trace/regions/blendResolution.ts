@@ -4,7 +4,7 @@ import { BLANK_COLOR, BLANK_LABEL, type Palette } from '../colors/palette';
 import { getSquaredDistance, unpackPixel, type Rgb } from '../colors/rgb';
 
 /** How far from a blended pixel the pure color on each side may be. */
-const MAX_BLEND_REACH_PX = 3;
+const MAX_BLEND_DISTANCE_PX = 3;
 /** Compression noise moves a blend 12 levels from the line between its two colors. */
 const BLEND_SQUARED_TOLERANCE = 12 ** 2;
 /** A line that straddles two pixels covers less than half of each, and must not break there. */
@@ -122,7 +122,7 @@ function fitBlend(color: Rgb, firstLabel: number, secondLabel: number, palette: 
   return { ratio, squaredError: firstError - ratio * (2 * projection - ratio) * squaredLength };
 }
 
-/** Returns the nearest pixel of the most common color within reach, which can be `index`. */
+/** Returns the nearest pixel of the most common color within range, which can be `index`. */
 function findBackgroundIndex(
   { pixels, labels, palette: { colors } }: LabeledBitmap,
   index: number,
@@ -130,8 +130,8 @@ function findBackgroundIndex(
 ): number {
   let backgroundIndex = index;
   let maxSampleCount = 0;
-  for (let reach = 0; reach <= MAX_BLEND_REACH_PX; reach++) {
-    const neighborIndex = index + reach * step;
+  for (let stepCount = 0; stepCount <= MAX_BLEND_DISTANCE_PX; stepCount++) {
+    const neighborIndex = index + stepCount * step;
     if ((pixels[neighborIndex] ?? 0) >= 0) break;
     const sampleCount = colors[labels[neighborIndex] ?? 0]?.sampleCount ?? 0;
     if (sampleCount <= maxSampleCount) continue;
@@ -149,8 +149,8 @@ function findPureLabel(
 ): number {
   let pureLabel = labels[index] ?? 0;
   const distances = palette.squaredDistances[pureLabel] ?? [];
-  for (let reach = 1; reach <= MAX_BLEND_REACH_PX; reach++) {
-    const neighborIndex = index + reach * step;
+  for (let stepCount = 1; stepCount <= MAX_BLEND_DISTANCE_PX; stepCount++) {
+    const neighborIndex = index + stepCount * step;
     const label = labels[neighborIndex] ?? 0;
     const isTransparent = (pixels[neighborIndex] ?? 0) >= 0;
     if (isTransparent || (distances[label] ?? 0) < (distances[pureLabel] ?? 0)) break;
