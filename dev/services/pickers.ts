@@ -32,6 +32,7 @@ export const filePicker: FilePicker = {
 };
 
 export const imagePicker: ImagePicker = {
+  checkLibraryAccess: async () => assertPermissionGranted('photoLibrary'),
   async pickImage(source) {
     assertPermissionGranted(source);
     return showFileInput('image/*');

@@ -52,6 +52,8 @@ export interface FilePicker {
 }
 
 export interface ImagePicker {
+  /** Rejects with `PermissionDeniedError` if access has already been denied. It never prompts. */
+  checkLibraryAccess(): Promise<void>;
   /** Resolves to null when the user cancels, and rejects with `PermissionDeniedError`. */
   pickImage(source: 'photoLibrary' | 'camera'): Promise<ExternalFile | null>;
 }

@@ -7,7 +7,7 @@ import { pressControls } from '../support/pressControl';
 async function openTraceWithoutPhotoAccess() {
   const view = await renderRects();
   view.services.permissions.denyPermission('photoLibrary');
-  await pressControls('Image', 'Trace', 'Library');
+  await pressControls('Image', 'Trace');
   return view;
 }
 

@@ -56,6 +56,10 @@ export class FakeImagePicker extends FakePicker implements ImagePicker {
     super();
   }
 
+  async checkLibraryAccess(): Promise<void> {
+    this.permissions.assertGranted('photoLibrary');
+  }
+
   async pickImage(source: 'photoLibrary' | 'camera'): Promise<ExternalFile | null> {
     this.permissions.assertGranted(source);
     return this.takeResult();

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import CropPicker, { type Image } from 'react-native-image-crop-picker';
 
@@ -43,6 +43,13 @@ async function takePhoto(): Promise<ExternalFile> {
 }
 
 export const imagePicker: ImagePicker = {
+  async checkLibraryAccess() {
+    // Android's photo picker needs no permission.
+    if (Platform.OS !== 'ios') return;
+    const { status } = await getMediaLibraryPermissionsAsync();
+    if (status === 'denied') throw new PermissionDeniedError('photoLibrary');
+  },
+
   async pickImage(source) {
     try {
       if (source === 'camera') return await takePhoto();

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import CropPicker from 'react-native-image-crop-picker';
 
@@ -16,7 +16,10 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getMediaLibraryPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('react-native-image-crop-picker', () => ({
   openPicker: jest.fn(),
   openCamera: jest.fn(),
@@ -61,6 +64,12 @@ describe('filePicker', () => {
 describe('imagePicker on Android', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 
+  test('the access check passes without the storage permission', async () => {
+    getMediaLibraryPermissionsAsync.mockResolvedValue({ status: 'denied' });
+
+    await expect(imagePicker.checkLibraryAccess()).resolves.toBeUndefined();
+  });
+
   test('reads the picked file', async () => {
     const { uri } = createNativeFile('file:///mock/cache/ImagePicker/1.webp', BYTES);
     launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri, fileName: 'Logo.webp' }] });
@@ -87,6 +96,20 @@ describe('imagePicker on Android', () => {
 
 describe('imagePicker on iOS', () => {
   beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+
+  test('the access check rejects after the user has denied access', async () => {
+    getMediaLibraryPermissionsAsync.mockResolvedValue({ status: 'denied' });
+
+    await expect(imagePicker.checkLibraryAccess()).rejects.toMatchObject({
+      permission: 'photoLibrary',
+    });
+  });
+
+  test('the access check passes before the user has been asked', async () => {
+    getMediaLibraryPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
+
+    await expect(imagePicker.checkLibraryAccess()).resolves.toBeUndefined();
+  });
 
   test('reads a WebP from its source instead of its JPEG copy', async () => {
     const copy = createNativeFile('file:///mock/tmp/1.jpg', Uint8Array.of(9));

@@ -89,6 +89,7 @@ function flushBeforePickers(services: Services, sessions: SessionStore): Service
       pickFile: (kind) => sessions.flushChanges().then(() => filePicker.pickFile(kind)),
     },
     imagePicker: {
+      checkLibraryAccess: () => imagePicker.checkLibraryAccess(),
       pickImage: (source) => sessions.flushChanges().then(() => imagePicker.pickImage(source)),
     },
   };

@@ -42,7 +42,7 @@ export function SourceStep({ isLoading, onPick }: SourceStepProps) {
             </Text>
           </View>
           <Card padded>
-            <ImageSourceChooser onPick={onPick} />
+            <ImageSourceChooser checksAccessOnMount onPick={onPick} />
           </Card>
         </ScrollView>
       )}

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { PermissionDeniedError } from '../../../services/errors';
@@ -26,16 +26,25 @@ const SOURCES = [
 ] as const;
 
 interface ImageSourceChooserProps {
+  /** Explains a denied photo library permission before the user picks a source. */
+  checksAccessOnMount?: boolean;
   /** The chooser is busy until the promise settles, and explains a rejection. */
   onPick: (file: ExternalFile) => Promise<void>;
 }
 
-export function ImageSourceChooser({ onPick }: ImageSourceChooserProps) {
+export function ImageSourceChooser({
+  checksAccessOnMount = false,
+  onPick,
+}: ImageSourceChooserProps) {
   const { filePicker, imagePicker, systemSettings } = useApp().services;
   const { colors } = useTheme();
   const styles = useStyles();
   const { runningId, runTask } = useExclusiveTask();
   const [error, setError] = useState<unknown>(null);
+
+  useEffect(() => {
+    if (checksAccessOnMount) imagePicker.checkLibraryAccess().catch(setError);
+  }, [checksAccessOnMount, imagePicker]);
 
   async function pickImage(sourceId: (typeof SOURCES)[number]['id']) {
     setError(null);
