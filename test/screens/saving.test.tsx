@@ -6,7 +6,8 @@ import { Linking } from 'react-native';
 import { TEXT_DEFAULTS } from '../../src/document/nodeData';
 import { deleteNodes, insertNodes } from '../../src/editor/commands/nodes';
 import { generateDesign } from '../support/generateDesign';
-import { pressControl } from '../support/pressControl';
+import { setKeyboardHeight } from '../support/keyboard';
+import { pressControl, pressControls } from '../support/pressControl';
 import { flushUpdates, renderEditor } from '../support/renderApp';
 import { createDesignFile } from '../support/testSession';
 import { typeText } from '../support/viewEvents';
@@ -51,6 +52,8 @@ describe('with auto save on', () => {
 });
 
 describe('with auto save off', () => {
+  afterEach(() => setKeyboardHeight(0));
+
   test('Save stores the edit and removes the dot from the title', async () => {
     const view = await renderEditedDesign({ autoSave: false });
     expect(queryUnsavedTitle()).toBeOnTheScreen();
@@ -59,6 +62,15 @@ describe('with auto save off', () => {
 
     expect(queryUnsavedTitle()).toBeNull();
     expect(await countStoredNodes(view)).toBe(1);
+  });
+
+  test('the Save button is hidden while a sheet covers the canvas', async () => {
+    setKeyboardHeight(300);
+    await renderEditedDesign({ autoSave: false });
+
+    await pressControls('Text', 'Add a heading');
+
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   test.each([

@@ -72,7 +72,7 @@ export const EditorLayout = observer(function EditorLayout({
                 quickActions={QUICK_ACTIONS}
               />
               <CanvasHint />
-              <SaveButton session={session} />
+              {coveredHeight === 0 && <SaveButton session={session} />}
             </View>
             <SaveErrorNotice session={session} />
           </View>
