@@ -102,7 +102,7 @@ export const PANEL_DEFINITIONS: Record<PanelId, PanelDefinition> = {
 
   background: { title: 'Background', Content: BackgroundPanel },
   designColors: { title: 'Colors', Content: DesignColorsPanel },
-  pageSize: { title: 'Size', Content: PageSizePanel },
+  pageSize: { title: 'Resize', Content: PageSizePanel },
 };
 
 /** Panels that appear as each other's tabs. */

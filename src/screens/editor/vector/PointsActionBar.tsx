@@ -13,7 +13,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { SegmentedControl } from '../../../ui/components/inputs/SegmentedControl';
 import { SelectButton } from '../../../ui/components/inputs/SelectButton';
 import { useEditor } from '../../../ui/contexts/EditorContext';
-import { RADIUS, SPACING } from '../../../ui/theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../../ui/theme/tokens';
 import { useLayout } from '../../../ui/theme/useLayout';
 import { LengthField } from '../arrange/LengthField';
 import { NudgeButtons } from '../arrange/NudgeButtons';
@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   controls: { flex: 1, gap: SPACING.sm },
   chipRow: { marginLeft: -SPACING.lg },
-  chips: { alignItems: 'center', paddingLeft: SPACING.lg },
+  chips: { alignItems: 'center', minHeight: TOUCH_TARGET_SIZE, paddingLeft: SPACING.lg },
   kindChip: { minHeight: CHIP_HEIGHT, borderRadius: RADIUS.pill },
 });
